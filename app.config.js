@@ -1,0 +1,76 @@
+const { withGradleProperties } = require('expo/config-plugins');
+const path = require('node:path');
+const { version } = require('./package.json');
+
+const NAVY = '#0F172A';
+const CAMERA_PERMISSION = 'Bellgate uses the camera to scan credentials and to take photos of people and documents.';
+
+/** Raises AsyncStorage's 6 MB limit on Android, which the gate directory of a large school exceeds. */
+function withLargeAsyncStorage(config) {
+  return withGradleProperties(config, (gradleConfig) => {
+    const otherProperties = gradleConfig.modResults.filter(({ key }) => key !== 'AsyncStorage_db_size_in_MB');
+    return {
+      ...gradleConfig,
+      modResults: [...otherProperties, { type: 'property', key: 'AsyncStorage_db_size_in_MB', value: '100' }],
+    };
+  });
+}
+
+module.exports = ({ projectRoot }) => {
+  // dev/device and dev/browser re-export this file from other project roots.
+  const getAssetPath = (fileName) => path.relative(projectRoot, path.join(__dirname, 'assets', fileName));
+
+  return {
+    name: 'Bellgate',
+    slug: 'bellgate',
+    scheme: 'bellgate',
+    version,
+    platforms: ['ios', 'android'],
+    icon: getAssetPath('icon.png'),
+    userInterfaceStyle: 'automatic',
+    ios: { bundleIdentifier: 'app.bellgate', supportsTablet: true },
+    android: {
+      package: 'app.bellgate',
+      allowBackup: false,
+      adaptiveIcon: { foregroundImage: getAssetPath('adaptive-icon.png'), backgroundColor: '#FACC15' },
+      blockedPermissions: [
+        'SYSTEM_ALERT_WINDOW',
+        'READ_EXTERNAL_STORAGE',
+        'WRITE_EXTERNAL_STORAGE',
+        'RECORD_AUDIO',
+      ].map((name) => `android.permission.${name}`),
+    },
+    plugins: [
+      ['expo-router', { sitemap: false }],
+      ['expo-splash-screen', { image: getAssetPath('splash-icon.png'), imageWidth: 120, backgroundColor: NAVY }],
+      ['expo-camera', { cameraPermission: CAMERA_PERMISSION, microphonePermission: false, recordAudioAndroid: false }],
+      [
+        'expo-image-picker',
+        {
+          cameraPermission: CAMERA_PERMISSION,
+          photosPermission: 'Bellgate uses the photos that you choose for credentials and justifications.',
+          microphonePermission: false,
+        },
+      ],
+      ['expo-local-authentication', { faceIDPermission: 'Bellgate uses Face ID to unlock the app.' }],
+      ['expo-localization', { supportedLocales: ['en', 'es'] }],
+      [
+        'expo-build-properties',
+        {
+          android: {
+            extraMavenRepos: [
+              path.join(path.dirname(require.resolve('@notifee/react-native/package.json')), 'android/libs'),
+            ],
+          },
+        },
+      ],
+      [
+        'react-native-nfc-manager',
+        { nfcPermission: 'Bellgate reads the NFC tags of school credentials.', includeNdefEntitlement: false },
+      ],
+      '@config-plugins/react-native-blob-util',
+      '@config-plugins/react-native-pdf',
+      withLargeAsyncStorage,
+    ],
+  };
+};

@@ -1,0 +1,78 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+
+// A directory may import only the directories that follow it.
+const APP_LAYERS = [
+  'app',
+  'components',
+  'hooks',
+  'contexts',
+  'stores',
+  'services',
+  'utils',
+  'locales',
+  'constants',
+  'domain',
+];
+const TEST_FILES = ['tests/**', '**/*.test.{ts,tsx}'];
+
+const forbidDirectories = (directories) => ({
+  regex: `^@/(${directories.join('|')})(/|$)`,
+  message: 'This import violates the import direction in docs/architecture.md.',
+});
+const forbidPackages = (regex, message) => ({ regex, message });
+
+const PRODUCTION_PATTERNS = [
+  forbidDirectories(['dev', 'tests', 'benchmarks']),
+  { regex: '^\\.\\./', message: 'Use the @/ alias, so that the import direction can be checked.' },
+  forbidPackages('^dayjs/plugin/timezone', 'dayjs.tz() is incorrect on Hermes. Use domain/time.'),
+];
+const FIREBASE_PATTERN = forbidPackages('^@?firebase', 'Only services/ and functions/ import Firebase.');
+const PLATFORM_PATTERN = forbidPackages(
+  '^(react|expo|@react|@expo|node:|axios)',
+  'domain/ is pure: no React and no I/O.',
+);
+
+const restrictImports = (directory, patterns) => ({
+  files: [`${directory}/**`],
+  ignores: TEST_FILES,
+  rules: { 'no-restricted-imports': ['error', { patterns: [...PRODUCTION_PATTERNS, ...patterns] }] },
+});
+
+module.exports = defineConfig([
+  { ignores: ['**/dist/', '**/lib/', '**/.expo/', 'android/', 'ios/', 'test-results/'] },
+  expoConfig,
+  {
+    // tsc and Jest report unresolved names. These rules parse every dependency to repeat that check.
+    rules: {
+      'import/namespace': 'off',
+      'import/default': 'off',
+      'import/named': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: { '@typescript-eslint/no-explicit-any': 'error', '@typescript-eslint/ban-ts-comment': 'error' },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  ...APP_LAYERS.map((directory, index) =>
+    restrictImports(directory, [
+      forbidDirectories([...APP_LAYERS.slice(0, index), 'functions', 'scripts']),
+      ...(directory === 'services' ? [] : [FIREBASE_PATTERN]),
+      ...(directory === 'domain' ? [PLATFORM_PATTERN] : []),
+    ]),
+  ),
+  ...['functions', 'scripts'].map((directory) =>
+    restrictImports(directory, [forbidDirectories(APP_LAYERS.filter((layer) => layer !== 'domain'))]),
+  ),
+]);
