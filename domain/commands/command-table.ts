@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import { carouselCommands } from '@/domain/carousel/commands';
+import { credentialCommands } from '@/domain/credential/commands';
+import { gateCommands } from '@/domain/gate/commands';
+import { notificationsCommands } from '@/domain/notifications/commands';
+import type { CommandDefinition } from './define-command';
+
+const definitions = {
+  ...carouselCommands,
+  ...credentialCommands,
+  ...gateCommands,
+  ...notificationsCommands,
+};
+
+export type CommandName = keyof typeof definitions;
+export type CommandInput<Name extends CommandName> = z.input<(typeof definitions)[Name]['input']>;
+export type ParsedCommandInput<Name extends CommandName> = z.output<(typeof definitions)[Name]['input']>;
+export type CommandOutput<Name extends CommandName> = z.output<(typeof definitions)[Name]['output']>;
+
+// The mapped type lets generic code index the table by name without a cast.
+export const COMMANDS: {
+  [Name in CommandName]: CommandDefinition<z.ZodType<ParsedCommandInput<Name>>, z.ZodType<CommandOutput<Name>>>;
+} = definitions;
+
+export function isCommandName(name: unknown): name is CommandName {
+  return typeof name === 'string' && Object.hasOwn(COMMANDS, name);
+}
+
+export const commandRequestSchema = z.object({
+  name: z.custom<CommandName>(isCommandName, 'name is not a known command'),
+  requestId: z.uuid(),
+  input: z.unknown(),
+});

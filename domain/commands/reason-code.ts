@@ -1,0 +1,16 @@
+import type { AccountReason } from '@/domain/account/reasons';
+import type { GateReason } from '@/domain/gate/reasons';
+import type { MediaReason } from '@/domain/media/media';
+
+/** Reasons that any request can have. The client produces the first three from a transport error. */
+export type CommonReason =
+  | 'offline'
+  | 'sessionEnded'
+  | 'serverError'
+  | 'invalidInput'
+  | 'forbidden'
+  | 'notFound'
+  | 'alreadyProcessed'
+  | 'rateLimited';
+
+export type ReasonCode = CommonReason | MediaReason | AccountReason | GateReason;

@@ -1,0 +1,49 @@
+import { getSchoolDay } from '@/domain/time/school-time';
+import { getDailyRecordId } from './daily-record';
+import { evaluateOperation } from './evaluate-operation';
+import type { GateRecords } from './gate-records';
+import { type GateOperation, getActionStudentIds } from './operation';
+
+export function isOperationReflected(
+  records: GateRecords,
+  { action, requestId, confirmedAt }: GateOperation,
+  timeZone: string,
+): boolean {
+  const schoolDay = getSchoolDay(confirmedAt, timeZone);
+  return getActionStudentIds(action).some((studentId) =>
+    records.dailyStudentStatuses.get(getDailyRecordId(schoolDay, studentId))?.requestIds.includes(requestId),
+  );
+}
+
+/** Returns `serverRecords` with the accepted `operations` that they do not reflect yet. */
+export function applyOperations(
+  serverRecords: GateRecords,
+  operations: readonly GateOperation[],
+  timeZone: string,
+): GateRecords {
+  const pendingOperations = operations.filter((operation) => !isOperationReflected(serverRecords, operation, timeZone));
+  if (pendingOperations.length === 0) return serverRecords;
+
+  const records = {
+    ...serverRecords,
+    dailyStudentStatuses: new Map(serverRecords.dailyStudentStatuses),
+    carouselEntries: new Map(serverRecords.carouselEntries),
+    campusPresences: new Map(serverRecords.campusPresences),
+    exitValidations: new Map(serverRecords.exitValidations),
+  };
+  for (const operation of pendingOperations) {
+    const evaluation = evaluateOperation(records, operation, {
+      now: operation.confirmedAt,
+      timeZone,
+      submittedBy: operation.staffId,
+      qrPublicKey: null,
+    });
+    if (!evaluation.isAccepted) continue;
+    const changes = evaluation.output;
+    for (const status of changes.dailyStudentStatuses) records.dailyStudentStatuses.set(status.id, status);
+    for (const entry of changes.carouselEntries) records.carouselEntries.set(entry.id, entry);
+    for (const presence of changes.campusPresences) records.campusPresences.set(presence.id, presence);
+    for (const validation of changes.exitValidations) records.exitValidations.set(validation.id, validation);
+  }
+  return records;
+}

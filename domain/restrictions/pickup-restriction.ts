@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import { defineCollection } from '@/domain/database/collection';
+import { idSchema, timestampSchema } from '@/domain/database/fields';
+import { mediaUrlSchema } from '@/domain/media/media';
+
+export const restrictedPersonSchema = z.object({
+  id: idSchema,
+  /** Null for a person with no account, whom staff must recognize from the photo. */
+  userId: idSchema.nullable(),
+  name: z.string(),
+  photoUrl: mediaUrlSchema.nullable(),
+  note: z.string(),
+  createdBy: idSchema,
+  createdAt: timestampSchema,
+});
+export type RestrictedPerson = z.infer<typeof restrictedPersonSchema>;
+
+export const pickupRestrictionSchema = z.object({
+  /** The student's id. */
+  id: idSchema,
+  people: z.array(restrictedPersonSchema),
+});
+export type PickupRestriction = z.infer<typeof pickupRestrictionSchema>;
+export const pickupRestrictionsCollection = defineCollection('pickupRestrictions', pickupRestrictionSchema);
+
+export function isUserRestricted(restriction: PickupRestriction | null, userId: string): boolean {
+  return restriction?.people.some((person) => person.userId === userId) ?? false;
+}
+
+/** Returns the restricted people with no account. Staff acknowledge each before a release. */
+export function getPeopleToAcknowledge(restriction: PickupRestriction | null): RestrictedPerson[] {
+  return restriction?.people.filter((person) => person.userId === null) ?? [];
+}

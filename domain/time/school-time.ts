@@ -1,0 +1,53 @@
+import { DAY_MS, MINUTE_MS } from './duration';
+
+// Constructing an Intl.DateTimeFormat costs milliseconds on Hermes.
+const formatterByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
+function getFormatter(timeZone: string): Intl.DateTimeFormat {
+  const formatter =
+    formatterByTimeZone.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+      hour: '2-digit',
+      minute: '2-digit',
+      hourCycle: 'h23',
+    });
+  formatterByTimeZone.set(timeZone, formatter);
+  return formatter;
+}
+
+function getLocalDateTime(timestamp: number, timeZone: string): { schoolDay: string; timeOfDay: string } {
+  // The en-US field order is fixed. formatToParts is avoided because its output differs between Hermes platforms.
+  const [month, day, year, hour, minute] = getFormatter(timeZone).format(timestamp).match(/\d+/g) ?? [];
+  return { schoolDay: `${year}-${month}-${day}`, timeOfDay: `${hour}:${minute}` };
+}
+
+/** Returns the YYYY-MM-DD date of `timestamp` in `timeZone`. */
+export function getSchoolDay(timestamp: number, timeZone: string): string {
+  return getLocalDateTime(timestamp, timeZone).schoolDay;
+}
+
+/** Returns the HH:mm time of `timestamp` in `timeZone`. */
+export function getTimeOfDay(timestamp: number, timeZone: string): string {
+  return getLocalDateTime(timestamp, timeZone).timeOfDay;
+}
+
+function getUtcOffsetMs(timestamp: number, timeZone: string): number {
+  const { schoolDay, timeOfDay } = getLocalDateTime(timestamp, timeZone);
+  return Date.parse(`${schoolDay}T${timeOfDay}:00Z`) - Math.floor(timestamp / MINUTE_MS) * MINUTE_MS;
+}
+
+/** Returns the instant at which `timeZone` shows `schoolDay` and `timeOfDay`. */
+export function getTimestamp(schoolDay: string, timeOfDay: string, timeZone: string): number {
+  const localAsUtc = Date.parse(`${schoolDay}T${timeOfDay}:00Z`);
+  // The second lookup corrects an estimate that falls on the other side of a daylight saving transition.
+  const estimate = localAsUtc - getUtcOffsetMs(localAsUtc, timeZone);
+  return localAsUtc - getUtcOffsetMs(estimate, timeZone);
+}
+
+export function addDays(schoolDay: string, dayCount: number): string {
+  return new Date(Date.parse(`${schoolDay}T00:00:00Z`) + dayCount * DAY_MS).toISOString().slice(0, 10);
+}
