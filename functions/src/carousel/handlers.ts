@@ -1,0 +1,3 @@
+import { flagCarouselEntry } from './flag-carousel-entry';
+
+export const carouselHandlers = { flagCarouselEntry };

@@ -1,0 +1,22 @@
+import type { DecodedIdToken } from 'firebase-admin/auth';
+import { HttpsError } from 'firebase-functions/https';
+import { type User, usersCollection } from '@/domain/account/user';
+import { SECOND_MS } from '@/domain/time/duration';
+import type { DocumentReader } from '@/functions/src/database/document-reader';
+
+/** Loads the user of `token`. An ID token outlives its revocation by up to an hour, so `auth_time` is checked here. */
+export async function loadCaller(reader: DocumentReader, token: DecodedIdToken | undefined): Promise<User> {
+  if (!token) throw new HttpsError('unauthenticated', 'The request has no valid ID token');
+
+  const caller = await reader.get(usersCollection, token.uid);
+  if (!caller) throw new HttpsError('permission-denied', `uid (${token.uid}) is not a user of this school`);
+
+  const authenticatedAt = token.auth_time * SECOND_MS;
+  if (authenticatedAt < caller.sessionsValidAfter) {
+    throw new HttpsError(
+      'unauthenticated',
+      `auth_time (${authenticatedAt}) is before sessionsValidAfter (${caller.sessionsValidAfter})`,
+    );
+  }
+  return caller;
+}

@@ -1,0 +1,46 @@
+import { onDocumentCreated } from 'firebase-functions/firestore';
+import {
+  type CallableOptions,
+  type CallableRequest,
+  type HttpsFunction,
+  onCall,
+  onRequest,
+} from 'firebase-functions/https';
+import { runCommand } from './commands/run-command';
+import { syncScans } from './gate/sync-scans';
+import { handleMediaRequest } from './media/handle-media-request';
+import { processNotificationJob } from './notifications/notification-job';
+import type { ServerServices } from './services';
+
+type CallableHandler = (services: ServerServices, request: CallableRequest<unknown>, now: number) => Promise<unknown>;
+
+export interface Functions {
+  runCommand: HttpsFunction;
+  syncScans: HttpsFunction;
+  handleMediaRequest: HttpsFunction;
+  processNotificationJob: ReturnType<typeof onDocumentCreated<typeof JOB_PATH>>;
+}
+
+const JOB_PATH = 'schools/{schoolId}/notificationJobs/{jobId}';
+
+export function createFunctions(services: ServerServices, callableOptions: CallableOptions = {}): Functions {
+  // Every response carries the time at which the request arrived. Devices correct their clocks with it.
+  const createCallable = (handler: CallableHandler): HttpsFunction =>
+    onCall(callableOptions, async (request) => {
+      const serverTime = await services.clock.getTime();
+      return { serverTime, payload: await handler(services, request, serverTime) };
+    });
+
+  return {
+    runCommand: createCallable(runCommand),
+    syncScans: createCallable(syncScans),
+    // A 10 MB file is held in memory about three times, which bounds the concurrency.
+    handleMediaRequest: onRequest({ cors: true, memory: '1GiB', concurrency: 20 }, (request, response) =>
+      handleMediaRequest(services, request, response),
+    ),
+    processNotificationJob: onDocumentCreated<typeof JOB_PATH>(
+      { document: JOB_PATH, retry: true, timeoutSeconds: 540, memory: '512MiB' },
+      ({ params }) => processNotificationJob(services, params.schoolId, params.jobId),
+    ),
+  };
+}

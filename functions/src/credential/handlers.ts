@@ -1,0 +1,4 @@
+import { issueCredentialTokens } from './issue-credential-tokens';
+import { updatePhone } from './update-phone';
+
+export const credentialHandlers = { issueCredentialTokens, updatePhone };

@@ -1,0 +1,143 @@
+import type { DecodedIdToken } from 'firebase-admin/auth';
+import { type CallableRequest, HttpsError } from 'firebase-functions/https';
+import { GATE_ROLES, hasRole, isActiveUser, type User, usersCollection } from '@/domain/account/user';
+import { activityLogsCollection, type ActivityTarget } from '@/domain/commands/activity-log';
+import { createRefusal } from '@/domain/commands/result';
+import { evaluateOperation, getOperationTime } from '@/domain/gate/evaluate-operation';
+import type { GateRecords } from '@/domain/gate/gate-records';
+import {
+  type GateAction,
+  type GateOperation,
+  gateOperationSchema,
+  getActionStudentIds,
+  type OperationResult,
+  operationResultSchema,
+  syncScansRequestSchema,
+} from '@/domain/gate/operation';
+import { getSchoolDay } from '@/domain/time/school-time';
+import { loadCaller } from '@/functions/src/commands/caller';
+import { loadSchoolContext, type SchoolContext } from '@/functions/src/commands/context';
+import { parseRequest } from '@/functions/src/commands/parse-request';
+import { writeActivityLog } from '@/functions/src/commands/write-activity-log';
+import type { DocumentReader } from '@/functions/src/database/document-reader';
+import { runTransaction } from '@/functions/src/database/document-store';
+import type { ServerServices } from '@/functions/src/services';
+import { loadNamedRecords, loadRelatedRecords } from './load-gate-records';
+import { notifyGateChanges } from './notify-gate-changes';
+import { writeGateChanges } from './write-gate-changes';
+
+interface SyncRequest {
+  services: ServerServices;
+  token: DecodedIdToken | undefined;
+  schoolId: string;
+  now: number;
+}
+
+async function loadGateCaller(reader: DocumentReader, { token, now }: SyncRequest): Promise<User> {
+  const caller = await loadCaller(reader, token);
+  if (!isActiveUser(caller, now) || !hasRole(caller, GATE_ROLES)) {
+    throw new HttpsError(
+      'permission-denied',
+      `syncScans is not allowed for role (${caller.role}) with status (${caller.status})`,
+    );
+  }
+  return caller;
+}
+
+// Logs are append-only, so an operation that was refused online and then accepted offline needs a second row.
+function getLogRowId(requestId: string, isAcceptedOffline: boolean): string {
+  return isAcceptedOffline ? `${requestId}_offline` : requestId;
+}
+
+async function loadPreviousResult(
+  reader: DocumentReader,
+  { requestId, isAcceptedOffline }: GateOperation,
+): Promise<OperationResult | null> {
+  const [onlineRow, offlineRow] = await Promise.all([
+    reader.get(activityLogsCollection, getLogRowId(requestId, false)),
+    reader.get(activityLogsCollection, getLogRowId(requestId, true)),
+  ]);
+  const isOnlineResultFinal = onlineRow?.result.isAccepted || !isAcceptedOffline;
+  const row = offlineRow ?? (isOnlineResultFinal ? onlineRow : null);
+  return row && operationResultSchema.parse(row.result);
+}
+
+function getActivityTarget(action: GateAction): ActivityTarget {
+  return {
+    studentIds: getActionStudentIds(action),
+    ...('identification' in action &&
+      action.identification.subjectType === 'user' && { userId: action.identification.subjectId }),
+    ...('reason' in action && { label: action.reason }),
+  };
+}
+
+async function applyOperation(
+  context: SchoolContext,
+  caller: User,
+  operation: GateOperation,
+  namedRecords: GateRecords,
+): Promise<OperationResult> {
+  const { services, store, school, now } = context;
+  const schoolDay = getSchoolDay(getOperationTime(operation, now), school.timeZone);
+  const records = await loadRelatedRecords(store, operation.action, namedRecords, schoolDay);
+  const evaluation = evaluateOperation(records, operation, {
+    now,
+    timeZone: school.timeZone,
+    submittedBy: caller.id,
+    qrPublicKey: services.tokenSigner.getPublicKey(),
+  });
+  if (!evaluation.isAccepted) return evaluation;
+
+  writeGateChanges(store, evaluation.output);
+  await notifyGateChanges(context, records, evaluation.output);
+  return { isAccepted: true, output: { conflictReason: evaluation.output.conflicts[0]?.reason ?? null } };
+}
+
+function processOperation(request: SyncRequest, operation: GateOperation): Promise<OperationResult> {
+  const { services, schoolId, now } = request;
+  return runTransaction(services.firestore, schoolId, async (store) => {
+    const [caller, context, staff, previousResult, namedRecords] = await Promise.all([
+      loadGateCaller(store, request),
+      loadSchoolContext(services, store, schoolId, now),
+      store.get(usersCollection, operation.staffId),
+      loadPreviousResult(store, operation),
+      loadNamedRecords(store, operation.action),
+    ]);
+    if (previousResult) return previousResult;
+
+    const result = staff
+      ? await applyOperation(context, caller, operation, namedRecords)
+      : createRefusal('invalidInput');
+    writeActivityLog(context, {
+      id: getLogRowId(operation.requestId, operation.isAcceptedOffline),
+      userId: caller.id,
+      action: operation.action.type,
+      target: getActivityTarget(operation.action),
+      result,
+    });
+    return result;
+  });
+}
+
+/** Applies the operations in order, each in its own transaction, and returns one result per operation. */
+export async function syncScans(
+  services: ServerServices,
+  request: CallableRequest<unknown>,
+  now: number,
+): Promise<OperationResult[]> {
+  // Null data is a connection check. It reads nothing, and it keeps this function's instance running.
+  if (request.data === null) return [];
+  if (!request.auth) throw new HttpsError('unauthenticated', 'The request has no valid ID token');
+  const { schoolId, operations } = parseRequest(syncScansRequestSchema, request.data);
+
+  const results: OperationResult[] = [];
+  for (const data of operations) {
+    const operation = gateOperationSchema.safeParse(data).data;
+    results.push(
+      operation
+        ? await processOperation({ services, token: request.auth.token, schoolId, now }, operation)
+        : createRefusal('invalidInput'),
+    );
+  }
+  return results;
+}

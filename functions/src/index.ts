@@ -1,0 +1,24 @@
+import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+import { defineSecret } from 'firebase-functions/params';
+import { createFunctions } from './create-functions';
+import { createTokenSigner } from './credential/token-signer';
+import { createFirestorePushSender } from './notifications/firestore-push-sender';
+import type { ServerClock } from './services';
+
+const qrSigningKey = defineSecret('QR_SIGNING_KEY');
+const app = initializeApp();
+const firestore = getFirestore(app);
+const clock: ServerClock = { getTime: async () => Date.now() };
+
+export const { runCommand, syncScans, handleMediaRequest, processNotificationJob } = createFunctions(
+  {
+    firestore,
+    auth: getAuth(app),
+    clock,
+    pushSender: createFirestorePushSender(firestore, clock),
+    tokenSigner: createTokenSigner(() => qrSigningKey.value()),
+  },
+  { secrets: [qrSigningKey] },
+);

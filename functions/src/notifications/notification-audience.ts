@@ -1,0 +1,61 @@
+import { z } from 'zod';
+import { COMMUNITY_ROLES, hasRole, type User, usersCollection } from '@/domain/account/user';
+import { splitIntoBatches } from '@/domain/database/batches';
+import { idSchema } from '@/domain/database/fields';
+import { familiesCollection } from '@/domain/family/family';
+import { studentsCollection } from '@/domain/school/student';
+import type { DocumentReader } from '@/functions/src/database/document-reader';
+import { isNotifiedOfStudents } from './notify';
+
+/** Firestore's limit on the values of one `in` filter. */
+const MAX_IN_FILTER_SIZE = 30;
+
+export const notificationAudienceSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('school') }),
+  z.object({ type: z.literal('groups'), groupIds: z.array(idSchema), isMastersOnly: z.boolean() }),
+  z.object({ type: z.literal('users'), userIds: z.array(idSchema) }),
+]);
+export type NotificationAudience = z.infer<typeof notificationAudienceSchema>;
+
+/** Returns the members of the families that have an enrolled student in one of `groupIds`. */
+export async function loadGroupRelatives(reader: DocumentReader, groupIds: readonly string[]): Promise<User[]> {
+  const studentPages = await Promise.all(
+    splitIntoBatches(groupIds, MAX_IN_FILTER_SIZE).map((ids) =>
+      reader.query(studentsCollection, {
+        where: [
+          ['groupId', 'in', ids],
+          ['status', '==', 'enrolled'],
+        ],
+      }),
+    ),
+  );
+  const families = await reader.getMany(
+    familiesCollection,
+    studentPages.flat().map(({ familyId }) => familyId),
+  );
+  return reader.getMany(
+    usersCollection,
+    families.flatMap(({ memberIds }) => memberIds),
+  );
+}
+
+async function loadAudienceUsers(reader: DocumentReader, audience: NotificationAudience): Promise<User[]> {
+  switch (audience.type) {
+    case 'school':
+      return reader.query(usersCollection, { where: [['status', '==', 'active']] });
+    case 'groups':
+      return (await loadGroupRelatives(reader, audience.groupIds)).filter(
+        ({ role }) => role === 'master' || !audience.isMastersOnly,
+      );
+    case 'users':
+      return reader.getMany(usersCollection, audience.userIds);
+  }
+}
+
+/** Omits temporary accounts, and relatives whose master has not enabled their notifications. */
+export async function loadRecipients(reader: DocumentReader, audience: NotificationAudience): Promise<User[]> {
+  const users = await loadAudienceUsers(reader, audience);
+  return users.filter(
+    (user) => hasRole(user, COMMUNITY_ROLES) && (user.role !== 'relative' || isNotifiedOfStudents(user)),
+  );
+}
