@@ -1,0 +1,15 @@
+import type { Result } from '@/domain/commands/result';
+import type { Unsubscribe } from '@/utils/emitter';
+
+export interface AuthService {
+  signIn(email: string, password: string): Promise<Result<null>>;
+  signInWithToken(customToken: string): Promise<Result<null>>;
+  signOut(): Promise<void>;
+  getUserId(): string | null;
+  /** The output is null when signed out. */
+  getIdToken(): Promise<Result<string | null>>;
+  /** Returns when the current session signed in, or null when that is unknown. */
+  getAuthTime(): Promise<number | null>;
+  /** Calls `listener` once the persisted session is restored, and on every change. */
+  onUserChange(listener: (userId: string | null) => void): Unsubscribe;
+}

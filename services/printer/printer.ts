@@ -1,0 +1,4 @@
+export interface Printer {
+  /** Opens the system's print dialog. */
+  printHtml(html: string): Promise<void>;
+}

@@ -1,0 +1,9 @@
+import type { View } from 'react-native';
+
+/** The system's share sheet. */
+export interface Sharing {
+  shareText(text: string): Promise<void>;
+  shareFile(fileName: string, bytes: Uint8Array, mimeType: string): Promise<void>;
+  /** Shares a PNG of `view`, which needs `collapsable={false}` on Android. */
+  shareView(view: View): Promise<void>;
+}
