@@ -1,0 +1,101 @@
+import dayjs from 'dayjs';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DatePickerModal, en, es, registerTranslation, TimePickerModal } from 'react-native-paper-dates';
+import { useFormatters } from '@/hooks/time/use-formatters';
+import { type FieldProps, PickerField } from './field';
+
+registerTranslation('en', en);
+registerTranslation('es', es);
+
+interface DateTimeFieldProps extends FieldProps {
+  /** Empty or null for none. */
+  value: string | null;
+  onChange(value: string): void;
+}
+
+function convertToDate(schoolDay: string | null | undefined): Date | undefined {
+  return schoolDay ? dayjs(schoolDay).toDate() : undefined;
+}
+
+/** `value`, `minDay` and `maxDay` are YYYY-MM-DD. */
+export function DateField({
+  value,
+  onChange,
+  minDay,
+  maxDay,
+  ...field
+}: DateTimeFieldProps & { minDay?: string; maxDay?: string }): ReactNode {
+  const { t, i18n } = useTranslation();
+  const { formatDay } = useFormatters();
+  const [isOpen, setIsOpen] = useState(false);
+
+  function confirmDate({ date }: { date: Date | undefined }): void {
+    setIsOpen(false);
+    if (date) onChange(dayjs(date).format('YYYY-MM-DD'));
+  }
+
+  return (
+    <>
+      <PickerField
+        {...field}
+        icon="calendar-outline"
+        valueText={value ? formatDay(value) : null}
+        placeholder={t('common.choose')}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <DatePickerModal
+          visible
+          mode="single"
+          locale={i18n.language}
+          label={field.label}
+          inputEnabled={false}
+          startWeekOnMonday
+          date={convertToDate(value)}
+          validRange={{ startDate: convertToDate(minDay), endDate: convertToDate(maxDay) }}
+          onConfirm={confirmDate}
+          onDismiss={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** `value` is HH:mm. */
+export function TimeField({ value, onChange, ...field }: DateTimeFieldProps): ReactNode {
+  const { t, i18n } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const [hours, minutes] = (value || '12:00').split(':').map(Number);
+
+  function confirmTime(time: { hours: number; minutes: number }): void {
+    setIsOpen(false);
+    onChange([time.hours % 24, time.minutes].map((part) => String(part).padStart(2, '0')).join(':'));
+  }
+
+  return (
+    <>
+      <PickerField
+        {...field}
+        icon="time-outline"
+        valueText={value || null}
+        placeholder={t('common.choose')}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <TimePickerModal
+          visible
+          use24HourClock
+          locale={i18n.language}
+          label={field.label}
+          hours={hours}
+          minutes={minutes}
+          cancelLabel={t('common.cancel')}
+          confirmLabel={t('common.done')}
+          onConfirm={confirmTime}
+          onDismiss={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import { NavigationContext, useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useContext, useEffect, useId } from 'react';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import useLatestCallback from 'use-latest-callback';
+import { useStore } from 'zustand';
+import { layout } from '@/constants/layout';
+import { overlayStore, registerOverlay } from '@/stores/overlay-store';
+
+interface OverlayProps {
+  label: string;
+  onClose(): void;
+  children: ReactNode;
+}
+
+function OverlayLayer({ label, onClose, children }: OverlayProps): ReactNode {
+  const overlayId = useId();
+  const isCovered = useStore(overlayStore, ({ overlayIds }) => overlayIds.slice(0, -1).includes(overlayId));
+  const closeOverlay = useLatestCallback(onClose);
+
+  useEffect(() => registerOverlay(overlayId), [overlayId]);
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      closeOverlay();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [closeOverlay]);
+
+  return (
+    <Portal>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={label}
+        aria-hidden={isCovered}
+        onAccessibilityEscape={onClose}
+        style={StyleSheet.absoluteFill}
+      >
+        {children}
+      </View>
+    </Portal>
+  );
+}
+
+function ScreenOverlay(props: OverlayProps): ReactNode {
+  return useIsFocused() && <OverlayLayer {...props} />;
+}
+
+/** Covers the whole app while its screen is focused. Android's back button closes it. */
+export function Overlay(props: OverlayProps): ReactNode {
+  const isInsideScreen = useContext(NavigationContext) !== undefined;
+  return isInsideScreen ? <ScreenOverlay {...props} /> : <OverlayLayer {...props} />;
+}
+
+/** Renders overlays above `children`. Their content can use the contexts above this host, but no navigation hook. */
+export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
+  const hasOverlay = useStore(overlayStore, ({ overlayIds }) => overlayIds.length > 0);
+  return (
+    <Portal.Host>
+      <View aria-hidden={hasOverlay} collapsable={false} style={layout.fill}>
+        {children}
+      </View>
+    </Portal.Host>
+  );
+}

@@ -1,0 +1,88 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { layout } from '@/constants/layout';
+import { RADIUS, SIZE, SPACING } from '@/constants/theme';
+import { useTheme } from '@/contexts/theme-context';
+import { ColorDot } from './chip';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  description?: string;
+  colorHex?: string;
+}
+
+interface SegmentedControlProps<Value> {
+  label: string;
+  options: readonly Option<Value>[];
+  value: NoInfer<Value> | null;
+  onChange(value: NoInfer<Value>): void;
+  /** What happens to options that do not fit on one line. */
+  overflow?: 'scroll' | 'wrap';
+}
+
+/** One choice among a few: tabs, filters, and quick choices in forms. */
+export function SegmentedControl<const Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  overflow = 'scroll',
+}: SegmentedControlProps<Value>): ReactNode {
+  const { colors } = useTheme();
+  const segments = (
+    <View role="radiogroup" aria-label={label} style={[styles.group, overflow === 'wrap' && layout.wrap]}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        const colorStyle = isSelected
+          ? { backgroundColor: colors.accentSurface, borderColor: colors.accent }
+          : { backgroundColor: colors.row, borderColor: colors.border };
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            label={option.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[layout.centered, styles.segment, colorStyle]}
+          >
+            {option.colorHex ? <ColorDot colorHex={option.colorHex} size={10} /> : null}
+            <Text variant="label" color={isSelected ? 'accent' : 'muted'}>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+
+  if (overflow === 'wrap') return <View>{segments}</View>;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroll}
+      contentContainerStyle={styles.group}
+    >
+      {segments}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroll: { flexGrow: 0, flexShrink: 0 },
+  group: { flexDirection: 'row', flexGrow: 1, gap: SPACING.tight },
+  segment: {
+    flexDirection: 'row',
+    flexGrow: 1,
+    gap: 6,
+    minHeight: SIZE.touchTarget,
+    minWidth: 56,
+    paddingHorizontal: SPACING.gap,
+    borderRadius: RADIUS.input,
+    borderWidth: 1,
+  },
+});

@@ -1,0 +1,82 @@
+import { Children, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { RADIUS, SPACING } from '@/constants/theme';
+import { useTheme } from '@/contexts/theme-context';
+import { useContainerWidth } from '@/hooks/ui/use-container-width';
+import { CountBadge } from './count-badge';
+import { type IconName, IconTile } from './icon';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+const MIN_TILE_WIDTH = 116;
+const MAX_COLUMN_COUNT = 4;
+const HALF_GAP = 5;
+
+interface TileProps {
+  icon: IconName;
+  label: string;
+  badgeCount?: number;
+  onPress(): void;
+}
+
+export function Tile({ icon, label, badgeCount = 0, onPress }: TileProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <Touchable
+      label={badgeCount > 0 ? t('common.withBadge', { label, count: badgeCount }) : label}
+      onPress={onPress}
+      style={[styles.tile, { backgroundColor: colors.row, borderColor: colors.border }]}
+    >
+      <View>
+        <IconTile name={icon} />
+        <CountBadge count={badgeCount} />
+      </View>
+      <Text variant="label" isCentered style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** Has fewer columns on a narrow screen and with large text. */
+export function TileGrid({
+  children,
+  minTileWidth = MIN_TILE_WIDTH,
+}: {
+  children: ReactNode;
+  minTileWidth?: number;
+}): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const { width, onLayout } = useContainerWidth();
+  const tileCount = Children.toArray(children).length;
+  const columnCount = Math.max(
+    1,
+    Math.min(MAX_COLUMN_COUNT, tileCount, Math.floor(width / (minTileWidth * fontScale))),
+  );
+  return (
+    <View onLayout={onLayout} style={styles.grid}>
+      {Children.map(
+        children,
+        (tile) =>
+          tile && <View style={[styles.cell, { width: `${Math.floor(10_000 / columnCount) / 100}%` }]}>{tile}</View>,
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -HALF_GAP },
+  cell: { padding: HALF_GAP },
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: SPACING.tight,
+    paddingHorizontal: 2,
+    paddingVertical: 14,
+    borderRadius: RADIUS.row,
+    borderWidth: 1,
+  },
+  label: { fontSize: 13, letterSpacing: -0.2 },
+});

@@ -1,0 +1,63 @@
+import { useEffect, useMemo, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
+import { useAppStores } from '@/contexts/stores-context';
+import type { Observer } from '@/services/database/database';
+import type { Unsubscribe } from '@/utils/emitter';
+import type { Loadable } from '@/utils/loadable';
+import { useIsOnline } from './use-is-online';
+
+const SERVER_TIMEOUT_MS = 10_000;
+
+type Update<T> = { key: string } & (
+  { type: 'error' } | { type: 'value'; data: T; isFromCache: boolean; isConfirmed: boolean }
+);
+
+function isEmpty(data: unknown): boolean {
+  return data === null || (Array.isArray(data) && data.length === 0);
+}
+
+/** Subscribes again whenever `subscriptionKey` changes. */
+export function useSubscription<T>(
+  subscriptionKey: string,
+  subscribe: (observer: Observer<T>) => Unsubscribe,
+): Loadable<T> {
+  const { connection } = useAppStores();
+  const isOnline = useIsOnline();
+  const [attemptCount, setAttemptCount] = useState(0);
+  const [latestUpdate, setLatestUpdate] = useState<Update<T> | null>(null);
+  const [timedOutKey, setTimedOutKey] = useState<string | null>(null);
+  const key = `${attemptCount}:${subscriptionKey}`;
+  const startSubscription = useLatestCallback(subscribe);
+
+  useEffect(() => {
+    let isConfirmed = false;
+    const timer = setTimeout(() => setTimedOutKey(key), SERVER_TIMEOUT_MS);
+    const unsubscribe = startSubscription({
+      onValue(data, isFromCache) {
+        isConfirmed ||= !isFromCache;
+        if (isConfirmed) clearTimeout(timer);
+        setLatestUpdate({ key, type: 'value', data, isFromCache, isConfirmed });
+      },
+      onError: () => setLatestUpdate({ key, type: 'error' }),
+    });
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }, [key, startSubscription]);
+
+  const update = latestUpdate?.key === key ? latestUpdate : null;
+  const isWaiting = isOnline && timedOutKey !== key;
+
+  return useMemo(() => {
+    const retrySubscription = (): void => {
+      setAttemptCount((count) => count + 1);
+      void connection.reconnect();
+    };
+    if (update?.type === 'error') return { status: 'error', retry: retrySubscription };
+    // An empty cache says nothing about the server, so it must not look like an empty list.
+    if (update && (update.isConfirmed || !isEmpty(update.data)))
+      return { status: 'ready', data: update.data, isFromCache: update.isFromCache };
+    return isWaiting ? { status: 'loading' } : { status: 'offline', retry: retrySubscription };
+  }, [update, isWaiting, connection]);
+}

@@ -1,0 +1,60 @@
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useGateStore } from '@/contexts/stores-context';
+import type { Refusal } from '@/domain/commands/result';
+import type { GateAction, GateActionType } from '@/domain/gate/operation';
+import { showToast } from '@/stores/toast-store';
+import { playHaptic } from '@/utils/haptics';
+
+export type GateActionState =
+  | { status: 'idle' }
+  | { status: 'pending' | 'unconfirmed'; actionType: GateActionType }
+  | { status: 'refused'; refusal: Refusal };
+
+export interface GateActionControl {
+  state: GateActionState;
+  /** The action that is waiting for its outcome. */
+  pendingType: GateActionType | null;
+  /**
+   * Shows `successMessage` when the action is accepted. Resolves true only if the component is then still mounted,
+   * so that a late answer cannot close the next person's card.
+   */
+  submitAction(action: GateAction, successMessage: string): Promise<boolean>;
+}
+
+export function useGateAction(): GateActionControl {
+  const { t } = useTranslation();
+  const gateStore = useGateStore();
+  const [state, setState] = useState<GateActionState>({ status: 'idle' });
+  const isSubmitting = useRef(false);
+  const isMounted = useRef(false);
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
+
+  async function submitAction(action: GateAction, successMessage: string): Promise<boolean> {
+    if (isSubmitting.current) return false;
+    isSubmitting.current = true;
+    setState({ status: 'pending', actionType: action.type });
+
+    const firstOutcome = await gateStore.submitAction(action);
+    if (firstOutcome.status === 'unconfirmed') setState({ status: 'unconfirmed', actionType: action.type });
+    const outcome = firstOutcome.status === 'unconfirmed' ? await firstOutcome.finalOutcome : firstOutcome;
+    isSubmitting.current = false;
+
+    if (outcome.status === 'refused') {
+      playHaptic('danger');
+      setState(outcome);
+      return false;
+    }
+    showToast(outcome.status === 'acceptedOffline' ? t('gate.toSync', { message: successMessage }) : successMessage);
+    setState({ status: 'idle' });
+    return isMounted.current;
+  }
+
+  return { state, pendingType: 'actionType' in state ? state.actionType : null, submitAction };
+}

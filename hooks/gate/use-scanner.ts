@@ -1,0 +1,50 @@
+import { useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useServices } from '@/contexts/services-context';
+import { useAppStores, useGateStore } from '@/contexts/stores-context';
+import type { Refusal } from '@/domain/commands/result';
+import type { Proof } from '@/domain/gate/operation';
+import type { Scan } from '@/domain/gate/scan-card';
+import { useQrPublicKey } from '@/hooks/account/use-qr-public-key';
+import { resolveScan } from '@/stores/gate/resolve-scan';
+
+export type ScannerState =
+  { status: 'idle' | 'resolving' } | { status: 'identified'; scan: Scan } | { status: 'refused'; refusal: Refusal };
+
+export interface Scanner {
+  state: ScannerState;
+  /** Ignored until `resetScanner`, once a result is open. */
+  presentProof(proof: Proof): Promise<void>;
+  resetScanner(): void;
+}
+
+export function useScanner(): Scanner {
+  const { api, clock } = useServices();
+  const { connection } = useAppStores();
+  const gateStore = useGateStore();
+  const qrPublicKey = useQrPublicKey();
+  const [state, setState] = useState<ScannerState>({ status: 'idle' });
+  // A ref, because several camera frames arrive before the next render.
+  const isBusy = useRef(false);
+
+  async function presentProof(proof: Proof): Promise<void> {
+    if (isBusy.current) return;
+    isBusy.current = true;
+    Keyboard.dismiss();
+    setState({ status: 'resolving' });
+    const result = await resolveScan(
+      { api, clock, qrPublicKey, records: gateStore.getState().records, isOnline: connection.getState().isOnline },
+      proof,
+    );
+    setState(
+      result.isAccepted ? { status: 'identified', scan: result.output } : { status: 'refused', refusal: result },
+    );
+  }
+
+  function resetScanner(): void {
+    isBusy.current = false;
+    setState({ status: 'idle' });
+  }
+
+  return { state, presentProof, resetScanner };
+}

@@ -1,0 +1,41 @@
+import type { AccountReason } from '@/domain/account/reasons';
+
+export const account = {
+  tagline: 'Every child home with the right person',
+  email: 'E-mail',
+  password: 'Password',
+  signIn: 'Sign in',
+  slowRequest: 'This is taking longer than usual. You can keep waiting or try again.',
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out of this phone?',
+    message:
+      'Your credential and the saved photos are removed from this phone. You need a connection to sign in again.',
+    unsentScans_one: '{{count}} scan has not been sent. It stays on this phone until gate staff sign in again.',
+    unsentScans_other: '{{count}} scans have not been sent. They stay on this phone until gate staff sign in again.',
+    gateOffline: 'This gate is offline. No one can scan with this phone until the connection returns.',
+  },
+  status: {
+    pending: {
+      title: 'Waiting for confirmation',
+      message: 'The master relative of your family has to confirm you first.',
+    },
+    suspended: { title: 'Your access is paused', message: 'Contact the school office to find out more.' },
+    expired: { title: 'Your access has ended', message: 'Ask the school office if you need more time.' },
+    deleted: {
+      title: 'This account was removed',
+      message: 'Contact your family or the school office if you did not expect this.',
+    },
+  },
+  settings: {
+    theme: 'Appearance',
+    themes: { system: 'System', light: 'Light', dark: 'Dark' },
+    language: 'Language',
+    languages: { system: 'System', en: 'English', es: 'Español' },
+  },
+};
+
+export const accountReasons: Record<AccountReason, string> = {
+  wrongPassword: 'Wrong e-mail or password. Check both and try again.',
+  accountDisabled: 'This account is turned off. Contact the school office.',
+};

@@ -1,0 +1,23 @@
+import { account, accountReasons } from './account';
+import { carousel } from './carousel';
+import { common, validation, commonReasons } from './common';
+import { credential } from './credential';
+import { gate, gateReasons } from './gate';
+import { home } from './home';
+import { notifications } from './notifications';
+
+export const en = {
+  account,
+  carousel,
+  common,
+  validation,
+  credential,
+  gate,
+  home,
+  notifications,
+  reasons: {
+    ...accountReasons,
+    ...commonReasons,
+    ...gateReasons,
+  },
+};

@@ -1,0 +1,39 @@
+import type * as en from '@/locales/en/account';
+
+export const account: typeof en.account = {
+  tagline: 'Cada niño a casa con la persona correcta',
+  email: 'Correo electrónico',
+  password: 'Contraseña',
+  signIn: 'Iniciar sesión',
+  slowRequest: 'Está tardando más de lo normal. Puedes seguir esperando o reintentar.',
+  signOut: {
+    action: 'Cerrar sesión',
+    title: '¿Cerrar sesión en este teléfono?',
+    message: 'Tu credencial y las fotos guardadas se borran de este teléfono. Necesitas conexión para volver a entrar.',
+    unsentScans_one:
+      'Hay {{count}} registro sin enviar. Se queda en este teléfono hasta que entre alguien del personal de puerta.',
+    unsentScans_other:
+      'Hay {{count}} registros sin enviar. Se quedan en este teléfono hasta que entre alguien del personal de puerta.',
+    gateOffline: 'Esta puerta no tiene conexión. Nadie podrá escanear con este teléfono hasta que vuelva.',
+  },
+  status: {
+    pending: { title: 'Falta tu confirmación', message: 'El familiar titular tiene que confirmarte primero.' },
+    suspended: { title: 'Tu acceso está en pausa', message: 'Comunícate con la escuela para saber más.' },
+    expired: { title: 'Tu acceso terminó', message: 'Si necesitas más tiempo, pídelo en la escuela.' },
+    deleted: {
+      title: 'Esta cuenta se eliminó',
+      message: 'Si no lo esperabas, comunícate con tu familia o con la escuela.',
+    },
+  },
+  settings: {
+    theme: 'Apariencia',
+    themes: { system: 'Sistema', light: 'Clara', dark: 'Oscura' },
+    language: 'Idioma',
+    languages: { system: 'Sistema', en: 'English', es: 'Español' },
+  },
+};
+
+export const accountReasons: typeof en.accountReasons = {
+  wrongPassword: 'El correo o la contraseña no son correctos. Revísalos y vuelve a intentarlo.',
+  accountDisabled: 'Esta cuenta está desactivada. Comunícate con la escuela.',
+};
