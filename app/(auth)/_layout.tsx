@@ -1,0 +1,3 @@
+export { GroupStack as default } from '@/components/root/group-stack';
+
+export const unstable_settings = { anchor: 'sign-in' };

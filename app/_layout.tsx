@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { AccountProvider } from '@/components/root/account-provider';
+import { AppProviders } from '@/components/root/app-providers';
+import { RootStack } from '@/components/root/root-stack';
+import { OverlayHost } from '@/components/ui/overlay';
+import { ToastHost } from '@/components/ui/toast-host';
+
+export default function RootLayout(): ReactNode {
+  return (
+    <AppProviders>
+      <AccountProvider>
+        <OverlayHost>
+          <RootStack />
+        </OverlayHost>
+      </AccountProvider>
+      <ToastHost />
+    </AppProviders>
+  );
+}

@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { WarningChip } from '@/components/ui/chip';
+import { Photo } from '@/components/ui/photo';
+import { Text } from '@/components/ui/text';
+import { layout } from '@/constants/layout';
+import type { CarouselEntry } from '@/domain/carousel/carousel-entry';
+import type { QueueItem } from '@/domain/carousel/queue';
+import { MINUTE_MS } from '@/domain/time/duration';
+import { useGateCollection } from '@/hooks/gate/use-gate-records';
+import { useNow } from '@/hooks/time/use-now';
+import { joinDetails } from '@/utils/format';
+import { IslandChip } from './island-chip';
+
+export function EntryStudent({ entry, position }: QueueItem): ReactNode {
+  const { t } = useTranslation();
+  const island = useGateCollection('islands').get(entry.islandId);
+  const minutes = Math.floor((useNow(MINUTE_MS / 4) - entry.createdAt) / MINUTE_MS);
+  return (
+    <View style={styles.person}>
+      <Text testID="position" variant="heading" isCentered style={styles.position}>
+        {position}
+      </Text>
+      <Photo name={entry.studentName} url={entry.studentPhotoUrl} />
+      <View style={[layout.fill, layout.wrap, styles.studentDetails]}>
+        <View style={styles.studentText}>
+          <Text variant="title">{entry.studentName}</Text>
+          <Text variant="caption" color="muted">
+            {joinDetails(entry.groupName, minutes < 1 ? t('carousel.justAdded') : t('carousel.waiting', { minutes }))}
+          </Text>
+        </View>
+        {island && <IslandChip island={island} />}
+      </View>
+    </View>
+  );
+}
+
+export function EntryReceiver({ entry: { receiverRef, foreign } }: { entry: CarouselEntry }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={[styles.person, styles.receiver]}>
+      <Photo name={receiverRef.name} url={receiverRef.photoUrl} />
+      <View style={styles.receiverText}>
+        <Text variant="label">{receiverRef.name}</Text>
+        {foreign ? (
+          <WarningChip label={t('gate.verdicts.notFamily')} />
+        ) : (
+          <Text variant="caption" color="muted">
+            {t(`common.relationships.${receiverRef.relationship ?? 'other'}`)}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  person: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  position: { minWidth: 22 },
+  studentDetails: { gap: 4 },
+  studentText: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  receiver: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  receiverText: { flex: 1, alignItems: 'flex-start', gap: 2 },
+});

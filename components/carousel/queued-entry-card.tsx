@@ -1,0 +1,95 @@
+import { memo, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GateActionNotice } from '@/components/gate/gate-action-notice';
+import { RestrictionAlert } from '@/components/gate/restriction-alert';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { CheckboxRow } from '@/components/ui/choice-rows';
+import { IconTile } from '@/components/ui/icon';
+import { IconButton } from '@/components/ui/icon-button';
+import { Notice } from '@/components/ui/notice';
+import { layout } from '@/constants/layout';
+import { SPACING } from '@/constants/theme';
+import type { CarouselEntry } from '@/domain/carousel/carousel-entry';
+import type { QueueItem } from '@/domain/carousel/queue';
+import { findById } from '@/domain/directory/directory';
+import { getPeopleToAcknowledge } from '@/domain/restrictions/pickup-restriction';
+import { useGateAction } from '@/hooks/gate/use-gate-action';
+import { useGateCollection } from '@/hooks/gate/use-gate-records';
+import { toggleItem } from '@/utils/selection';
+import { EntryReceiver, EntryStudent } from './entry-people';
+
+interface QueuedEntryCardProps extends QueueItem {
+  onCancel(entry: CarouselEntry): void;
+}
+
+export const QueuedEntryCard = memo(function QueuedEntryCard({
+  entry,
+  position,
+  onCancel,
+}: QueuedEntryCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { id: entryId, studentId, studentName, receiverRef, flag } = entry;
+  const restriction = findById(useGateCollection('pickupRestrictions'), studentId);
+  const { state, pendingType, submitAction } = useGateAction();
+  const [acknowledgedIds, setAcknowledgedIds] = useState<string[]>([]);
+
+  function deliverStudent(): void {
+    void submitAction(
+      { type: 'deliver', entryId, studentId, acknowledgedIds },
+      t('carousel.deliveredTo', { student: studentName, receiver: receiverRef.name }),
+    );
+  }
+
+  return (
+    <Card
+      testID="carousel-entry"
+      borderColor={entry.foreign ? 'verdictForeign' : 'border'}
+      style={[styles.card, entry.foreign && styles.foreignCard]}
+    >
+      <EntryStudent entry={entry} position={position} />
+      <RestrictionAlert
+        people={getPeopleToAcknowledge(restriction)}
+        acknowledgedIds={acknowledgedIds}
+        onChange={setAcknowledgedIds}
+      />
+      {flag && (
+        <CheckboxRow
+          leading={<IconTile name="flag" tone="danger" />}
+          title={t('carousel.flag.acknowledge')}
+          subtitle={t('carousel.flag.flaggedBecause', { reason: t(`carousel.flag.reasons.${flag.reason}`) })}
+          isChecked={acknowledgedIds.includes(flag.id)}
+          onChange={() => setAcknowledgedIds(toggleItem(acknowledgedIds, flag.id))}
+        />
+      )}
+      <View style={[layout.wrap, styles.footer]}>
+        <EntryReceiver entry={entry} />
+        <View style={styles.actions}>
+          <IconButton
+            icon="close"
+            label={t('carousel.cancel.open', { name: studentName })}
+            isDisabled={pendingType !== null}
+            onPress={() => onCancel(entry)}
+          />
+          <Button
+            isCompact
+            label={t('carousel.deliver')}
+            accessibilityLabel={t('carousel.deliverStudent', { name: studentName })}
+            isLoading={pendingType !== null}
+            onPress={deliverStudent}
+          />
+        </View>
+      </View>
+      {receiverRef.photoUrl === null && <Notice tone="warning" message={t('gate.card.noPhoto')} />}
+      <GateActionNotice state={state} />
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { gap: 10, padding: SPACING.gap },
+  foreignCard: { borderWidth: 2, padding: SPACING.gap - 1 },
+  footer: { justifyContent: 'flex-end' },
+  actions: { flexDirection: 'row', gap: SPACING.tight },
+});

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Entrance } from '@/components/ui/entrance';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { layout } from '@/constants/layout';
+import { RADIUS, SPACING } from '@/constants/theme';
+import { useTheme } from '@/contexts/theme-context';
+import type { ViewerBoard } from '@/hooks/carousel/use-viewer-board';
+import { formatList } from '@/utils/format';
+
+const MAX_LINE_COUNT = 3;
+
+export function ForeignReceiverBanner({
+  board: { queue, islands },
+  isWide,
+}: {
+  board: ViewerBoard;
+  isWide: boolean;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const foreignEntries = queue.map(({ entry }) => entry).filter((entry) => entry.foreign);
+  const entryByAuthorizationId = new Map(foreignEntries.map((entry) => [entry.receiverRef.authorizationId, entry]));
+  if (entryByAuthorizationId.size === 0) return null;
+
+  const lines = Array.from(entryByAuthorizationId.values(), ({ receiverRef, islandId }) => {
+    const studentNames = foreignEntries
+      .filter((entry) => entry.receiverRef.authorizationId === receiverRef.authorizationId)
+      .map((entry) => entry.studentName);
+    return t('carousel.viewer.foreignBanner', {
+      receiver: receiverRef.name,
+      students: formatList(studentNames, t),
+      island: islands.find(({ id }) => id === islandId)?.name,
+    });
+  });
+  const overflowLines =
+    lines.length > MAX_LINE_COUNT ? [t('carousel.viewer.moreForeign', { count: lines.length - MAX_LINE_COUNT })] : [];
+
+  return (
+    <Entrance
+      role="alert"
+      aria-live="polite"
+      offsetY={-8}
+      style={[layout.row, styles.banner, { backgroundColor: colors.verdictForeign }]}
+    >
+      <Icon name="warning" size={26} color="navy" />
+      <Text variant={isWide ? 'header' : 'label'} color="navy" style={layout.fill}>
+        {[...lines.slice(0, MAX_LINE_COUNT), ...overflowLines].join('\n')}
+      </Text>
+    </Entrance>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: SPACING.gutter, paddingVertical: 14, borderRadius: RADIUS.row },
+});

@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { GateActionNotice } from '@/components/gate/gate-action-notice';
+import { Button, type ButtonProps } from '@/components/ui/button';
+import { layout } from '@/constants/layout';
+import { createEnqueueAction, createEntryAction, createExitAction } from '@/domain/gate/card-actions';
+import type { GateActionOf } from '@/domain/gate/operation';
+import { getSubjectProfile } from '@/domain/gate/subject';
+import { getFirstName } from '@/domain/text/names';
+import { useIsOnline } from '@/hooks/data/use-is-online';
+import type { GateActionControl } from '@/hooks/gate/use-gate-action';
+import type { ScanCardModel } from '@/hooks/gate/use-scan-card';
+import { formatList } from '@/utils/format';
+import { IslandSelector } from './island-selector';
+
+interface CardActionsProps {
+  card: ScanCardModel;
+  control: GateActionControl;
+  onAccepted(): void;
+}
+
+export function CardActions({ card, control, onAccepted }: CardActionsProps): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { scan, selectedStudents, acknowledgedIds, island } = card;
+  const selection = { identification: scan.identification, selectedStudents, acknowledgedIds };
+  const canEnqueue = island !== null && scan.subject.type !== 'student' && selectedStudents.length > 0;
+
+  function getButtonProps(action: GateActionOf<'entry' | 'exit' | 'enqueue'>): ButtonProps {
+    const studentNames = selectedStudents
+      .filter(({ student }) => action.studentIds.includes(student.id))
+      .map(({ student }) => getFirstName(student.name));
+    const successMessage = t(`gate.accepted.${action.type}`, {
+      names: formatList(studentNames, t) || t('gate.card.adultOnly', { name: getSubjectProfile(scan.subject).name }),
+      island: island?.name,
+    });
+    return {
+      label: t(`gate.actions.${action.type}`),
+      isLoading: control.pendingType === action.type,
+      isDisabled: control.pendingType !== null,
+      onPress: async () => {
+        if (await control.submitAction(action, successMessage)) onAccepted();
+      },
+    };
+  }
+
+  return (
+    <>
+      <GateActionNotice state={control.state} />
+      {canEnqueue && (
+        <View>
+          <IslandSelector island={island} onChange={card.setIslandId} />
+          <Button
+            {...getButtonProps(createEnqueueAction(selection, island.id))}
+            icon="car-outline"
+            variant={isOnline ? 'primary' : 'secondary'}
+          />
+        </View>
+      )}
+      <View style={layout.row}>
+        <Button
+          {...getButtonProps(createEntryAction(selection))}
+          icon="enter-outline"
+          variant="secondary"
+          style={layout.fill}
+        />
+        <Button
+          {...getButtonProps(createExitAction(selection))}
+          icon="exit-outline"
+          variant={canEnqueue && !isOnline ? 'primary' : 'secondary'}
+          style={layout.fill}
+        />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IslandChip } from '@/components/carousel/island-chip';
+import { TextButton } from '@/components/ui/button';
+import { OptionSheet } from '@/components/ui/select-field';
+import { Text } from '@/components/ui/text';
+import { layout } from '@/constants/layout';
+import type { Island } from '@/domain/school/island';
+import { sortByName } from '@/domain/text/search';
+import { useQueue } from '@/hooks/carousel/use-queue';
+import { useGateCollection } from '@/hooks/gate/use-gate-records';
+
+export function IslandSelector({ island, onChange }: { island: Island; onChange(islandId: string): void }): ReactNode {
+  const { t } = useTranslation();
+  const islands = sortByName([...useGateCollection('islands').values()]);
+  const queue = useQueue();
+  const [isOpen, setIsOpen] = useState(false);
+  const countEntries = (islandId: string): number => queue.filter(({ entry }) => entry.islandId === islandId).length;
+  const isShortest = islands.every(({ id }) => countEntries(island.id) <= countEntries(id));
+  const options = islands.map(({ id, name, colorHex }) => ({
+    value: id,
+    label: t('common.islandName', { name }),
+    description: t('gate.card.waitingCount', { count: countEntries(id) }),
+    colorHex,
+  }));
+
+  return (
+    <View style={layout.row}>
+      <Text variant="caption" color="muted" style={layout.fill}>
+        {t(isShortest ? 'gate.card.shortestLine' : 'gate.card.pickupPoint')}
+      </Text>
+      <IslandChip island={island} />
+      <TextButton
+        label={t('common.change')}
+        accessibilityLabel={t('gate.card.changeIsland')}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <OptionSheet
+          title={t('gate.card.changeIsland')}
+          options={options}
+          selectedValues={[island.id]}
+          onSelect={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </View>
+  );
+}

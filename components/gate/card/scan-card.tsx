@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { RestrictionAlert } from '@/components/gate/restriction-alert';
+import { createRefusal } from '@/domain/commands/result';
+import type { Scan } from '@/domain/gate/scan-card';
+import { getSubjectProfile } from '@/domain/gate/subject';
+import { useGateAction } from '@/hooks/gate/use-gate-action';
+import { useScanCard } from '@/hooks/gate/use-scan-card';
+import { CardActions } from './card-actions';
+import { CardStudents } from './card-students';
+import { PersonIdentity } from './person-identity';
+import { RecentReleaseNotice } from './recent-release-notice';
+import { RefusalPanel } from './refusal-panel';
+import { useCardDescription } from './use-card-description';
+import { VerdictPanel } from './verdict-panel';
+
+/** Who was scanned, whom they may collect, and the gate's actions. */
+export function ScanCard({ scan, onClose }: { scan: Scan; onClose(): void }): ReactNode {
+  const card = useScanCard(scan);
+  const control = useGateAction();
+  const { verdict, details } = useCardDescription(card);
+  const { subject } = card.scan;
+  const { name, photoUrl } = getSubjectProfile(subject);
+  if (card.refusalReason) return <RefusalPanel refusal={createRefusal(card.refusalReason)} onClose={onClose} />;
+
+  return (
+    <VerdictPanel
+      verdict={verdict}
+      footer={<CardActions card={card} control={control} onAccepted={onClose} />}
+      onClose={onClose}
+    >
+      <PersonIdentity name={name} photoUrl={photoUrl} details={details} />
+      {control.state.status === 'idle' && (
+        <RecentReleaseNotice students={card.students} scannedAt={scan.identification.scannedAt} />
+      )}
+      <RestrictionAlert
+        people={card.students.flatMap(({ peopleToAcknowledge }) => peopleToAcknowledge)}
+        acknowledgedIds={card.acknowledgedIds}
+        onChange={card.setAcknowledgedIds}
+      />
+      {subject.type !== 'student' && <CardStudents card={card} />}
+    </VerdictPanel>
+  );
+}

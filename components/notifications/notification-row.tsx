@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StatusChip } from '@/components/ui/chip';
+import { IconTile } from '@/components/ui/icon';
+import { Row } from '@/components/ui/row';
+import { Text } from '@/components/ui/text';
+import type { Notification } from '@/domain/notifications/notification';
+import { useFormatters } from '@/hooks/time/use-formatters';
+import { joinDetails } from '@/utils/format';
+import { SUBJECT_TARGETS } from './subjects';
+
+export function NotificationRow({ notification, onPress }: { notification: Notification; onPress(): void }): ReactNode {
+  const { t } = useTranslation();
+  const { title, body, subject, read, at } = notification;
+  const time = useFormatters().formatDateTime(at);
+  return (
+    <Row
+      leading={<IconTile name={SUBJECT_TARGETS[subject.type].icon} tone={read ? 'muted' : 'accent'} />}
+      title={title}
+      trailing={read ? undefined : <StatusChip label={t('notifications.unread')} tone="link" />}
+      touchableProps={{ label: joinDetails(!read && t('notifications.unread'), title, body, time) }}
+      onPress={onPress}
+    >
+      <Text color="secondary">{body}</Text>
+      <Text variant="caption" color="muted">
+        {time}
+      </Text>
+    </Row>
+  );
+}
