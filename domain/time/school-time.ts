@@ -19,7 +19,7 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
   return formatter;
 }
 
-function getLocalDateTime(timestamp: number, timeZone: string): { schoolDay: string; timeOfDay: string } {
+export function getLocalDateTime(timestamp: number, timeZone: string): { schoolDay: string; timeOfDay: string } {
   // The en-US field order is fixed. formatToParts is avoided because its output differs between Hermes platforms.
   const [month, day, year, hour, minute] = getFormatter(timeZone).format(timestamp).match(/\d+/g) ?? [];
   return { schoolDay: `${year}-${month}-${day}`, timeOfDay: `${hour}:${minute}` };

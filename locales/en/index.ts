@@ -4,6 +4,7 @@ import { common, validation, commonReasons } from './common';
 import { credential } from './credential';
 import { gate, gateReasons } from './gate';
 import { home } from './home';
+import { logs } from './logs';
 import { notifications } from './notifications';
 
 export const en = {
@@ -14,6 +15,7 @@ export const en = {
   credential,
   gate,
   home,
+  logs,
   notifications,
   reasons: {
     ...accountReasons,

@@ -5,6 +5,7 @@ import { common, validation, commonReasons } from './common';
 import { credential } from './credential';
 import { gate, gateReasons } from './gate';
 import { home } from './home';
+import { logs } from './logs';
 import { notifications } from './notifications';
 
 export const es: typeof en = {
@@ -15,6 +16,7 @@ export const es: typeof en = {
   credential,
   gate,
   home,
+  logs,
   notifications,
   reasons: {
     ...accountReasons,

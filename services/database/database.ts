@@ -42,6 +42,12 @@ export interface Database {
     schoolId: string | null,
     spec: QuerySpec<T>,
   ): Promise<T[]>;
+  /** Counts on the server without reading the documents. Rejects when offline. */
+  countDocuments<T extends StoredDocument>(
+    collection: Collection<T>,
+    schoolId: string | null,
+    spec: QuerySpec<T>,
+  ): Promise<number>;
   /** Closes or opens the connection. Subscriptions report cached values while it is closed, and resume after. */
   setNetworkEnabled(isEnabled: boolean): Promise<void>;
 }

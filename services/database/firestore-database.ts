@@ -4,6 +4,7 @@ import {
   doc,
   enableNetwork,
   type Firestore,
+  getCountFromServer,
   getDocsFromServer,
   limit,
   onSnapshot,
@@ -119,6 +120,9 @@ export function createFirestoreDatabase(firestore: Firestore): Database {
       const snapshot = await getDocsFromServer(buildQuery(collection, schoolId, spec));
       return snapshot.docs.map((document) => collection.schema.parse(document.data()));
     },
+
+    countDocuments: async (collection, schoolId, spec) =>
+      (await getCountFromServer(buildQuery(collection, schoolId, spec))).data().count,
 
     setNetworkEnabled: (isEnabled) => (isEnabled ? enableNetwork(firestore) : disableNetwork(firestore)),
   };
