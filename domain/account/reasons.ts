@@ -1,1 +1,1 @@
-export type AccountReason = 'wrongPassword' | 'accountDisabled';
+export type AccountReason = 'wrongPassword' | 'accountDisabled' | 'photoAlreadySet';

@@ -1,14 +1,18 @@
 import { z } from 'zod';
+import { accountCommands } from '@/domain/account/commands';
 import { carouselCommands } from '@/domain/carousel/commands';
 import { credentialCommands } from '@/domain/credential/commands';
 import { gateCommands } from '@/domain/gate/commands';
+import { invitationsCommands } from '@/domain/invitations/commands';
 import { notificationsCommands } from '@/domain/notifications/commands';
 import type { CommandDefinition } from './define-command';
 
 const definitions = {
+  ...accountCommands,
   ...carouselCommands,
   ...credentialCommands,
   ...gateCommands,
+  ...invitationsCommands,
   ...notificationsCommands,
 };
 

@@ -1,5 +1,6 @@
 import type { AccountReason } from '@/domain/account/reasons';
 import type { GateReason } from '@/domain/gate/reasons';
+import type { InvitationsReason } from '@/domain/invitations/reasons';
 import type { MediaReason } from '@/domain/media/media';
 
 /** Reasons that any request can have. The client produces the first three from a transport error. */
@@ -13,4 +14,4 @@ export type CommonReason =
   | 'alreadyProcessed'
   | 'rateLimited';
 
-export type ReasonCode = CommonReason | MediaReason | AccountReason | GateReason;
+export type ReasonCode = CommonReason | MediaReason | AccountReason | GateReason | InvitationsReason;

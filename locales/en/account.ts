@@ -27,6 +27,16 @@ export const account = {
       message: 'Contact your family or the school office if you did not expect this.',
     },
   },
+  photo: {
+    title: 'Credential photo',
+    add: 'Add a photo',
+    replace: 'Replace photo',
+    hint: 'Show the whole face, in good light. Once it is saved, only the school office can replace it.',
+    replaceHint: 'Gate staff see the new photo at once. The current one is deleted.',
+    uploading: 'Uploading the photo',
+    save: 'Save photo',
+    saved: 'Photo saved',
+  },
   settings: {
     theme: 'Appearance',
     themes: { system: 'System', light: 'Light', dark: 'Dark' },
@@ -37,5 +47,6 @@ export const account = {
 
 export const accountReasons: Record<AccountReason, string> = {
   wrongPassword: 'Wrong e-mail or password. Check both and try again.',
+  photoAlreadySet: 'There is already a photo on file. Only the school office can replace it.',
   accountDisabled: 'This account is turned off. Contact the school office.',
 };

@@ -4,6 +4,7 @@ import { common, validation, commonReasons } from './common';
 import { credential } from './credential';
 import { gate, gateReasons } from './gate';
 import { home } from './home';
+import { invitationsReasons } from './invitations';
 import { logs } from './logs';
 import { notifications } from './notifications';
 
@@ -21,5 +22,6 @@ export const en = {
     ...accountReasons,
     ...commonReasons,
     ...gateReasons,
+    ...invitationsReasons,
   },
 };

@@ -25,6 +25,16 @@ export const account: typeof en.account = {
       message: 'Si no lo esperabas, comunícate con tu familia o con la escuela.',
     },
   },
+  photo: {
+    title: 'Foto de la credencial',
+    add: 'Agregar foto',
+    replace: 'Cambiar foto',
+    hint: 'Que se vea toda la cara, con buena luz. Una vez guardada, solo la escuela puede cambiarla.',
+    replaceHint: 'El personal de puerta verá la foto nueva de inmediato. La actual se borra.',
+    uploading: 'Subiendo la foto',
+    save: 'Guardar foto',
+    saved: 'Foto guardada',
+  },
   settings: {
     theme: 'Apariencia',
     themes: { system: 'Sistema', light: 'Clara', dark: 'Oscura' },
@@ -35,5 +45,6 @@ export const account: typeof en.account = {
 
 export const accountReasons: typeof en.accountReasons = {
   wrongPassword: 'El correo o la contraseña no son correctos. Revísalos y vuelve a intentarlo.',
+  photoAlreadySet: 'Ya hay una foto guardada. Solo la escuela puede cambiarla.',
   accountDisabled: 'Esta cuenta está desactivada. Comunícate con la escuela.',
 };

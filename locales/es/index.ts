@@ -5,6 +5,7 @@ import { common, validation, commonReasons } from './common';
 import { credential } from './credential';
 import { gate, gateReasons } from './gate';
 import { home } from './home';
+import { invitationsReasons } from './invitations';
 import { logs } from './logs';
 import { notifications } from './notifications';
 
@@ -22,5 +23,6 @@ export const es: typeof en = {
     ...accountReasons,
     ...commonReasons,
     ...gateReasons,
+    ...invitationsReasons,
   },
 };

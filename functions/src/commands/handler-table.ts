@@ -1,13 +1,17 @@
 import type { CommandName } from '@/domain/commands/command-table';
+import { accountHandlers } from '@/functions/src/account/handlers';
 import { carouselHandlers } from '@/functions/src/carousel/handlers';
 import { credentialHandlers } from '@/functions/src/credential/handlers';
 import { gateHandlers } from '@/functions/src/gate/handlers';
+import { invitationsHandlers } from '@/functions/src/invitations/handlers';
 import { notificationsHandlers } from '@/functions/src/notifications/handlers';
 import type { CommandHandler } from './handler';
 
 export const HANDLERS: { [Name in CommandName]: CommandHandler<Name> } = {
+  ...accountHandlers,
   ...carouselHandlers,
   ...credentialHandlers,
   ...gateHandlers,
+  ...invitationsHandlers,
   ...notificationsHandlers,
 };

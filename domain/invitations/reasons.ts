@@ -1,0 +1,1 @@
+export type InvitationsReason = 'invitationExpired' | 'invitationUsed' | 'tooManyInvitations' | 'invitedFamilyFull';

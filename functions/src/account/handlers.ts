@@ -1,0 +1,3 @@
+import { setPhoto } from './set-photo';
+
+export const accountHandlers = { setPhoto };

@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import { defineCollection } from '@/domain/database/collection';
+import { idSchema } from '@/domain/database/fields';
+import { INVITATION_KEY_LENGTH, INVITATION_RETENTION_MS } from '@/domain/invitations/invitation';
+import { generateDigits } from '@/functions/src/codes/generate-code';
+import type { DocumentStore } from '@/functions/src/database/document-store';
+
+/** Keyed by the invitation key. A signed-out caller names no school, so a key is unique across schools. */
+export const invitationKeysCollection = defineCollection(
+  'invitationKeys',
+  z.object({ id: z.string(), schoolId: idSchema, invitationId: idSchema }),
+  { location: 'root', retentionMs: INVITATION_RETENTION_MS },
+);
+
+export async function reserveInvitationKey(
+  store: DocumentStore,
+  schoolId: string,
+  invitationId: string,
+): Promise<string> {
+  const key = generateDigits(INVITATION_KEY_LENGTH);
+  if (await store.get(invitationKeysCollection, key)) return reserveInvitationKey(store, schoolId, invitationId);
+  store.set(invitationKeysCollection, { id: key, schoolId, invitationId });
+  return key;
+}

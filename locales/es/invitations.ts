@@ -1,0 +1,8 @@
+import type * as en from '@/locales/en/invitations';
+
+export const invitationsReasons: typeof en.invitationsReasons = {
+  invitationExpired: 'La invitación venció. Pide una clave nueva a quien te invitó.',
+  invitationUsed: 'Esta clave ya se usó. Cada clave sirve para una sola persona.',
+  tooManyInvitations: 'Ya tienes {{limit}} invitaciones abiertas. Cancela una para crear otra.',
+  invitedFamilyFull: 'Esta familia ya tiene {{limit}} personas. Hay que quitar a alguien para que se una otra.',
+};
