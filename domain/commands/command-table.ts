@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { accountCommands } from '@/domain/account/commands';
 import { carouselCommands } from '@/domain/carousel/commands';
 import { credentialCommands } from '@/domain/credential/commands';
+import { exitValidationsCommands } from '@/domain/exit-validations/commands';
 import { gateCommands } from '@/domain/gate/commands';
 import { invitationsCommands } from '@/domain/invitations/commands';
 import { notificationsCommands } from '@/domain/notifications/commands';
@@ -11,6 +12,7 @@ const definitions = {
   ...accountCommands,
   ...carouselCommands,
   ...credentialCommands,
+  ...exitValidationsCommands,
   ...gateCommands,
   ...invitationsCommands,
   ...notificationsCommands,

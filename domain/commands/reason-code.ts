@@ -1,4 +1,5 @@
 import type { AccountReason } from '@/domain/account/reasons';
+import type { ExitValidationReason } from '@/domain/exit-validations/reasons';
 import type { GateReason } from '@/domain/gate/reasons';
 import type { InvitationsReason } from '@/domain/invitations/reasons';
 import type { MediaReason } from '@/domain/media/media';
@@ -14,4 +15,5 @@ export type CommonReason =
   | 'alreadyProcessed'
   | 'rateLimited';
 
-export type ReasonCode = CommonReason | MediaReason | AccountReason | GateReason | InvitationsReason;
+export type ReasonCode =
+  CommonReason | MediaReason | AccountReason | ExitValidationReason | GateReason | InvitationsReason;

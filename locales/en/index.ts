@@ -2,6 +2,7 @@ import { account, accountReasons } from './account';
 import { carousel } from './carousel';
 import { common, validation, commonReasons } from './common';
 import { credential } from './credential';
+import { exitValidations, exitValidationsReasons } from './exit-validations';
 import { gate, gateReasons } from './gate';
 import { home } from './home';
 import { invitationsReasons } from './invitations';
@@ -14,6 +15,7 @@ export const en = {
   common,
   validation,
   credential,
+  exitValidations,
   gate,
   home,
   logs,
@@ -21,6 +23,7 @@ export const en = {
   reasons: {
     ...accountReasons,
     ...commonReasons,
+    ...exitValidationsReasons,
     ...gateReasons,
     ...invitationsReasons,
   },

@@ -3,6 +3,7 @@ import { account, accountReasons } from './account';
 import { carousel } from './carousel';
 import { common, validation, commonReasons } from './common';
 import { credential } from './credential';
+import { exitValidations, exitValidationsReasons } from './exit-validations';
 import { gate, gateReasons } from './gate';
 import { home } from './home';
 import { invitationsReasons } from './invitations';
@@ -15,6 +16,7 @@ export const es: typeof en = {
   common,
   validation,
   credential,
+  exitValidations,
   gate,
   home,
   logs,
@@ -22,6 +24,7 @@ export const es: typeof en = {
   reasons: {
     ...accountReasons,
     ...commonReasons,
+    ...exitValidationsReasons,
     ...gateReasons,
     ...invitationsReasons,
   },

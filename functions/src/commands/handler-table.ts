@@ -2,6 +2,7 @@ import type { CommandName } from '@/domain/commands/command-table';
 import { accountHandlers } from '@/functions/src/account/handlers';
 import { carouselHandlers } from '@/functions/src/carousel/handlers';
 import { credentialHandlers } from '@/functions/src/credential/handlers';
+import { exitValidationsHandlers } from '@/functions/src/exit-validations/handlers';
 import { gateHandlers } from '@/functions/src/gate/handlers';
 import { invitationsHandlers } from '@/functions/src/invitations/handlers';
 import { notificationsHandlers } from '@/functions/src/notifications/handlers';
@@ -11,6 +12,7 @@ export const HANDLERS: { [Name in CommandName]: CommandHandler<Name> } = {
   ...accountHandlers,
   ...carouselHandlers,
   ...credentialHandlers,
+  ...exitValidationsHandlers,
   ...gateHandlers,
   ...invitationsHandlers,
   ...notificationsHandlers,

@@ -1,0 +1,1 @@
+export type ExitValidationReason = 'validationAnswered' | 'validationEnded' | 'validationNotNeeded';
