@@ -6,6 +6,7 @@ import { exitValidationsCommands } from '@/domain/exit-validations/commands';
 import { gateCommands } from '@/domain/gate/commands';
 import { invitationsCommands } from '@/domain/invitations/commands';
 import { notificationsCommands } from '@/domain/notifications/commands';
+import { recordsCommands } from '@/domain/records/commands';
 import type { CommandDefinition } from './define-command';
 
 const definitions = {
@@ -16,6 +17,7 @@ const definitions = {
   ...gateCommands,
   ...invitationsCommands,
   ...notificationsCommands,
+  ...recordsCommands,
 };
 
 export type CommandName = keyof typeof definitions;

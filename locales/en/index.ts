@@ -8,6 +8,7 @@ import { home } from './home';
 import { invitationsReasons } from './invitations';
 import { logs } from './logs';
 import { notifications } from './notifications';
+import { records } from './records';
 
 export const en = {
   account,
@@ -20,6 +21,7 @@ export const en = {
   home,
   logs,
   notifications,
+  records,
   reasons: {
     ...accountReasons,
     ...commonReasons,

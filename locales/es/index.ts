@@ -9,6 +9,7 @@ import { home } from './home';
 import { invitationsReasons } from './invitations';
 import { logs } from './logs';
 import { notifications } from './notifications';
+import { records } from './records';
 
 export const es: typeof en = {
   account,
@@ -21,6 +22,7 @@ export const es: typeof en = {
   home,
   logs,
   notifications,
+  records,
   reasons: {
     ...accountReasons,
     ...commonReasons,

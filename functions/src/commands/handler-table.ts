@@ -6,6 +6,7 @@ import { exitValidationsHandlers } from '@/functions/src/exit-validations/handle
 import { gateHandlers } from '@/functions/src/gate/handlers';
 import { invitationsHandlers } from '@/functions/src/invitations/handlers';
 import { notificationsHandlers } from '@/functions/src/notifications/handlers';
+import { recordsHandlers } from '@/functions/src/records/handlers';
 import type { CommandHandler } from './handler';
 
 export const HANDLERS: { [Name in CommandName]: CommandHandler<Name> } = {
@@ -16,4 +17,5 @@ export const HANDLERS: { [Name in CommandName]: CommandHandler<Name> } = {
   ...gateHandlers,
   ...invitationsHandlers,
   ...notificationsHandlers,
+  ...recordsHandlers,
 };

@@ -1,0 +1,36 @@
+export const records = {
+  title: 'Family records',
+  savedAt: 'Last updated: {{date}}',
+  masterOnly: {
+    title: 'Only for the master relative',
+    message: 'Ask the master relative of your family to see or change this information.',
+  },
+  medical: {
+    title: 'Medical record',
+    privacy:
+      'The school office can read this. Staff open a child’s section when they need it, and each time is logged.',
+    accessLogged: 'The school’s activity log shows that you opened this record.',
+    emergencyPhone: 'Emergency phone',
+    emergencyPhoneHint: 'The first number that the school calls.',
+    bloodType: 'Blood type',
+    unknownBloodType: 'Not known',
+    allergies: 'Allergies',
+    allergiesPlaceholder: 'Foods, medicines, insect stings…',
+    conditions: 'Conditions and medication',
+    conditionsPlaceholder: 'What the school should know, and what to do',
+    fieldOfStudent: '{{field}}: {{name}}',
+    noneReported: 'None reported',
+    noSection: 'The family has not filled in this section.',
+    saved: 'Medical record saved',
+  },
+  address: {
+    title: 'Address',
+    home: 'Home address',
+    privacy: 'Only you and the school office can see your address.',
+    street: 'Street and number',
+    city: 'City',
+    zip: 'Postal code',
+    none: 'No address on file',
+    saved: 'Address saved',
+  },
+};

@@ -1,0 +1,36 @@
+export const records = {
+  title: 'Expediente familiar',
+  savedAt: 'Última actualización: {{date}}',
+  masterOnly: {
+    title: 'Solo para el familiar titular',
+    message: 'Pide al familiar titular que consulte o cambie esta información.',
+  },
+  medical: {
+    title: 'Ficha médica',
+    privacy:
+      'La dirección puede leerla. El personal abre la sección de un alumno cuando la necesita, y queda registrado.',
+    accessLogged: 'El registro de actividad de la escuela indica que abriste esta ficha.',
+    emergencyPhone: 'Teléfono de emergencia',
+    emergencyPhoneHint: 'El primer número al que llama la escuela.',
+    bloodType: 'Tipo de sangre',
+    unknownBloodType: 'No se sabe',
+    allergies: 'Alergias',
+    allergiesPlaceholder: 'Alimentos, medicinas, picaduras…',
+    conditions: 'Padecimientos y medicamentos',
+    conditionsPlaceholder: 'Qué debe saber la escuela y qué hacer',
+    fieldOfStudent: '{{field}}: {{name}}',
+    noneReported: 'Nada reportado',
+    noSection: 'La familia no ha llenado esta sección.',
+    saved: 'Ficha médica guardada',
+  },
+  address: {
+    title: 'Domicilio',
+    home: 'Domicilio familiar',
+    privacy: 'Solo tú y la dirección de la escuela pueden ver tu domicilio.',
+    street: 'Calle, número y colonia',
+    city: 'Ciudad',
+    zip: 'Código postal',
+    none: 'Sin domicilio registrado',
+    saved: 'Domicilio guardado',
+  },
+};
