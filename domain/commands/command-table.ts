@@ -3,6 +3,7 @@ import { accountCommands } from '@/domain/account/commands';
 import { carouselCommands } from '@/domain/carousel/commands';
 import { credentialCommands } from '@/domain/credential/commands';
 import { exitValidationsCommands } from '@/domain/exit-validations/commands';
+import { familyCommands } from '@/domain/family/commands';
 import { gateCommands } from '@/domain/gate/commands';
 import { invitationsCommands } from '@/domain/invitations/commands';
 import { notificationsCommands } from '@/domain/notifications/commands';
@@ -14,6 +15,7 @@ const definitions = {
   ...carouselCommands,
   ...credentialCommands,
   ...exitValidationsCommands,
+  ...familyCommands,
   ...gateCommands,
   ...invitationsCommands,
   ...notificationsCommands,

@@ -1,5 +1,6 @@
 import type { AccountReason } from '@/domain/account/reasons';
 import type { ExitValidationReason } from '@/domain/exit-validations/reasons';
+import type { FamilyReason } from '@/domain/family/reasons';
 import type { GateReason } from '@/domain/gate/reasons';
 import type { InvitationsReason } from '@/domain/invitations/reasons';
 import type { MediaReason } from '@/domain/media/media';
@@ -16,4 +17,4 @@ export type CommonReason =
   | 'rateLimited';
 
 export type ReasonCode =
-  CommonReason | MediaReason | AccountReason | ExitValidationReason | GateReason | InvitationsReason;
+  CommonReason | MediaReason | AccountReason | ExitValidationReason | FamilyReason | GateReason | InvitationsReason;

@@ -3,6 +3,7 @@ import { carousel } from './carousel';
 import { common, validation, commonReasons } from './common';
 import { credential } from './credential';
 import { exitValidations, exitValidationsReasons } from './exit-validations';
+import { family, familyReasons } from './family';
 import { gate, gateReasons } from './gate';
 import { home } from './home';
 import { invitationsReasons } from './invitations';
@@ -17,6 +18,7 @@ export const en = {
   validation,
   credential,
   exitValidations,
+  family,
   gate,
   home,
   logs,
@@ -26,6 +28,7 @@ export const en = {
     ...accountReasons,
     ...commonReasons,
     ...exitValidationsReasons,
+    ...familyReasons,
     ...gateReasons,
     ...invitationsReasons,
   },

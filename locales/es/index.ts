@@ -4,6 +4,7 @@ import { carousel } from './carousel';
 import { common, validation, commonReasons } from './common';
 import { credential } from './credential';
 import { exitValidations, exitValidationsReasons } from './exit-validations';
+import { family, familyReasons } from './family';
 import { gate, gateReasons } from './gate';
 import { home } from './home';
 import { invitationsReasons } from './invitations';
@@ -18,6 +19,7 @@ export const es: typeof en = {
   validation,
   credential,
   exitValidations,
+  family,
   gate,
   home,
   logs,
@@ -27,6 +29,7 @@ export const es: typeof en = {
     ...accountReasons,
     ...commonReasons,
     ...exitValidationsReasons,
+    ...familyReasons,
     ...gateReasons,
     ...invitationsReasons,
   },

@@ -3,6 +3,7 @@ import { accountHandlers } from '@/functions/src/account/handlers';
 import { carouselHandlers } from '@/functions/src/carousel/handlers';
 import { credentialHandlers } from '@/functions/src/credential/handlers';
 import { exitValidationsHandlers } from '@/functions/src/exit-validations/handlers';
+import { familyHandlers } from '@/functions/src/family/handlers';
 import { gateHandlers } from '@/functions/src/gate/handlers';
 import { invitationsHandlers } from '@/functions/src/invitations/handlers';
 import { notificationsHandlers } from '@/functions/src/notifications/handlers';
@@ -14,6 +15,7 @@ export const HANDLERS: { [Name in CommandName]: CommandHandler<Name> } = {
   ...carouselHandlers,
   ...credentialHandlers,
   ...exitValidationsHandlers,
+  ...familyHandlers,
   ...gateHandlers,
   ...invitationsHandlers,
   ...notificationsHandlers,

@@ -1,0 +1,58 @@
+import { setStringAsync } from 'expo-clipboard';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { CodeText } from '@/components/ui/code-text';
+import { Text } from '@/components/ui/text';
+import { layout } from '@/constants/layout';
+import { useServices } from '@/contexts/services-context';
+import { useFormatters } from '@/hooks/time/use-formatters';
+import { showToast } from '@/stores/toast-store';
+
+interface SecretCodeCardProps {
+  label: string;
+  code: string;
+  expiresAt: number;
+  /** The text that Share sends. */
+  message: string;
+}
+
+/** A single-use code with its expiry, to copy or share. */
+export function SecretCodeCard({ label, code, expiresAt, message }: SecretCodeCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { sharing } = useServices();
+  const { formatDateTime } = useFormatters();
+
+  async function copyCode(): Promise<void> {
+    if (await setStringAsync(code)) showToast(t('common.copied'));
+  }
+
+  function shareMessage(): void {
+    sharing.shareText(message).catch(() => showToast(t('family.shareFailed'), 'danger'));
+  }
+
+  return (
+    <Card borderColor="accent">
+      <Text variant="section" color="muted" isCentered>
+        {label}
+      </Text>
+      <CodeText code={code} />
+      <Text color="secondary" isCentered>
+        {t('family.codeExpiry', { date: formatDateTime(expiresAt) })}
+      </Text>
+      <View style={layout.row}>
+        <Button
+          isCompact
+          variant="secondary"
+          icon="copy-outline"
+          label={t('common.copy')}
+          onPress={copyCode}
+          style={layout.fill}
+        />
+        <Button isCompact icon="share-outline" label={t('common.share')} onPress={shareMessage} style={layout.fill} />
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,8 @@
+export type FamilyReason =
+  | 'masterNotDeletable'
+  | 'relativeNotPending'
+  | 'relativePhotoChanged'
+  | 'successorNotEligible'
+  | 'linkCodeInvalid'
+  | 'studentAlreadyLinked'
+  | 'linkedStudentLimitReached';

@@ -1,0 +1,96 @@
+import type { FamilyReason } from '@/domain/family/reasons';
+
+export const family = {
+  title: 'Family network',
+  relatives: 'Relatives',
+  students: 'Students',
+  you: 'you',
+  master: 'Master',
+  statuses: { pending: 'To confirm', suspended: 'Not active' },
+  codeExpiry: 'Works once · expires {{date}}',
+  shareFailed: 'Sharing did not open. Try again.',
+  relative: {
+    notifications: 'Notifications',
+    notificationsFor: 'Notifications for {{name}}',
+    notificationsHint: 'Entries, exits and school notices',
+    notificationsOn: 'Notifications are on for {{name}}',
+    notificationsOff: 'Notifications are off for {{name}}',
+    lockedFields: 'Only the school can change their name, photo and ID.',
+    delete: 'Delete relative',
+    deleteTitle: 'Delete {{name}}?',
+    deleteMessage:
+      '{{name}} can no longer collect your students or open your family’s information. Their credential and tag stop working, and the codes they created are revoked.',
+    deleted: '{{name}} was deleted',
+  },
+  pending: {
+    title: '{{name}} used your key',
+    checkPhoto: 'Check the photo before they can collect',
+    noPhoto: 'You can confirm once they add their photo',
+    confirm: 'Confirm',
+    confirmTitle: 'Is this {{name}}?',
+    confirmMessage: 'The gate will hand your students to the person in this photo. Confirm only if you know them.',
+    confirmAction: 'Yes, let them collect',
+    confirmed: '{{name}} can now collect',
+    decline: 'Decline',
+    declineTitle: 'Decline {{name}}?',
+    declineMessage: '{{name}} will not join your family. They would need a new key to ask again.',
+    declineAction: 'Decline request',
+    declined: '{{name}} was declined',
+  },
+  invite: {
+    action: 'Invite',
+    title: 'Invite a relative',
+    rowHint: 'A partner, a grandparent, anyone who collects often',
+    heading: 'Add someone who collects often',
+    introduction: 'They get their own credential. For a single pickup, use a temporary authorization.',
+    keyLabel: 'Invitation key',
+    create: 'Create a key',
+    createAnother: 'Create a key for someone else',
+    message:
+      'Join our family on Bellgate to collect at {{school}}. Open the app, tap “I have an invitation key” and enter {{key}}. The key works once and expires {{date}}.',
+    howItWorks: 'How it works',
+    steps: {
+      share: { title: 'Send the key', message: 'It works for one person, for 24 hours.' },
+      join: { title: 'They join in the app', message: 'They tap “I have an invitation key” and add a photo.' },
+      confirm: { title: 'You confirm them', message: 'Until then, they see nothing and cannot collect.' },
+    },
+  },
+  link: {
+    title: 'Link a student',
+    rowHint: 'With a link code from the school',
+    explanation: 'The school office gives you one code for each student who is not in your family yet.',
+    hint: '8 letters and numbers',
+    submit: 'Link student',
+    done: 'Student linked',
+    askMaster: 'Your family’s master relative can link a student with a code from the school.',
+  },
+  linkCode: {
+    label: 'Link code',
+    issue: 'Issue a link code',
+    create: 'Create the code',
+    explanation:
+      'The family that enters this code can collect {{name}}. Give it only to their master relative, who enters it under “Link a student”.',
+    replaces: 'A new code replaces any earlier one.',
+    shownOnce: 'This code is shown only once.',
+    message:
+      '{{school}}: to add {{name}} to your family in Bellgate, open Family, tap “Link a student” and enter {{code}}.',
+  },
+  student: {
+    title: 'Student',
+    history: 'Entries and exits',
+    historyToday: 'Today’s entries and exits',
+    noPhoto: 'With a photo, gate staff can recognize {{name}}.',
+    emptyHistory: { title: 'No entries or exits yet', message: 'Each one appears here as the gate registers it.' },
+    notFound: { title: 'Student not found', message: 'This student is no longer linked to your family.' },
+  },
+};
+
+export const familyReasons: Record<FamilyReason, string> = {
+  masterNotDeletable: 'The master relative cannot be deleted. Ask the school to give the role to someone else first.',
+  relativeNotPending: 'This person is no longer waiting for your confirmation.',
+  relativePhotoChanged: 'Their photo has changed. Check it again before you confirm.',
+  successorNotEligible: 'The new master must be another active relative of this family.',
+  linkCodeInvalid: 'Code not valid. Check it, or ask the school for a new one.',
+  studentAlreadyLinked: 'This student already belongs to a family.',
+  linkedStudentLimitReached: 'Your family cannot have more students. Ask the school office.',
+};
