@@ -21,6 +21,7 @@ export function createFakeNfcReader(): FakeNfcReader {
   }
 
   return {
+    hasSystemSheet: false,
     finishRead,
     setAvailability,
     isReading: () => resolveRead !== null,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { GATE_ROLES } from '@/domain/account/user';
 import { authorizationSchema } from '@/domain/authorizations/authorization';
 import { defineCommand } from '@/domain/commands/define-command';
-import { idSchema } from '@/domain/database/fields';
+import { idSchema, reasonTextSchema } from '@/domain/database/fields';
 import { proofSchema } from './operation';
 
 export const gateCommands = {
@@ -17,5 +17,10 @@ export const gateCommands = {
     replay: 'recompute',
     input: z.object({ userId: idSchema }),
     output: z.array(authorizationSchema),
+  }),
+  resolveConflict: defineCommand({
+    roles: ['admin'],
+    input: z.object({ conflictId: idSchema, note: reasonTextSchema }),
+    output: z.null(),
   }),
 };

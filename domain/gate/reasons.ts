@@ -28,4 +28,6 @@ export type GateReason =
   | 'offlineValidationRequired'
   | 'offlineCarousel'
   | 'storageFull'
-  | 'directoryMissing';
+  | 'directoryMissing'
+  | 'studentCardRequired'
+  | 'conflictAlreadyResolved';
