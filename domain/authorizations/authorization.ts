@@ -34,3 +34,8 @@ export function getAuthorizationStatus(authorization: Authorization, now: number
   if (authorization.studentIds.every((studentId) => authorization.usedStudentIds.includes(studentId))) return 'used';
   return authorization.validTo <= now ? 'expired' : 'active';
 }
+
+/** Includes an expired authorization, because an entry that was queued before `validTo` is still delivered. */
+export function isRevocable(authorization: Authorization, now: number): boolean {
+  return ['active', 'expired'].includes(getAuthorizationStatus(authorization, now));
+}

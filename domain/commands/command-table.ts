@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { accountCommands } from '@/domain/account/commands';
+import { authorizationsCommands } from '@/domain/authorizations/commands';
 import { carouselCommands } from '@/domain/carousel/commands';
 import { credentialCommands } from '@/domain/credential/commands';
 import { exitValidationsCommands } from '@/domain/exit-validations/commands';
@@ -7,11 +8,13 @@ import { familyCommands } from '@/domain/family/commands';
 import { gateCommands } from '@/domain/gate/commands';
 import { invitationsCommands } from '@/domain/invitations/commands';
 import { notificationsCommands } from '@/domain/notifications/commands';
+import { pickupRequestsCommands } from '@/domain/pickup-requests/commands';
 import { recordsCommands } from '@/domain/records/commands';
 import type { CommandDefinition } from './define-command';
 
 const definitions = {
   ...accountCommands,
+  ...authorizationsCommands,
   ...carouselCommands,
   ...credentialCommands,
   ...exitValidationsCommands,
@@ -19,6 +22,7 @@ const definitions = {
   ...gateCommands,
   ...invitationsCommands,
   ...notificationsCommands,
+  ...pickupRequestsCommands,
   ...recordsCommands,
 };
 

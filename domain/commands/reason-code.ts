@@ -1,8 +1,10 @@
 import type { AccountReason } from '@/domain/account/reasons';
+import type { AuthorizationsReason } from '@/domain/authorizations/reasons';
 import type { ExitValidationReason } from '@/domain/exit-validations/reasons';
 import type { FamilyReason } from '@/domain/family/reasons';
 import type { GateReason } from '@/domain/gate/reasons';
 import type { InvitationsReason } from '@/domain/invitations/reasons';
+import type { PickupRequestsReason } from '@/domain/pickup-requests/reasons';
 import type { MediaReason } from '@/domain/media/media';
 
 /** Reasons that any request can have. The client produces the first three from a transport error. */
@@ -17,4 +19,12 @@ export type CommonReason =
   | 'rateLimited';
 
 export type ReasonCode =
-  CommonReason | MediaReason | AccountReason | ExitValidationReason | FamilyReason | GateReason | InvitationsReason;
+  | CommonReason
+  | MediaReason
+  | AccountReason
+  | AuthorizationsReason
+  | ExitValidationReason
+  | FamilyReason
+  | GateReason
+  | InvitationsReason
+  | PickupRequestsReason;

@@ -15,3 +15,10 @@ export const familySchema = z.object({
 });
 export type Family = z.infer<typeof familySchema>;
 export const familiesCollection = defineCollection('families', familySchema);
+
+/** The students of one family that a pickup request or an authorization covers. */
+export const studentSelectionSchema = z
+  .array(idSchema)
+  .min(1, 'chooseOne')
+  .max(MAX_FAMILY_STUDENT_COUNT, 'tooMany')
+  .transform((studentIds) => [...new Set(studentIds)]);

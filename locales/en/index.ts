@@ -1,4 +1,5 @@
 import { account, accountReasons } from './account';
+import { authorizations, authorizationsReasons } from './authorizations';
 import { carousel } from './carousel';
 import { common, validation, commonReasons } from './common';
 import { credential } from './credential';
@@ -9,10 +10,12 @@ import { home } from './home';
 import { invitationsReasons } from './invitations';
 import { logs } from './logs';
 import { notifications } from './notifications';
+import { pickupRequests, pickupRequestsReasons } from './pickup-requests';
 import { records } from './records';
 
 export const en = {
   account,
+  authorizations,
   carousel,
   common,
   validation,
@@ -23,13 +26,16 @@ export const en = {
   home,
   logs,
   notifications,
+  pickupRequests,
   records,
   reasons: {
     ...accountReasons,
+    ...authorizationsReasons,
     ...commonReasons,
     ...exitValidationsReasons,
     ...familyReasons,
     ...gateReasons,
     ...invitationsReasons,
+    ...pickupRequestsReasons,
   },
 };

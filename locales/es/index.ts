@@ -1,5 +1,6 @@
 import type { en } from '@/locales/en';
 import { account, accountReasons } from './account';
+import { authorizations, authorizationsReasons } from './authorizations';
 import { carousel } from './carousel';
 import { common, validation, commonReasons } from './common';
 import { credential } from './credential';
@@ -10,10 +11,12 @@ import { home } from './home';
 import { invitationsReasons } from './invitations';
 import { logs } from './logs';
 import { notifications } from './notifications';
+import { pickupRequests, pickupRequestsReasons } from './pickup-requests';
 import { records } from './records';
 
 export const es: typeof en = {
   account,
+  authorizations,
   carousel,
   common,
   validation,
@@ -24,13 +27,16 @@ export const es: typeof en = {
   home,
   logs,
   notifications,
+  pickupRequests,
   records,
   reasons: {
     ...accountReasons,
+    ...authorizationsReasons,
     ...commonReasons,
     ...exitValidationsReasons,
     ...familyReasons,
     ...gateReasons,
     ...invitationsReasons,
+    ...pickupRequestsReasons,
   },
 };

@@ -1,17 +1,10 @@
 import { usersCollection } from '@/domain/account/user';
-import {
-  type Authorization,
-  authorizationsCollection,
-  getAuthorizationStatus,
-} from '@/domain/authorizations/authorization';
+import { type Authorization, authorizationsCollection, isRevocable } from '@/domain/authorizations/authorization';
 import type { QueryFilter } from '@/domain/database/collection';
 import { getTimestamp } from '@/domain/time/school-time';
 import type { SchoolContext } from '@/functions/src/commands/context';
 
-/**
- * Returns the authorizations that match `filter` and can still release a student.
- * That includes those that expired today, because an entry queued before `validTo` is still delivered.
- */
+/** Returns the revocable authorizations that match `filter` and did not expire before today. */
 export async function loadOpenAuthorizations(
   { store, school, schoolDay, now }: SchoolContext,
   filter: QueryFilter<Authorization>,
@@ -24,9 +17,7 @@ export async function loadOpenAuthorizations(
     authorizationsCollection,
     matches.map(({ id }) => id),
   );
-  return authorizations.filter((authorization) =>
-    ['active', 'expired'].includes(getAuthorizationStatus(authorization, now)),
-  );
+  return authorizations.filter((authorization) => isRevocable(authorization, now));
 }
 
 async function updateForeignPickupUntil(context: SchoolContext, holderUserId: string): Promise<void> {

@@ -1,5 +1,6 @@
 import type { CommandName } from '@/domain/commands/command-table';
 import { accountHandlers } from '@/functions/src/account/handlers';
+import { authorizationsHandlers } from '@/functions/src/authorizations/handlers';
 import { carouselHandlers } from '@/functions/src/carousel/handlers';
 import { credentialHandlers } from '@/functions/src/credential/handlers';
 import { exitValidationsHandlers } from '@/functions/src/exit-validations/handlers';
@@ -7,11 +8,13 @@ import { familyHandlers } from '@/functions/src/family/handlers';
 import { gateHandlers } from '@/functions/src/gate/handlers';
 import { invitationsHandlers } from '@/functions/src/invitations/handlers';
 import { notificationsHandlers } from '@/functions/src/notifications/handlers';
+import { pickupRequestsHandlers } from '@/functions/src/pickup-requests/handlers';
 import { recordsHandlers } from '@/functions/src/records/handlers';
 import type { CommandHandler } from './handler';
 
 export const HANDLERS: { [Name in CommandName]: CommandHandler<Name> } = {
   ...accountHandlers,
+  ...authorizationsHandlers,
   ...carouselHandlers,
   ...credentialHandlers,
   ...exitValidationsHandlers,
@@ -19,5 +22,6 @@ export const HANDLERS: { [Name in CommandName]: CommandHandler<Name> } = {
   ...gateHandlers,
   ...invitationsHandlers,
   ...notificationsHandlers,
+  ...pickupRequestsHandlers,
   ...recordsHandlers,
 };

@@ -1,0 +1,10 @@
+export type AuthorizationsReason =
+  | 'relativeAuthorizationDisabled'
+  | 'studentNotInFamily'
+  | 'validityEnded'
+  | 'validityReversed'
+  | 'validityTooLong'
+  | 'validityTooFarAhead'
+  | 'holderUnknown'
+  | 'holderInFamily'
+  | 'authorizationClosed';

@@ -1,0 +1,29 @@
+import type * as en from '@/locales/en/pickup-requests';
+
+export const pickupRequests: typeof en.pickupRequests = {
+  request: 'Solicitar entrega',
+  students: '¿A quién recoges?',
+  explanation: 'Envíala al llegar a la escuela. El personal revisa tu foto y te indica dónde esperar.',
+  offlineHint: 'Si no hay señal, muestra tu credencial en la puerta.',
+  send: 'Ya llegué',
+  sent: 'La puerta ya sabe que llegaste',
+  steps: { waiting: 'Solicitada', queued: 'En fila', delivered: 'Entregado' },
+  waiting: 'Esperando a la puerta',
+  relativeWaiting: '{{name}} está en la puerta',
+  goToIsland: 'Ve a la {{island}}',
+  sentAt: 'enviada {{time}}',
+  withdraw: 'Retirar solicitud',
+  withdrawn: 'Solicitud retirada',
+  arriving: {
+    title: 'Llegando',
+    enqueue: 'Agregar al carrusel: {{name}}',
+    empty: {
+      title: 'Nadie está llegando',
+      message: 'Los familiares que toquen “Solicitar entrega” aparecerán aquí con su foto.',
+    },
+  },
+};
+
+export const pickupRequestsReasons: typeof en.pickupRequestsReasons = {
+  studentNotAwaitingPickup: '{{name}} ya está en la fila o ya salió.',
+};
