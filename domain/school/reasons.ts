@@ -1,0 +1,13 @@
+export type SchoolReason =
+  | 'groupNameInUse'
+  | 'groupHasStudents'
+  | 'groupHasDocuments'
+  | 'exitTimeInUse'
+  | 'exitScheduleHasStudents'
+  | 'islandNameInUse'
+  | 'islandLimitReached'
+  | 'islandHasQueue'
+  | 'externalIdInUse'
+  | 'familyHasMaxStudents'
+  | 'studentStillOnCampus'
+  | 'studentNotEnrolled';

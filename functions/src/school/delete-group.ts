@@ -1,0 +1,15 @@
+import { createRefusal } from '@/domain/commands/result';
+import { groupsCollection } from '@/domain/school/group';
+import { acceptCommand, type CommandHandler } from '@/functions/src/commands/handler';
+import { detachWithdrawnStudents, findEnrolledStudent } from './records';
+
+export const deleteGroup: CommandHandler<'deleteGroup'> = async ({ store }, { id }) => {
+  const group = await store.get(groupsCollection, id);
+  if (!group) return createRefusal('notFound');
+  const student = await findEnrolledStudent(store, 'groupId', id);
+  if (student) return createRefusal('groupHasStudents', { name: student.name });
+
+  await detachWithdrawnStudents(store, 'groupId', id);
+  store.delete(groupsCollection, id);
+  return acceptCommand(null, { recordId: id, label: group.name });
+};
