@@ -9,7 +9,9 @@ import { gateCommands } from '@/domain/gate/commands';
 import { invitationsCommands } from '@/domain/invitations/commands';
 import { notificationsCommands } from '@/domain/notifications/commands';
 import { pickupRequestsCommands } from '@/domain/pickup-requests/commands';
+import { printingCommands } from '@/domain/printing/commands';
 import { recordsCommands } from '@/domain/records/commands';
+import { schoolCommands } from '@/domain/school/commands';
 import type { CommandDefinition } from './define-command';
 
 const definitions = {
@@ -23,7 +25,9 @@ const definitions = {
   ...invitationsCommands,
   ...notificationsCommands,
   ...pickupRequestsCommands,
+  ...printingCommands,
   ...recordsCommands,
+  ...schoolCommands,
 };
 
 export type CommandName = keyof typeof definitions;

@@ -5,6 +5,8 @@ import type { FamilyReason } from '@/domain/family/reasons';
 import type { GateReason } from '@/domain/gate/reasons';
 import type { InvitationsReason } from '@/domain/invitations/reasons';
 import type { PickupRequestsReason } from '@/domain/pickup-requests/reasons';
+import type { PrintingReason } from '@/domain/printing/reasons';
+import type { SchoolReason } from '@/domain/school/reasons';
 import type { MediaReason } from '@/domain/media/media';
 
 /** Reasons that any request can have. The client produces the first three from a transport error. */
@@ -27,4 +29,6 @@ export type ReasonCode =
   | FamilyReason
   | GateReason
   | InvitationsReason
-  | PickupRequestsReason;
+  | PickupRequestsReason
+  | PrintingReason
+  | SchoolReason;

@@ -11,7 +11,9 @@ import { invitationsReasons } from './invitations';
 import { logs } from './logs';
 import { notifications } from './notifications';
 import { pickupRequests, pickupRequestsReasons } from './pickup-requests';
+import { printing, printingReasons } from './printing';
 import { records } from './records';
+import { school, schoolReasons } from './school';
 
 export const en = {
   account,
@@ -27,7 +29,9 @@ export const en = {
   logs,
   notifications,
   pickupRequests,
+  printing,
   records,
+  school,
   reasons: {
     ...accountReasons,
     ...authorizationsReasons,
@@ -37,5 +41,7 @@ export const en = {
     ...gateReasons,
     ...invitationsReasons,
     ...pickupRequestsReasons,
+    ...printingReasons,
+    ...schoolReasons,
   },
 };

@@ -12,7 +12,9 @@ import { invitationsReasons } from './invitations';
 import { logs } from './logs';
 import { notifications } from './notifications';
 import { pickupRequests, pickupRequestsReasons } from './pickup-requests';
+import { printing, printingReasons } from './printing';
 import { records } from './records';
+import { school, schoolReasons } from './school';
 
 export const es: typeof en = {
   account,
@@ -28,7 +30,9 @@ export const es: typeof en = {
   logs,
   notifications,
   pickupRequests,
+  printing,
   records,
+  school,
   reasons: {
     ...accountReasons,
     ...authorizationsReasons,
@@ -38,5 +42,7 @@ export const es: typeof en = {
     ...gateReasons,
     ...invitationsReasons,
     ...pickupRequestsReasons,
+    ...printingReasons,
+    ...schoolReasons,
   },
 };

@@ -9,7 +9,9 @@ import { gateHandlers } from '@/functions/src/gate/handlers';
 import { invitationsHandlers } from '@/functions/src/invitations/handlers';
 import { notificationsHandlers } from '@/functions/src/notifications/handlers';
 import { pickupRequestsHandlers } from '@/functions/src/pickup-requests/handlers';
+import { printingHandlers } from '@/functions/src/printing/handlers';
 import { recordsHandlers } from '@/functions/src/records/handlers';
+import { schoolHandlers } from '@/functions/src/school/handlers';
 import type { CommandHandler } from './handler';
 
 export const HANDLERS: { [Name in CommandName]: CommandHandler<Name> } = {
@@ -23,5 +25,7 @@ export const HANDLERS: { [Name in CommandName]: CommandHandler<Name> } = {
   ...invitationsHandlers,
   ...notificationsHandlers,
   ...pickupRequestsHandlers,
+  ...printingHandlers,
   ...recordsHandlers,
+  ...schoolHandlers,
 };

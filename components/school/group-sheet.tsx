@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormTextField } from '@/components/ui/form-field';
+import { groupFormSchema } from '@/domain/school/forms';
+import type { Group } from '@/domain/school/group';
+import { useSaveCommand } from '@/hooks/school/use-save-command';
+import { useSchemaForm } from '@/hooks/ui/use-schema-form';
+import { ConfirmCommandButton } from './confirm-command';
+import { type Draft, FormSheet } from './form-sheet';
+
+export function GroupSheet({ group: { id, name }, onClose }: { group: Draft<Group>; onClose(): void }): ReactNode {
+  const { t } = useTranslation();
+  const { runCommand, refusal } = useSaveCommand('saveGroup', onClose);
+  const { control, handleSubmit, formState } = useSchemaForm(groupFormSchema, { name });
+  const deletionText = t('school.groups.delete', { name, returnObjects: true });
+
+  return (
+    <FormSheet
+      title={t(id ? 'school.groups.edit' : 'school.groups.new')}
+      formState={formState}
+      refusal={refusal}
+      onSubmit={handleSubmit((values) => runCommand({ id, ...values }))}
+      onClose={onClose}
+      deleteButton={
+        id && <ConfirmCommandButton command="deleteGroup" input={{ id }} text={deletionText} onAccepted={onClose} />
+      }
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('school.name')}
+        hint={t('school.groups.nameHint')}
+        autoFocus={id === null}
+        autoCapitalize="words"
+        returnKeyType="done"
+      />
+    </FormSheet>
+  );
+}

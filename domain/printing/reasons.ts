@@ -1,0 +1,1 @@
+export type PrintingReason = 'nothingToPrint' | 'printerUnavailable';
