@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { AppGuard } from '@/components/account/launch/app-guard';
 import { AccountProvider } from '@/components/root/account-provider';
 import { AppProviders } from '@/components/root/app-providers';
 import { RootStack } from '@/components/root/root-stack';
@@ -9,11 +10,13 @@ export default function RootLayout(): ReactNode {
   return (
     <AppProviders>
       <AccountProvider>
-        <OverlayHost>
-          <RootStack />
-        </OverlayHost>
+        <AppGuard>
+          <OverlayHost>
+            <RootStack />
+          </OverlayHost>
+          <ToastHost />
+        </AppGuard>
       </AccountProvider>
-      <ToastHost />
     </AppProviders>
   );
 }

@@ -1,4 +1,5 @@
 import { type ReactNode, useMemo } from 'react';
+import { AccountSync } from '@/components/account/account-sync';
 import { CredentialProvider } from '@/components/credential/credential-provider';
 import { GateProvider } from '@/components/gate/gate-provider';
 import { NotificationListener } from '@/components/notifications/notification-listener';
@@ -23,6 +24,7 @@ export function AccountProvider({ children }: { children: ReactNode }): ReactNod
       <CredentialProvider>
         {hasRole(account.user, GATE_ROLES) ? <GateProvider>{children}</GateProvider> : children}
       </CredentialProvider>
+      <AccountSync />
       <NotificationListener />
     </AccountContext>
   );

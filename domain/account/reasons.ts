@@ -1,1 +1,1 @@
-export type AccountReason = 'wrongPassword' | 'accountDisabled' | 'photoAlreadySet';
+export type AccountReason = 'wrongPassword' | 'wrongCurrentPassword' | 'accountDisabled' | 'photoAlreadySet';

@@ -1,4 +1,6 @@
 import { z } from 'zod';
-import { emailSchema } from '@/domain/database/fields';
+import { emailSchema, passwordSchema } from '@/domain/database/fields';
 
-export const signInFormSchema = z.object({ email: emailSchema, password: z.string().min(1, 'required') });
+export const currentPasswordFormSchema = z.object({ password: z.string().min(1, 'required') });
+export const signInFormSchema = currentPasswordFormSchema.extend({ email: emailSchema });
+export const changePasswordFormSchema = currentPasswordFormSchema.extend({ newPassword: passwordSchema });

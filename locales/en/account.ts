@@ -4,6 +4,9 @@ export const account = {
   tagline: 'Every child home with the right person',
   email: 'E-mail',
   password: 'Password',
+  newPassword: 'New password',
+  newPasswordHint: '8 characters or more',
+  registrationCode: 'Registration code',
   signIn: 'Sign in',
   slowRequest: 'This is taking longer than usual. You can keep waiting or try again.',
   signOut: {
@@ -48,5 +51,6 @@ export const account = {
 export const accountReasons: Record<AccountReason, string> = {
   wrongPassword: 'Wrong e-mail or password. Check both and try again.',
   photoAlreadySet: 'There is already a photo on file. Only the school office can replace it.',
+  wrongCurrentPassword: 'Wrong password. Check it and try again.',
   accountDisabled: 'This account is turned off. Contact the school office.',
 };

@@ -8,6 +8,7 @@ import { family, familyReasons } from './family';
 import { gate, gateReasons } from './gate';
 import { home } from './home';
 import { invitationsReasons } from './invitations';
+import { launch } from './launch';
 import { logs } from './logs';
 import { notifications } from './notifications';
 import { pickupRequests, pickupRequestsReasons } from './pickup-requests';
@@ -26,6 +27,7 @@ export const en = {
   family,
   gate,
   home,
+  launch,
   logs,
   notifications,
   pickupRequests,

@@ -4,6 +4,9 @@ export const account: typeof en.account = {
   tagline: 'Cada niño a casa con la persona correcta',
   email: 'Correo electrónico',
   password: 'Contraseña',
+  newPassword: 'Contraseña nueva',
+  newPasswordHint: '8 caracteres o más',
+  registrationCode: 'Código de registro',
   signIn: 'Iniciar sesión',
   slowRequest: 'Está tardando más de lo normal. Puedes seguir esperando o reintentar.',
   signOut: {
@@ -46,5 +49,6 @@ export const account: typeof en.account = {
 export const accountReasons: typeof en.accountReasons = {
   wrongPassword: 'El correo o la contraseña no son correctos. Revísalos y vuelve a intentarlo.',
   photoAlreadySet: 'Ya hay una foto guardada. Solo la escuela puede cambiarla.',
+  wrongCurrentPassword: 'La contraseña no es correcta. Revísala y vuelve a intentarlo.',
   accountDisabled: 'Esta cuenta está desactivada. Comunícate con la escuela.',
 };

@@ -9,6 +9,7 @@ import { family, familyReasons } from './family';
 import { gate, gateReasons } from './gate';
 import { home } from './home';
 import { invitationsReasons } from './invitations';
+import { launch } from './launch';
 import { logs } from './logs';
 import { notifications } from './notifications';
 import { pickupRequests, pickupRequestsReasons } from './pickup-requests';
@@ -27,6 +28,7 @@ export const es: typeof en = {
   family,
   gate,
   home,
+  launch,
   logs,
   notifications,
   pickupRequests,

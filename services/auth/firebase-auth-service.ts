@@ -1,10 +1,13 @@
 import { FirebaseError } from 'firebase/app';
 import {
   type Auth,
+  EmailAuthProvider,
   onAuthStateChanged,
+  reauthenticateWithCredential,
   signInWithCustomToken,
   signInWithEmailAndPassword,
   signOut,
+  updatePassword,
 } from 'firebase/auth';
 import type { ReasonCode } from '@/domain/commands/reason-code';
 import { createRefusal, type Result } from '@/domain/commands/result';
@@ -36,6 +39,19 @@ export function createFirebaseAuthService(auth: Auth): AuthService {
   return {
     signIn: (email, password) => runAuthCall(() => signInWithEmailAndPassword(auth, email, password).then(() => null)),
     signInWithToken: (customToken) => runAuthCall(() => signInWithCustomToken(auth, customToken).then(() => null)),
+    async verifyPassword(password) {
+      await auth.authStateReady();
+      const user = auth.currentUser;
+      if (!user?.email) return createRefusal('sessionEnded');
+      const credential = EmailAuthProvider.credential(user.email, password);
+      const result = await runAuthCall(() => reauthenticateWithCredential(user, credential).then(() => null));
+      return !result.isAccepted && result.reason === 'wrongPassword' ? createRefusal('wrongCurrentPassword') : result;
+    },
+    async changePassword(newPassword) {
+      const user = auth.currentUser;
+      if (!user) return createRefusal('sessionEnded');
+      return runAuthCall(() => updatePassword(user, newPassword).then(() => null));
+    },
     signOut: () => signOut(auth),
     getUserId: () => auth.currentUser?.uid ?? null,
     getIdToken: () =>

@@ -1,3 +1,4 @@
 import { setPhoto } from './set-photo';
+import { updatePreferences } from './update-preferences';
 
-export const accountHandlers = { setPhoto };
+export const accountHandlers = { setPhoto, updatePreferences };
