@@ -1,11 +1,10 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 import { useAccount } from '@/contexts/account-context';
 import { useServices } from '@/contexts/services-context';
 import { GateStoreContext, useAppStores } from '@/contexts/stores-context';
 import { precomputeVerificationTables } from '@/domain/gate/qr-token';
 import { useIsOnline } from '@/hooks/data/use-is-online';
+import { usePhotoSources } from '@/hooks/gate/use-gate-records';
 import { createGateStore } from '@/stores/gate/gate-store';
 import { prefetchPhotos } from '@/stores/gate/prefetch-photos';
 
@@ -16,10 +15,7 @@ export function GateProvider({ children }: { children: ReactNode }): ReactNode {
   const { user, school } = useAccount();
   const isOnline = useIsOnline();
   const [store] = useState(() => createGateStore({ services, connection, school, staffId: user.id }));
-  const photoSources = useStore(
-    store,
-    useShallow(({ records: { users, students, pickupRestrictions } }) => ({ users, students, pickupRestrictions })),
-  );
+  const photoSources = usePhotoSources(store);
 
   useEffect(() => store.start(), [store]);
   useEffect(() => precomputeVerificationTables(), []);

@@ -20,6 +20,7 @@ import { useCameraPermission } from '@/hooks/gate/use-camera-permission';
 import { useScreenAwake } from '@/hooks/ui/use-screen-awake';
 import type { QrPreviewProps } from '@/services/camera/camera';
 import { createRepeatFilter } from '@/utils/repeat-filter';
+import { DirectoryAge } from './directory-age';
 import { SyncChip } from './sync-chip';
 import { Viewfinder } from './viewfinder';
 
@@ -115,6 +116,7 @@ export function QrScanner({ title, hint, isTab, isPaused, onCode }: QrScannerPro
             />
           )}
         </View>
+        <DirectoryAge />
         {isRunning || permission === null ? (
           <Viewfinder hint={hint} />
         ) : (

@@ -1,5 +1,6 @@
+import { seedGate } from './features/gate';
 import { seedNotifications } from './features/notifications';
 import type { SeedContext } from './seed-context';
 
 /** Each runs after the people and the gate day exist, and depends on no other entry. */
-export const FEATURE_SEEDERS: ((context: SeedContext) => void | Promise<void>)[] = [seedNotifications];
+export const FEATURE_SEEDERS: ((context: SeedContext) => void | Promise<void>)[] = [seedGate, seedNotifications];

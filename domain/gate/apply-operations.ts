@@ -1,8 +1,15 @@
 import { getSchoolDay } from '@/domain/time/school-time';
+import type { Evaluation } from './actions/action-context';
 import { getDailyRecordId } from './daily-record';
 import { evaluateOperation } from './evaluate-operation';
 import type { GateRecords } from './gate-records';
 import { type GateOperation, getActionStudentIds } from './operation';
+
+/** Evaluates `operation` at the time when staff confirmed it. The device verified its proof at the scan. */
+export function evaluateOnDevice(records: GateRecords, operation: GateOperation, timeZone: string): Evaluation {
+  const { confirmedAt, staffId } = operation;
+  return evaluateOperation(records, operation, { now: confirmedAt, timeZone, submittedBy: staffId, qrPublicKey: null });
+}
 
 export function isOperationReflected(
   records: GateRecords,
@@ -32,12 +39,7 @@ export function applyOperations(
     exitValidations: new Map(serverRecords.exitValidations),
   };
   for (const operation of pendingOperations) {
-    const evaluation = evaluateOperation(records, operation, {
-      now: operation.confirmedAt,
-      timeZone,
-      submittedBy: operation.staffId,
-      qrPublicKey: null,
-    });
+    const evaluation = evaluateOnDevice(records, operation, timeZone);
     if (!evaluation.isAccepted) continue;
     const changes = evaluation.output;
     for (const status of changes.dailyStudentStatuses) records.dailyStudentStatuses.set(status.id, status);

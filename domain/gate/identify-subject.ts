@@ -1,7 +1,8 @@
+import { sortByName } from '@/domain/text/search';
 import type { GateRecords } from './gate-records';
 import type { Proof } from './operation';
 import type { IdentificationReason } from './reasons';
-import { createStudentSubject, type Subject } from './subject';
+import { createStudentSubject, getSubjectProfile, type Subject, type SubjectProfile } from './subject';
 import { getUnknownProofReason, verifyProof } from './verify-proof';
 
 export type LocalIdentification =
@@ -9,12 +10,30 @@ export type LocalIdentification =
   | { status: 'needsLookup' }
   | { status: 'refused'; reason: IdentificationReason };
 
-function listSubjects(records: GateRecords): Subject[] {
+type SubjectRecords = Pick<GateRecords, 'users' | 'students' | 'visits' | 'boardingPasses'>;
+
+export type NamedSubject = SubjectProfile & { subject: Subject };
+
+function listSubjects(records: SubjectRecords): Subject[] {
   return [
     ...Array.from(records.users.values(), (user): Subject => ({ type: 'user', user })),
     ...Array.from(records.students.values(), (student) => createStudentSubject(records, student)),
     ...Array.from(records.visits.values(), (visit): Subject => ({ type: 'visit', visit })),
   ];
+}
+
+function isRemoved(subject: Subject): boolean {
+  if (subject.type === 'student') return subject.student.status === 'withdrawn';
+  return subject.type === 'user' && subject.user.status === 'deleted';
+}
+
+/** Returns the people whom staff can find by name. A suspended account is included, so that staff see its refusal. */
+export function listNamedSubjects(records: SubjectRecords): NamedSubject[] {
+  return sortByName(
+    listSubjects(records)
+      .filter((subject) => !isRemoved(subject))
+      .map((subject) => ({ ...getSubjectProfile(subject), subject })),
+  );
 }
 
 /** Identifies `proof` from the device's records. Pickup codes are never on the device, so they need a lookup. */

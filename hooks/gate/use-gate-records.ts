@@ -1,12 +1,23 @@
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { useAppStores, useGateStore } from '@/contexts/stores-context';
 import type { GateRecords } from '@/domain/gate/gate-records';
 import { useIsOnline } from '@/hooks/data/use-is-online';
+import type { GateStore } from '@/stores/gate/gate-store';
+import type { PhotoSources } from '@/stores/gate/prefetch-photos';
 import type { Loadable } from '@/utils/loadable';
 
 /** One collection of the gate directory, by id. For staff and admins; it costs no request. */
 export function useGateCollection<Name extends keyof GateRecords>(name: Name): GateRecords[Name] {
   return useStore(useGateStore(), ({ records }) => records[name]);
+}
+
+/** The collections whose photos a gate keeps. The result keeps its identity until one of them changes. */
+export function usePhotoSources(store: GateStore): PhotoSources {
+  return useStore(
+    store,
+    useShallow(({ records: { users, students, pickupRestrictions } }) => ({ users, students, pickupRestrictions })),
+  );
 }
 
 /** Ready once the directory has been downloaded completely, in this run or an earlier one. */

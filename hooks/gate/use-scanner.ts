@@ -4,7 +4,8 @@ import { useServices } from '@/contexts/services-context';
 import { useAppStores, useGateStore } from '@/contexts/stores-context';
 import type { Refusal } from '@/domain/commands/result';
 import type { Proof } from '@/domain/gate/operation';
-import type { Scan } from '@/domain/gate/scan-card';
+import { createScan, type Scan } from '@/domain/gate/scan-card';
+import type { Subject } from '@/domain/gate/subject';
 import { useQrPublicKey } from '@/hooks/account/use-qr-public-key';
 import { resolveScan } from '@/stores/gate/resolve-scan';
 
@@ -15,6 +16,8 @@ export interface Scanner {
   state: ScannerState;
   /** Ignored until `resetScanner`, once a result is open. */
   presentProof(proof: Proof): Promise<void>;
+  /** Opens the card of a person whom staff identified by photograph. */
+  presentSubject(subject: Subject): void;
   resetScanner(): void;
 }
 
@@ -25,26 +28,34 @@ export function useScanner(): Scanner {
   const qrPublicKey = useQrPublicKey();
   const [state, setState] = useState<ScannerState>({ status: 'idle' });
   // A ref, because several camera frames arrive before the next render.
-  const isBusy = useRef(false);
+  const currentProof = useRef<Proof | null>(null);
 
   async function presentProof(proof: Proof): Promise<void> {
-    if (isBusy.current) return;
-    isBusy.current = true;
+    if (currentProof.current) return;
+    currentProof.current = proof;
     Keyboard.dismiss();
     setState({ status: 'resolving' });
     const result = await resolveScan(
       { api, clock, qrPublicKey, records: gateStore.getState().records, isOnline: connection.getState().isOnline },
       proof,
     );
+    // A slow lookup must not replace the card of the next person.
+    if (currentProof.current !== proof) return;
     setState(
       result.isAccepted ? { status: 'identified', scan: result.output } : { status: 'refused', refusal: result },
     );
   }
 
+  function presentSubject(subject: Subject): void {
+    const proof: Proof = { method: 'photo' };
+    currentProof.current = proof;
+    setState({ status: 'identified', scan: createScan(subject, proof, clock.getTime()) });
+  }
+
   function resetScanner(): void {
-    isBusy.current = false;
+    currentProof.current = null;
     setState({ status: 'idle' });
   }
 
-  return { state, presentProof, resetScanner };
+  return { state, presentProof, presentSubject, resetScanner };
 }

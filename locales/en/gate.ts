@@ -101,6 +101,7 @@ export const gate = {
   },
   nfc: {
     readTag: 'Read tag',
+    turnOn: 'Turn on NFC',
     readTags: 'Read tags',
     prompt: 'Hold the tag near the top of the phone.',
     ready: 'Ready to read',
@@ -143,6 +144,8 @@ export const gate = {
     toReviewCount: '{{count}} to review',
     syncNow: 'Sync now',
     stillOffline: 'Still no connection. Your scans are safe on this phone.',
+    incomplete: 'Some scans are still waiting. Bellgate keeps trying.',
+    complete: 'Every scan was sent',
     online: 'Connected',
     offline: 'Working offline',
     directoryLive: 'The school’s list is up to date',

@@ -101,6 +101,7 @@ export const gate: typeof en.gate = {
   },
   nfc: {
     readTag: 'Leer etiqueta',
+    turnOn: 'Activar NFC',
     readTags: 'Leer etiquetas',
     prompt: 'Acerca la etiqueta a la parte superior del teléfono.',
     ready: 'Listo para leer',
@@ -143,6 +144,8 @@ export const gate: typeof en.gate = {
     toReviewCount: '{{count}} por revisar',
     syncNow: 'Sincronizar ahora',
     stillOffline: 'Sigue sin conexión. Tus escaneos están guardados en este teléfono.',
+    incomplete: 'Aún quedan escaneos por enviar. Bellgate lo sigue intentando.',
+    complete: 'Se enviaron todos los escaneos',
     online: 'Con conexión',
     offline: 'Trabajando sin señal',
     directoryLive: 'La lista de la escuela está al día',

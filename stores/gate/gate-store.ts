@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { applyOperations, isOperationReflected } from '@/domain/gate/apply-operations';
 import type { GateRecords } from '@/domain/gate/gate-records';
@@ -5,13 +6,13 @@ import { type GateAction, getActionStudentIds } from '@/domain/gate/operation';
 import type { School } from '@/domain/school/school';
 import { SECOND_MS } from '@/domain/time/duration';
 import { getSchoolDay } from '@/domain/time/school-time';
-import type { Services } from '@/services/services';
 import type { ConnectionStore } from '@/stores/connection-store';
 import type { Unsubscribe } from '@/utils/emitter';
 import { reportError } from '@/utils/report-error';
 import { createDirectoryStore, type DirectoryStore } from './directory-store';
+import { getScanStatus, type QueuedScan } from './queued-scan';
 import type { ReplicaServices } from './replica';
-import { createScanQueue, type QueuedScan, type ScanQueue, type ScanQueueServices } from './scan-queue';
+import { createScanQueue, type ScanQueue, type ScanQueueServices } from './scan-queue';
 import { submitOperation, type SubmitOutcome } from './submit-operation';
 
 const RETRY_INTERVAL_MS = 5 * SECOND_MS;
@@ -25,7 +26,7 @@ export interface GateStore extends StoreApi<{ records: GateRecords }> {
 }
 
 export interface GateStoreOptions {
-  services: ReplicaServices & ScanQueueServices & Pick<Services, 'generateUuid'>;
+  services: ReplicaServices & ScanQueueServices;
   connection: Pick<ConnectionStore, 'getState' | 'subscribe'>;
   school: Pick<School, 'id' | 'timeZone'>;
   staffId: string;
@@ -40,6 +41,8 @@ export function createGateStore({ services, connection, school, staffId }: GateS
   const directory = createDirectoryStore(services, school);
   const queue = createScanQueue(services, school.id);
   const store = createStore<{ records: GateRecords }>(() => ({ records: directory.getState().records }));
+  const runExclusively = pLimit(1);
+  const getRecords = (): GateRecords => store.getState().records;
 
   function isCurrentDay({ operation }: QueuedScan): boolean {
     return getSchoolDay(operation.confirmedAt, timeZone) === directory.getState().schoolDay;
@@ -47,8 +50,8 @@ export function createGateStore({ services, connection, school, staffId }: GateS
 
   /** A confirmed scan stays until the directory reflects it, so a gate that goes offline in between still applies it. */
   function isSettled(scan: QueuedScan): boolean {
-    const { operation, result } = scan;
-    if (!result?.isAccepted || result.output.conflictReason !== null) return false;
+    const { operation } = scan;
+    if (getScanStatus(scan) !== 'synced') return false;
     const hasStudents = getActionStudentIds(operation.action).length > 0;
     return (
       !hasStudents || !isCurrentDay(scan) || isOperationReflected(directory.getState().records, operation, timeZone)
@@ -93,7 +96,7 @@ export function createGateStore({ services, connection, school, staffId }: GateS
         action,
       };
       return submitOperation(
-        { queue, timeZone, records: store.getState().records, isOnline: connection.getState().isOnline },
+        { queue, runExclusively, getRecords, timeZone, isOnline: connection.getState().isOnline },
         operation,
       );
     },

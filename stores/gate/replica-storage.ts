@@ -9,6 +9,8 @@ const SHARD_COUNT = 64;
 const checkpointSchema = z.object({ cursor: z.number(), syncedAt: z.number() });
 export type Checkpoint = z.infer<typeof checkpointSchema>;
 
+const storedCheckpointSchema = checkpointSchema.extend({ documentCount: z.number() });
+
 export interface ReplicaStorage<T> {
   /** Returns null when nothing complete is stored. */
   load(): Promise<{ documents: T[]; checkpoint: Checkpoint } | null>;
@@ -29,7 +31,7 @@ export function createReplicaStorage<T extends StoredDocument>(
 ): ReplicaStorage<T> {
   const shardKeyPrefix = `${keyPrefix}shard:`;
   const shardSchema = z.array(collection.schema);
-  const persistedCheckpoint = createPersistedValue(storage, `${keyPrefix}checkpoint`, checkpointSchema);
+  const persistedCheckpoint = createPersistedValue(storage, `${keyPrefix}checkpoint`, storedCheckpointSchema);
   const shardByKey = new Map<string, Map<string, T>>();
   const dirtyKeys = new Set<string>();
   let latestSave = Promise.resolve();
@@ -49,7 +51,8 @@ export function createReplicaStorage<T extends StoredDocument>(
       ),
     );
     dirtyKeys.clear();
-    await persistedCheckpoint.save(checkpoint);
+    const documentCount = [...shardByKey.values()].reduce((count, shard) => count + shard.size, 0);
+    await persistedCheckpoint.save({ ...checkpoint, documentCount });
   }
 
   return {
@@ -59,6 +62,8 @@ export function createReplicaStorage<T extends StoredDocument>(
       if (!checkpoint || !shards.every((shard) => shard !== null)) return null;
 
       const documents = shards.flat();
+      // A save that overlaps a sign-out can leave a checkpoint without its shards. Its cursor would skip them permanently.
+      if (documents.length < checkpoint.documentCount) return null;
       documents.forEach(addToShard);
       return { documents, checkpoint };
     },

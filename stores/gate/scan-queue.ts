@@ -1,43 +1,36 @@
-import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import {
-  type GateOperation,
-  gateOperationSchema,
-  MAX_SYNC_BATCH_SIZE,
-  type OperationResult,
-  operationResultSchema,
-} from '@/domain/gate/operation';
+import { type GateOperation, MAX_SYNC_BATCH_SIZE, type OperationResult } from '@/domain/gate/operation';
 import type { Services } from '@/services/services';
 import { createPersistedValue } from '@/services/storage/persisted-value';
 import { reportError } from '@/utils/report-error';
-
-const queuedScanSchema = z.object({
-  sequenceNumber: z.number(),
-  operation: gateOperationSchema,
-  /** Null until the server answers. */
-  result: operationResultSchema.nullable(),
-});
-export type QueuedScan = z.infer<typeof queuedScanSchema>;
+import { isResendable, type QueuedScan, queuedScanSchema } from './queued-scan';
 
 export interface ScanQueue extends StoreApi<{ scans: QueuedScan[] }> {
   load(): Promise<void>;
   /** Persists `operation` and appends it. Rejects, with the queue unchanged, when the device cannot store it. */
   addOperation(operation: GateOperation): Promise<void>;
-  /** Returns false when the server has already answered. */
-  markAcceptedOffline(requestId: string): Promise<boolean>;
+  findScan(requestId: string): QueuedScan | undefined;
+  markAcceptedOffline(requestId: string): Promise<void>;
   waitForResult(requestId: string): Promise<OperationResult>;
-  /** Sends the unanswered operations in order. Resolves when none is left or a request fails. */
+  /** Sends the unanswered operations in order. Resolves when each has been sent or a request fails. */
   flushScans(): Promise<void>;
+  /** Sends a refused scan again with its original times. It gets a new `requestId`, because a refusal is final. */
+  resendRefusedScan(requestId: string): Promise<void>;
   removeAnsweredScans(requestIds: readonly string[]): void;
 }
 
-export type ScanQueueServices = Pick<Services, 'api' | 'storage'>;
+export type ScanQueueServices = Pick<Services, 'api' | 'generateUuid' | 'storage'>;
 
-export function createScanQueue({ api, storage }: ScanQueueServices, schoolId: string): ScanQueue {
+function isServerError(result: OperationResult | undefined): boolean {
+  return result?.isAccepted === false && result.reason === 'serverError';
+}
+
+export function createScanQueue({ api, generateUuid, storage }: ScanQueueServices, schoolId: string): ScanQueue {
   // One key per scan, without the account prefix: unsent scans survive a sign-out.
   const keyPrefix = `scanQueue:${schoolId}:`;
   const store = createStore<{ scans: QueuedScan[] }>(() => ({ scans: [] }));
   const resolveByRequestId = new Map<string, (result: OperationResult) => void>();
+  const resendingIds = new Set<string>();
   let loadPromise: Promise<void> | undefined;
   let latestFlush = Promise.resolve();
   let isFlushScheduled = false;
@@ -72,6 +65,7 @@ export function createScanQueue({ api, storage }: ScanQueueServices, schoolId: s
   function recordResult(sentOperation: GateOperation, result: OperationResult | undefined): void {
     const scan = findScan(sentOperation.requestId);
     if (!scan || !result) return;
+    if (isServerError(result)) return void replaceScan({ ...scan, hasServerError: true }).catch(reportError);
     // Staff saw it accepted while the request was in flight. It is sent again, so that the server records the conflict.
     if (!result.isAccepted && scan.operation.isAcceptedOffline && !sentOperation.isAcceptedOffline) return;
 
@@ -80,48 +74,81 @@ export function createScanQueue({ api, storage }: ScanQueueServices, schoolId: s
     resolveByRequestId.delete(sentOperation.requestId);
   }
 
-  async function sendUnansweredScans(): Promise<void> {
-    const unansweredScans = store.getState().scans.filter(({ result }) => result === null);
-    const operations = unansweredScans.slice(0, MAX_SYNC_BATCH_SIZE).map(({ operation }) => operation);
+  /** Skips `failedIds`, the operations that threw on the server during this flush, so that they block no other. */
+  async function sendUnansweredScans(failedIds: ReadonlySet<string>): Promise<void> {
+    const operations = store
+      .getState()
+      .scans.filter(({ operation, result }) => result === null && !failedIds.has(operation.requestId))
+      .slice(0, MAX_SYNC_BATCH_SIZE)
+      .map(({ operation }) => operation);
     if (operations.length === 0) return;
 
     const response = await api.syncScans(schoolId, operations);
     if (!response.isAccepted) return;
     operations.forEach((operation, index) => recordResult(operation, response.output[index]));
-    return sendUnansweredScans();
+    const failedOperations = operations.filter((_, index) => isServerError(response.output[index]));
+    return sendUnansweredScans(new Set([...failedIds, ...failedOperations.map(({ requestId }) => requestId)]));
+  }
+
+  function loadOnce(): Promise<void> {
+    loadPromise ??= loadScans().catch((error: unknown) => {
+      loadPromise = undefined;
+      throw error;
+    });
+    return loadPromise;
+  }
+
+  async function addOperation(operation: GateOperation): Promise<void> {
+    await loadOnce();
+    const scan = { sequenceNumber: nextSequenceNumber++, operation, result: null, hasServerError: false };
+    await saveScan(scan);
+    store.setState(({ scans }) => ({ scans: [...scans, scan] }));
+  }
+
+  function flushScans(): Promise<void> {
+    // At most one flush runs and one waits, so requests never overlap and no appended operation is missed.
+    if (isFlushScheduled) return latestFlush;
+    isFlushScheduled = true;
+    latestFlush = latestFlush.then(() => {
+      isFlushScheduled = false;
+      return sendUnansweredScans(new Set()).catch(reportError);
+    });
+    return latestFlush;
+  }
+
+  function removeAnsweredScans(requestIds: readonly string[]): void {
+    const removedIds = new Set(requestIds.filter((requestId) => findScan(requestId)?.result));
+    if (removedIds.size === 0) return;
+    store.setState(({ scans }) => ({ scans: scans.filter(({ operation }) => !removedIds.has(operation.requestId)) }));
+    storage.removeItems([...removedIds].map((requestId) => `${keyPrefix}${requestId}`)).catch(reportError);
+  }
+
+  async function resendRefusedScan(requestId: string): Promise<void> {
+    const scan = findScan(requestId);
+    if (!scan || !isResendable(scan) || resendingIds.has(requestId)) return;
+    resendingIds.add(requestId);
+    try {
+      await addOperation({ ...scan.operation, requestId: generateUuid() });
+      removeAnsweredScans([requestId]);
+    } catch (error) {
+      reportError(error);
+    }
+    resendingIds.delete(requestId);
+    await flushScans();
   }
 
   return {
     ...store,
-    load: () => (loadPromise ??= loadScans()),
-    async addOperation(operation) {
-      await (loadPromise ??= loadScans());
-      const scan = { sequenceNumber: nextSequenceNumber++, operation, result: null };
-      await saveScan(scan);
-      store.setState(({ scans }) => ({ scans: [...scans, scan] }));
-    },
+    load: loadOnce,
+    addOperation,
+    findScan,
     async markAcceptedOffline(requestId) {
       const scan = findScan(requestId);
-      if (!scan || scan.result) return false;
-      await replaceScan({ ...scan, operation: { ...scan.operation, isAcceptedOffline: true } }).catch(reportError);
-      return true;
+      if (scan) await replaceScan({ ...scan, operation: { ...scan.operation, isAcceptedOffline: true } }).catch(reportError);
     },
     waitForResult: (requestId) => new Promise((resolve) => resolveByRequestId.set(requestId, resolve)),
-    flushScans() {
-      // At most one flush runs and one waits, so requests never overlap and no appended operation is missed.
-      if (isFlushScheduled) return latestFlush;
-      isFlushScheduled = true;
-      latestFlush = latestFlush.then(() => {
-        isFlushScheduled = false;
-        return sendUnansweredScans().catch(reportError);
-      });
-      return latestFlush;
-    },
-    removeAnsweredScans(requestIds) {
-      const removedIds = new Set(requestIds.filter((requestId) => findScan(requestId)?.result));
-      if (removedIds.size === 0) return;
-      store.setState(({ scans }) => ({ scans: scans.filter(({ operation }) => !removedIds.has(operation.requestId)) }));
-      storage.removeItems([...removedIds].map((requestId) => `${keyPrefix}${requestId}`)).catch(reportError);
-    },
+    flushScans,
+    resendRefusedScan,
+    removeAnsweredScans,
   };
 }

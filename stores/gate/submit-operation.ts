@@ -1,8 +1,14 @@
+import type { LimitFunction } from 'p-limit';
 import { createRefusal, type Refusal } from '@/domain/commands/result';
-import { evaluateOperation } from '@/domain/gate/evaluate-operation';
+import { evaluateOnDevice, isOperationReflected } from '@/domain/gate/apply-operations';
 import type { GateRecords } from '@/domain/gate/gate-records';
 import { checkOfflineAction } from '@/domain/gate/offline-policy';
-import { type GateOperation, gateOperationSchema, type OperationResult } from '@/domain/gate/operation';
+import {
+  type GateOperation,
+  gateOperationSchema,
+  getActionStudentIds,
+  type OperationResult,
+} from '@/domain/gate/operation';
 import { SECOND_MS } from '@/domain/time/duration';
 import { waitWithTimeout } from '@/utils/timeout';
 import type { ScanQueue } from './scan-queue';
@@ -16,20 +22,19 @@ export type SubmitOutcome = FinalOutcome | { status: 'unconfirmed'; finalOutcome
 
 interface SubmitOptions {
   queue: ScanQueue;
-  records: GateRecords;
+  /** Has a concurrency of 1, so that each offline decision sees the previous one. */
+  runExclusively: LimitFunction;
+  getRecords(): GateRecords;
   timeZone: string;
   isOnline: boolean;
 }
 
-function findOfflineRefusal({ records, timeZone }: SubmitOptions, operation: GateOperation): Refusal | null {
+const STORAGE_FAILURE: FinalOutcome = { status: 'refused', refusal: createRefusal('storageFull') };
+
+function findOfflineRefusal(records: GateRecords, operation: GateOperation, timeZone: string): Refusal | null {
   const reason = checkOfflineAction(records, operation.action);
   if (reason) return createRefusal(reason);
-  const evaluation = evaluateOperation(records, operation, {
-    now: operation.confirmedAt,
-    timeZone,
-    submittedBy: operation.staffId,
-    qrPublicKey: null,
-  });
+  const evaluation = evaluateOnDevice(records, operation, timeZone);
   return evaluation.isAccepted ? null : evaluation;
 }
 
@@ -37,34 +42,62 @@ function convertResult(result: OperationResult): FinalOutcome {
   return result.isAccepted ? { status: 'confirmed' } : { status: 'refused', refusal: result };
 }
 
-/** Persists `operation`, sends it when online, and returns what staff should be told. */
-export async function submitOperation(options: SubmitOptions, operation: GateOperation): Promise<SubmitOutcome> {
-  const { queue, isOnline } = options;
+async function submitOffline(
+  { queue, getRecords, timeZone }: SubmitOptions,
+  operation: GateOperation,
+): Promise<FinalOutcome> {
+  try {
+    // The records include the stored scans only after the queue has loaded.
+    await queue.load();
+    const refusal = findOfflineRefusal(getRecords(), operation, timeZone);
+    if (refusal) return { status: 'refused', refusal };
+    await queue.addOperation({ ...operation, isAcceptedOffline: true });
+    return { status: 'acceptedOffline' };
+  } catch {
+    return STORAGE_FAILURE;
+  }
+}
+
+/** Uses the current records, because another release or a restriction can arrive while the request is in flight. */
+function canAcceptUnanswered(
+  { getRecords, timeZone }: SubmitOptions,
+  operation: GateOperation,
+  initialRecords: GateRecords,
+): boolean {
+  const records = getRecords();
+  // Records that contain the operation's own effect would refuse it as a repeat.
+  const mayContainOperation =
+    getActionStudentIds(operation.action).length === 0 || isOperationReflected(records, operation, timeZone);
+  return findOfflineRefusal(mayContainOperation ? initialRecords : records, operation, timeZone) === null;
+}
+
+async function submitOnline(options: SubmitOptions, operation: GateOperation): Promise<SubmitOutcome> {
+  const { queue } = options;
   const { requestId } = operation;
-  if (!gateOperationSchema.safeParse(operation).success)
-    return { status: 'refused', refusal: createRefusal('invalidInput') };
-
-  const offlineRefusal = findOfflineRefusal(options, operation);
-  if (!isOnline && offlineRefusal) return { status: 'refused', refusal: offlineRefusal };
-
+  const initialRecords = options.getRecords();
   const finalOutcome = queue.waitForResult(requestId).then(convertResult);
   try {
-    await queue.addOperation({ ...operation, isAcceptedOffline: !isOnline });
+    await queue.addOperation(operation);
   } catch {
-    return { status: 'refused', refusal: createRefusal('storageFull') };
+    return STORAGE_FAILURE;
   }
-  if (!isOnline) return { status: 'acceptedOffline' };
 
   await waitWithTimeout(Promise.race([finalOutcome, queue.flushScans()]), ANSWER_TIMEOUT_MS);
-  if (!offlineRefusal && (await queue.markAcceptedOffline(requestId))) return { status: 'acceptedOffline' };
-
-  const isUnanswered = queue
-    .getState()
-    .scans.some((scan) => scan.operation.requestId === requestId && scan.result === null);
-  if (isUnanswered) return { status: 'unconfirmed', finalOutcome };
+  if (queue.findScan(requestId)?.result === null) {
+    if (!canAcceptUnanswered(options, operation, initialRecords)) return { status: 'unconfirmed', finalOutcome };
+    await queue.markAcceptedOffline(requestId);
+    return { status: 'acceptedOffline' };
+  }
 
   const outcome = await finalOutcome;
   // Staff see this refusal now, so it does not stay in the queue.
   if (outcome.status === 'refused') queue.removeAnsweredScans([requestId]);
   return outcome;
+}
+
+/** Persists `operation`, sends it when online, and returns what staff should be told. */
+export async function submitOperation(options: SubmitOptions, operation: GateOperation): Promise<SubmitOutcome> {
+  if (!gateOperationSchema.safeParse(operation).success)
+    return { status: 'refused', refusal: createRefusal('invalidInput') };
+  return options.isOnline ? submitOnline(options, operation) : options.runExclusively(submitOffline, options, operation);
 }

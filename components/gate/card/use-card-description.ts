@@ -3,8 +3,8 @@ import { FAMILY_ROLES, hasRole, type User } from '@/domain/account/user';
 import type { Authorization } from '@/domain/authorizations/authorization';
 import { findById } from '@/domain/directory/directory';
 import type { ScanCardModel } from '@/hooks/gate/use-scan-card';
+import { useSubjectDetails } from '@/hooks/gate/use-subject-details';
 import { useFormatters } from '@/hooks/time/use-formatters';
-import { joinDetails } from '@/utils/format';
 import { useStudentDetails } from './use-student-details';
 import type { Verdict } from './verdict-panel';
 
@@ -18,6 +18,8 @@ export function useCardDescription({ scan: { subject }, records, students }: Sca
   const { t } = useTranslation();
   const { formatDeadline } = useFormatters();
   const getStudentDetails = useStudentDetails();
+  const getSubjectDetails = useSubjectDetails();
+  const details = getSubjectDetails(subject);
 
   function createForeignVerdict({ createdBy, validTo }: Authorization): Verdict {
     const name = findById(records.users, createdBy)?.name;
@@ -28,31 +30,21 @@ export function useCardDescription({ scan: { subject }, records, students }: Sca
     };
   }
 
-  function describeUser(user: User): CardDescription {
-    const family = findById(records.families, user.familyId);
-    const roleName = t(`common.roles.${user.role}`);
-    const details = joinDetails(
-      user.relationship ? t(`common.relationships.${user.relationship}`) : roleName,
-      family && t('common.familyName', { name: family.name }),
-    );
+  function createUserVerdict(user: User): Verdict {
     const authorization = students.find((cardStudent) => cardStudent.authorization)?.authorization;
-    if (authorization) return { verdict: createForeignVerdict(authorization), details };
-
-    const title = hasRole(user, FAMILY_ROLES) ? t('gate.verdicts.family') : roleName;
+    if (authorization) return createForeignVerdict(authorization);
     return {
-      verdict: { tone: user.role === 'temporary' ? 'warning' : 'success', title, subtitle: t('gate.card.checkPhoto') },
-      details,
+      tone: user.role === 'temporary' ? 'warning' : 'success',
+      title: hasRole(user, FAMILY_ROLES) ? t('gate.verdicts.family') : t(`common.roles.${user.role}`),
+      subtitle: t('gate.card.checkPhoto'),
     };
   }
 
   switch (subject.type) {
     case 'user':
-      return describeUser(subject.user);
+      return { verdict: createUserVerdict(subject.user), details };
     case 'authorization':
-      return {
-        verdict: createForeignVerdict(subject.authorization),
-        details: t(`gate.authorizationKinds.${subject.authorization.kind}`),
-      };
+      return { verdict: createForeignVerdict(subject.authorization), details };
     case 'student': {
       const subtitle = t(subject.student.mayLeaveAlone ? 'gate.mayLeaveAlone' : 'gate.needsValidation');
       return {
@@ -61,13 +53,13 @@ export function useCardDescription({ scan: { subject }, records, students }: Sca
       };
     }
     case 'visit': {
-      const { kind, validTo, organization, host } = subject.visit;
+      const { kind, validTo } = subject.visit;
       const verdict: Verdict = {
         tone: 'warning',
         title: t(`gate.verdicts.${kind}`),
         subtitle: t('gate.card.visitUntil', { time: formatDeadline(validTo) }),
       };
-      return { verdict, details: joinDetails(organization, host && t('gate.card.visiting', { host })) };
+      return { verdict, details };
     }
   }
 }

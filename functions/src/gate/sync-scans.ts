@@ -1,5 +1,8 @@
 import type { DecodedIdToken } from 'firebase-admin/auth';
+import { GrpcStatus } from 'firebase-admin/firestore';
 import { type CallableRequest, HttpsError } from 'firebase-functions/https';
+import { error as logError } from 'firebase-functions/logger';
+import { z } from 'zod';
 import { GATE_ROLES, hasRole, isActiveUser, type User, usersCollection } from '@/domain/account/user';
 import { activityLogsCollection, type ActivityTarget } from '@/domain/commands/activity-log';
 import { createRefusal } from '@/domain/commands/result';
@@ -119,6 +122,25 @@ function processOperation(request: SyncRequest, operation: GateOperation): Promi
   });
 }
 
+const transientErrorSchema = z.object({
+  code: z.literal([
+    GrpcStatus.ABORTED,
+    GrpcStatus.DEADLINE_EXCEEDED,
+    GrpcStatus.RESOURCE_EXHAUSTED,
+    GrpcStatus.UNAVAILABLE,
+  ]),
+});
+
+/**
+ * A refused caller or a transient Firestore error fails the request, so that the gate repeats the batch in order.
+ * Any other error fails only its operation, which would otherwise block the rest of the queue on every attempt.
+ */
+function handleOperationError(error: unknown, { requestId }: GateOperation): OperationResult {
+  if (error instanceof HttpsError || transientErrorSchema.safeParse(error).success) throw error;
+  logError(`The operation with requestId (${requestId}) failed`, error);
+  return createRefusal('serverError');
+}
+
 /** Applies the operations in order, each in its own transaction, and returns one result per operation. */
 export async function syncScans(
   services: ServerServices,
@@ -130,12 +152,13 @@ export async function syncScans(
   if (!request.auth) throw new HttpsError('unauthenticated', 'The request has no valid ID token');
   const { schoolId, operations } = parseRequest(syncScansRequestSchema, request.data);
 
+  const syncRequest = { services, token: request.auth.token, schoolId, now };
   const results: OperationResult[] = [];
   for (const data of operations) {
     const operation = gateOperationSchema.safeParse(data).data;
     results.push(
       operation
-        ? await processOperation({ services, token: request.auth.token, schoolId, now }, operation)
+        ? await processOperation(syncRequest, operation).catch((error: unknown) => handleOperationError(error, operation))
         : createRefusal('invalidInput'),
     );
   }

@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+import { Text } from '@/components/ui/text';
+import { layout } from '@/constants/layout';
+import { useIsOnline } from '@/hooks/data/use-is-online';
+import { useDirectoryAgeText } from '@/hooks/gate/use-directory-age-text';
+
+/** Says how old the records are from which an offline gate decides. Renders nothing online. */
+export function DirectoryAge(): ReactNode {
+  const ageText = useDirectoryAgeText();
+  if (useIsOnline()) return null;
+  return (
+    <Text variant="label" color="warning" maxFontSizeMultiplier={1.3} style={layout.column}>
+      {ageText}
+    </Text>
+  );
+}
