@@ -24,7 +24,11 @@ export function SyncChip(): ReactNode {
 
   const onlineIcon = reviewCount > 0 ? 'warning' : 'sync';
   return (
-    <Touchable label={t('gate.sync.open', { status: label })} onPress={() => router.push('/sync')} style={styles.button}>
+    <Touchable
+      label={t('gate.sync.open', { status: label })}
+      onPress={() => router.push('/sync')}
+      style={styles.button}
+    >
       <WarningChip icon={isOnline ? onlineIcon : 'cloud-offline'} label={label} />
     </Touchable>
   );

@@ -55,9 +55,12 @@ function checkReceiver({ student, receiver, scannedAt }: ReleaseRequest): GateRe
       if (authorization.usedStudentIds.includes(student.id)) return 'authorizationUsed';
       return checkAuthorization(authorization, scannedAt);
     }
-    case 'alone':
-      if (student.mayLeaveAlone || receiver.exitValidation?.status === 'approved') return null;
-      return receiver.exitValidation?.status === 'denied' ? 'validationDenied' : 'validationRequired';
+    case 'alone': {
+      // The answer of a previous family's master does not apply.
+      const answer = receiver.exitValidation?.familyId === student.familyId ? receiver.exitValidation.status : null;
+      if (student.mayLeaveAlone || answer === 'approved') return null;
+      return answer === 'denied' ? 'validationDenied' : 'validationRequired';
+    }
     case 'route':
       if (receiver.boardingPass?.routeId !== receiver.routeId) return 'wrongRoute';
       return scannedAt < receiver.boardingPass.validTo ? null : 'tokenExpired';

@@ -144,7 +144,8 @@ export function createScanQueue({ api, generateUuid, storage }: ScanQueueService
     findScan,
     async markAcceptedOffline(requestId) {
       const scan = findScan(requestId);
-      if (scan) await replaceScan({ ...scan, operation: { ...scan.operation, isAcceptedOffline: true } }).catch(reportError);
+      if (scan)
+        await replaceScan({ ...scan, operation: { ...scan.operation, isAcceptedOffline: true } }).catch(reportError);
     },
     waitForResult: (requestId) => new Promise((resolve) => resolveByRequestId.set(requestId, resolve)),
     flushScans,

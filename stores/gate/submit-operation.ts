@@ -99,5 +99,7 @@ async function submitOnline(options: SubmitOptions, operation: GateOperation): P
 export async function submitOperation(options: SubmitOptions, operation: GateOperation): Promise<SubmitOutcome> {
   if (!gateOperationSchema.safeParse(operation).success)
     return { status: 'refused', refusal: createRefusal('invalidInput') };
-  return options.isOnline ? submitOnline(options, operation) : options.runExclusively(submitOffline, options, operation);
+  return options.isOnline
+    ? submitOnline(options, operation)
+    : options.runExclusively(submitOffline, options, operation);
 }

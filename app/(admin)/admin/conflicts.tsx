@@ -41,7 +41,9 @@ export default function ConflictsScreen(): ReactNode {
             header={status === 'open' && conflicts.length > 0 ? introduction : undefined}
             items={conflicts}
             getKey={({ id }) => id}
-            renderItem={(conflict) => <ConflictCard conflict={conflict} onResolve={() => setSelectedConflict(conflict)} />}
+            renderItem={(conflict) => (
+              <ConflictCard conflict={conflict} onResolve={() => setSelectedConflict(conflict)} />
+            )}
             onEndReached={loadNextPage}
             emptyState={
               <EmptyState
@@ -53,7 +55,9 @@ export default function ConflictsScreen(): ReactNode {
           />
         )}
       </LoadableView>
-      {selectedConflict && <ResolveConflictSheet conflict={selectedConflict} onClose={() => setSelectedConflict(null)} />}
+      {selectedConflict && (
+        <ResolveConflictSheet conflict={selectedConflict} onClose={() => setSelectedConflict(null)} />
+      )}
     </Screen>
   );
 }

@@ -20,6 +20,13 @@ interface CardActionsProps {
   onAccepted(): void;
 }
 
+/** The panel shows the master's live answer, which an earlier refusal would contradict. */
+function isShownByValidationPanel({ state }: GateActionControl, { students }: ScanCardModel): boolean {
+  const reason = state.status === 'refused' ? state.refusal.reason : null;
+  const hasValidation = students.some(({ status }) => status.exitValidationId !== null);
+  return hasValidation && (reason === 'validationRequired' || reason === 'validationDenied');
+}
+
 export function CardActions({ card, control, onAccepted }: CardActionsProps): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
@@ -47,7 +54,7 @@ export function CardActions({ card, control, onAccepted }: CardActionsProps): Re
 
   return (
     <>
-      <GateActionNotice state={control.state} />
+      {!isShownByValidationPanel(control, card) && <GateActionNotice state={control.state} />}
       {canEnqueue && (
         <View>
           <IslandSelector island={island} onChange={card.setIslandId} />

@@ -1,4 +1,6 @@
 import type { ReactNode } from 'react';
+import { TakePhotoButton } from '@/components/account/take-photo-button';
+import { ExitValidationPanel } from '@/components/exit-validations/exit-validation-panel';
 import { RestrictionAlert } from '@/components/gate/restriction-alert';
 import { createRefusal } from '@/domain/commands/result';
 import type { Scan } from '@/domain/gate/scan-card';
@@ -29,6 +31,10 @@ export function ScanCard({ scan, onClose }: { scan: Scan; onClose(): void }): Re
       onClose={onClose}
     >
       <PersonIdentity name={name} photoUrl={photoUrl} details={details} />
+      {photoUrl === null && subject.type === 'user' && <TakePhotoButton subjectType="user" subject={subject.user} />}
+      {photoUrl === null && subject.type === 'student' && (
+        <TakePhotoButton subjectType="student" subject={subject.student} />
+      )}
       {control.state.status === 'idle' && (
         <RecentReleaseNotice students={card.students} scannedAt={scan.identification.scannedAt} />
       )}
@@ -37,7 +43,7 @@ export function ScanCard({ scan, onClose }: { scan: Scan; onClose(): void }): Re
         acknowledgedIds={card.acknowledgedIds}
         onChange={card.setAcknowledgedIds}
       />
-      {subject.type !== 'student' && <CardStudents card={card} />}
+      {subject.type === 'student' ? <ExitValidationPanel student={subject.student} /> : <CardStudents card={card} />}
     </VerdictPanel>
   );
 }

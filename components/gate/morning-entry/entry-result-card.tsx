@@ -60,7 +60,11 @@ export function EntryResultCard({ result }: { result: MorningEntryResult }): Rea
   }, [result, tone, statusText]);
 
   return (
-    <Card testID="entry-result" borderColor={background} style={[layout.row, styles.card, { backgroundColor: colors[background] }]}>
+    <Card
+      testID="entry-result"
+      borderColor={background}
+      style={[layout.row, styles.card, { backgroundColor: colors[background] }]}
+    >
       {student && <Photo name={student.name} url={student.photoUrl} size={PHOTO_SIZE} />}
       <View style={[layout.fill, styles.text]}>
         <View style={[layout.row, styles.status]}>

@@ -28,7 +28,15 @@ function ActiveTagReader({ onTag }: TagReaderProps): ReactNode {
 
   if (status === 'reading') return <StatusChip tone="success" label={t('gate.nfc.readingTags')} />;
   if (status !== 'disabled') return <StartButton onPress={restartRead} />;
-  return <Button isCompact variant="secondary" icon="power-outline" label={t('gate.nfc.turnOn')} onPress={nfc.openSettings} />;
+  return (
+    <Button
+      isCompact
+      variant="secondary"
+      icon="power-outline"
+      label={t('gate.nfc.turnOn')}
+      onPress={nfc.openSettings}
+    />
+  );
 }
 
 /** Reads tags while its screen is focused. Where a system sheet would cover the camera, staff start it with a button. */

@@ -18,7 +18,9 @@ function ScanNotice({ scan: { operation, result, hasServerError } }: { scan: Que
 
   if (result === null) {
     if (hasServerError) return <Notice tone="warning" message={t('gate.sync.serverError')} />;
-    return !operation.isAcceptedOffline && <Notice tone="warning" icon="time-outline" message={t('gate.sync.unconfirmed')} />;
+    return (
+      !operation.isAcceptedOffline && <Notice tone="warning" icon="time-outline" message={t('gate.sync.unconfirmed')} />
+    );
   }
   if (!result.isAccepted) return <Notice tone="danger" message={getRefusalText(result)} />;
 

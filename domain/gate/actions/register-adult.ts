@@ -29,9 +29,10 @@ export function registerAdult(
   const { records, operation, schoolDay, at } = context;
   const isOnCampus = type === 'entry';
 
-  // A person whose access ended while on campus can still leave.
+  // A person whose access ended while on campus can still leave, and staff can register that from a list.
+  const isExitFromList = !isOnCampus && identification.proof.method === 'photo';
   const reason =
-    context.checkIdentification(subject, identification) ??
+    (isExitFromList ? null : context.checkIdentification(subject, identification)) ??
     (isOnCampus ? checkSubject(subject, identification.scannedAt) : null);
   if (reason) return createRefusal(reason);
 

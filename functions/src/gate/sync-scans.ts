@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { GATE_ROLES, hasRole, isActiveUser, type User, usersCollection } from '@/domain/account/user';
 import { activityLogsCollection, type ActivityTarget } from '@/domain/commands/activity-log';
 import { createRefusal } from '@/domain/commands/result';
+import { findById } from '@/domain/directory/directory';
 import { evaluateOperation, getOperationTime } from '@/domain/gate/evaluate-operation';
 import type { GateRecords } from '@/domain/gate/gate-records';
 import {
@@ -24,6 +25,7 @@ import { parseRequest } from '@/functions/src/commands/parse-request';
 import { writeActivityLog } from '@/functions/src/commands/write-activity-log';
 import type { DocumentReader } from '@/functions/src/database/document-reader';
 import { runTransaction } from '@/functions/src/database/document-store';
+import { openExitValidation } from '@/functions/src/exit-validations/open-exit-validation';
 import type { ServerServices } from '@/functions/src/services';
 import { loadNamedRecords, loadRelatedRecords } from './load-gate-records';
 import { notifyGateChanges } from './notify-gate-changes';
@@ -89,7 +91,12 @@ async function applyOperation(
     submittedBy: caller.id,
     qrPublicKey: services.tokenSigner.getPublicKey(),
   });
-  if (!evaluation.isAccepted) return evaluation;
+  if (!evaluation.isAccepted) {
+    const student = findById(records.students, getActionStudentIds(operation.action)[0]);
+    if (student && evaluation.reason === 'validationRequired')
+      await openExitValidation(context, student, operation.staffId);
+    return evaluation;
+  }
 
   writeGateChanges(store, evaluation.output);
   await notifyGateChanges(context, records, evaluation.output);
@@ -158,7 +165,9 @@ export async function syncScans(
     const operation = gateOperationSchema.safeParse(data).data;
     results.push(
       operation
-        ? await processOperation(syncRequest, operation).catch((error: unknown) => handleOperationError(error, operation))
+        ? await processOperation(syncRequest, operation).catch((error: unknown) =>
+            handleOperationError(error, operation),
+          )
         : createRefusal('invalidInput'),
     );
   }
