@@ -8,19 +8,14 @@ import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { phoneAnswerFormSchema } from '@/domain/exit-validations/commands';
-import { exitAnswerSchema, type ExitValidation } from '@/domain/exit-validations/exit-validation';
-import type { Student } from '@/domain/school/student';
+import { exitAnswerSchema } from '@/domain/exit-validations/exit-validation';
 import { getFirstName } from '@/domain/text/names';
 import { useCommand } from '@/hooks/data/use-command';
 import { useSchemaForm } from '@/hooks/ui/use-schema-form';
 import { showToast } from '@/stores/toast-store';
+import type { ValidationProps } from './validation-question';
 
-interface PhoneAnswerProps {
-  validation: ExitValidation;
-  student: Student;
-}
-
-function PhoneAnswerSheet({ validation, student, onClose }: PhoneAnswerProps & { onClose(): void }): ReactNode {
+function PhoneAnswerSheet({ validation, student, onClose }: ValidationProps & { onClose(): void }): ReactNode {
   const { t } = useTranslation();
   const { runCommand, isPending, refusal } = useCommand('recordPhoneAnswer');
   const { control, handleSubmit, formState } = useSchemaForm(phoneAnswerFormSchema, { reason: '' });
@@ -65,7 +60,7 @@ function PhoneAnswerSheet({ validation, student, onClose }: PhoneAnswerProps & {
 }
 
 /** Lets an admin record the answer that the master gave by telephone. */
-export function PhoneAnswerButton(props: PhoneAnswerProps): ReactNode {
+export function PhoneAnswerButton(props: ValidationProps): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   return (

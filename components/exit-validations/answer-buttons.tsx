@@ -1,0 +1,53 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/button';
+import { RefusalNotice } from '@/components/ui/notice';
+import type { ExitAnswer } from '@/domain/exit-validations/exit-validation';
+import { getFirstName } from '@/domain/text/names';
+import { useCommand } from '@/hooks/data/use-command';
+import { showToast } from '@/stores/toast-store';
+import type { ValidationProps } from './validation-question';
+
+/** The prompt opens by itself, so a tap meant for the screen below or for a sibling's request must not answer it. */
+const INPUT_DELAY_MS = 700;
+
+/** Approve and Deny for a pending request, or Withdraw for an unused approval. */
+export function AnswerButtons({ validation, student }: ValidationProps): ReactNode {
+  const { t } = useTranslation();
+  const { runCommand, isPending, refusal } = useCommand('answerExitValidation');
+  const [sentAnswer, setSentAnswer] = useState<ExitAnswer | null>(null);
+  const [isInputEnabled, setIsInputEnabled] = useState(false);
+  const isApproved = validation.status === 'approved';
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsInputEnabled(true), INPUT_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  async function sendAnswer(answer: ExitAnswer): Promise<void> {
+    setSentAnswer(answer);
+    const result = await runCommand({ validationId: validation.id, answer });
+    if (result.isAccepted) showToast(t(`exitValidations.answered.${answer}`, { name: getFirstName(student.name) }));
+  }
+
+  return (
+    <>
+      <RefusalNotice refusal={refusal} />
+      {!isApproved && (
+        <Button
+          label={t('exitValidations.approve')}
+          isLoading={isPending && sentAnswer === 'approved'}
+          isDisabled={isPending || !isInputEnabled}
+          onPress={() => sendAnswer('approved')}
+        />
+      )}
+      <Button
+        variant={isApproved ? 'danger' : 'secondary'}
+        label={t(isApproved ? 'exitValidations.withdraw' : 'exitValidations.deny')}
+        isLoading={isPending && sentAnswer === 'denied'}
+        isDisabled={isPending || !isInputEnabled}
+        onPress={() => sendAnswer('denied')}
+      />
+    </>
+  );
+}

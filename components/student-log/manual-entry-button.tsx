@@ -1,0 +1,38 @@
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, type ButtonProps } from '@/components/ui/button';
+import { useServices } from '@/contexts/services-context';
+import type { Student } from '@/domain/school/student';
+import { createManualEntry } from '@/domain/student-log/manual-actions';
+import { useGateAction } from '@/hooks/gate/use-gate-action';
+import { useRefusalText } from '@/hooks/ui/use-refusal-text';
+import { showToast } from '@/stores/toast-store';
+
+type ManualEntryButtonProps = { student: Student } & Pick<ButtonProps, 'variant' | 'icon' | 'isCompact' | 'style'>;
+
+/** Registers an entry with one tap. A refusal is a toast, because a row has no room for it. */
+export function ManualEntryButton({ student, ...props }: ManualEntryButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const { clock } = useServices();
+  const getRefusalText = useRefusalText();
+  const { state, pendingType, submitAction } = useGateAction();
+  const refusalText = state.status === 'refused' ? getRefusalText(state.refusal) : null;
+
+  useEffect(() => {
+    if (refusalText) showToast(refusalText, 'warning');
+  }, [refusalText]);
+
+  function registerEntry(): void {
+    void submitAction(createManualEntry(student.id, clock.getTime()), t('gate.accepted.entry', { names: student.name }));
+  }
+
+  return (
+    <Button
+      {...props}
+      label={t('gate.actions.entry')}
+      accessibilityLabel={t('studentLog.entryOf', { name: student.name })}
+      isLoading={pendingType !== null}
+      onPress={registerEntry}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+import { lookUpAuthorizedPeople } from './look-up-authorized-people';
+
+export const studentLogHandlers = { lookUpAuthorizedPeople };
