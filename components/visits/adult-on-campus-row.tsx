@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChipRow } from '@/components/student-log/chip-row';
+import { Button } from '@/components/ui/button';
+import { Photo } from '@/components/ui/photo';
+import { MINUTE_MS } from '@/domain/time/duration';
+import type { AdultOnCampus } from '@/domain/visits/on-campus';
+import { useFormatters } from '@/hooks/time/use-formatters';
+import { useNow } from '@/hooks/time/use-now';
+import { joinDetails } from '@/utils/format';
+import { VisitStatusChip } from './visit-status-chip';
+
+export function AdultOnCampusRow({ adult, onExit }: { adult: AdultOnCampus; onExit(): void }): ReactNode {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
+  const now = useNow(MINUTE_MS);
+  const { name, photoUrl, presence, user, visit } = adult;
+
+  function getRoleText(): string {
+    if (user) return t(`common.roles.${user.role}`);
+    return visit ? t(`gate.verdicts.${visit.kind}`) : t('visits.onCampus.codeHolder');
+  }
+
+  return (
+    <ChipRow
+      testID="adult-row"
+      leading={<Photo name={name} url={photoUrl} />}
+      title={name}
+      subtitle={joinDetails(getRoleText(), t('gate.enteredAt', { time: formatTime(presence.at) }))}
+      lowerChip={visit && visit.validTo <= now && <VisitStatusChip visit={visit} />}
+      onPress={visit ? () => router.push(`/visits/${visit.id}`) : undefined}
+      actions={
+        <Button
+          isCompact
+          variant="secondary"
+          label={t('gate.actions.exit')}
+          accessibilityLabel={t('studentLog.exitOf', { name })}
+          onPress={onExit}
+        />
+      }
+    />
+  );
+}

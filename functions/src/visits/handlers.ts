@@ -1,0 +1,4 @@
+import { endVisit } from './end-visit';
+import { registerVisit } from './register-visit';
+
+export const visitsHandlers = { endVisit, registerVisit };
