@@ -29,7 +29,10 @@ export default function OnCampusScreen(): ReactNode {
   const options = CAMPUS_CATEGORIES.map((value) => ({ value, label: t(`visits.onCampus.categories.${value}`) }));
   const stats: Stat[] = [
     { label: t('visits.onCampus.total'), value: people.length, color: 'accent' },
-    ...options.map(({ value, label }) => ({ label, value: people.filter(({ category }) => category === value).length })),
+    ...options.map(({ value, label }) => ({
+      label,
+      value: people.filter(({ category }) => category === value).length,
+    })),
   ];
   const summary = (
     <Card>

@@ -62,7 +62,11 @@ export function LoneExitSheet({ student, onClose }: { student: Student; onClose(
   const { t } = useTranslation();
   const exit = useLoneExit(student);
   return (
-    <Sheet title={t('studentLog.exit.title')} onClose={onClose} footer={<LoneExitActions exit={exit} onDone={onClose} />}>
+    <Sheet
+      title={t('studentLog.exit.title')}
+      onClose={onClose}
+      footer={<LoneExitActions exit={exit} onDone={onClose} />}
+    >
       <LoneExitDetails exit={exit} />
     </Sheet>
   );

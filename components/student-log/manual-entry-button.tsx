@@ -23,7 +23,10 @@ export function ManualEntryButton({ student, ...props }: ManualEntryButtonProps)
   }, [refusalText]);
 
   function registerEntry(): void {
-    void submitAction(createManualEntry(student.id, clock.getTime()), t('gate.accepted.entry', { names: student.name }));
+    void submitAction(
+      createManualEntry(student.id, clock.getTime()),
+      t('gate.accepted.entry', { names: student.name }),
+    );
   }
 
   return (

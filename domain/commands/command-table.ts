@@ -11,7 +11,10 @@ import { notificationsCommands } from '@/domain/notifications/commands';
 import { pickupRequestsCommands } from '@/domain/pickup-requests/commands';
 import { printingCommands } from '@/domain/printing/commands';
 import { recordsCommands } from '@/domain/records/commands';
+import { restrictionsCommands } from '@/domain/restrictions/commands';
 import { schoolCommands } from '@/domain/school/commands';
+import { studentLogCommands } from '@/domain/student-log/commands';
+import { visitsCommands } from '@/domain/visits/commands';
 import type { CommandDefinition } from './define-command';
 
 const definitions = {
@@ -27,7 +30,10 @@ const definitions = {
   ...pickupRequestsCommands,
   ...printingCommands,
   ...recordsCommands,
+  ...restrictionsCommands,
   ...schoolCommands,
+  ...studentLogCommands,
+  ...visitsCommands,
 };
 
 export type CommandName = keyof typeof definitions;

@@ -6,7 +6,9 @@ import type { GateReason } from '@/domain/gate/reasons';
 import type { InvitationsReason } from '@/domain/invitations/reasons';
 import type { PickupRequestsReason } from '@/domain/pickup-requests/reasons';
 import type { PrintingReason } from '@/domain/printing/reasons';
+import type { RestrictionReason } from '@/domain/restrictions/reasons';
 import type { SchoolReason } from '@/domain/school/reasons';
+import type { VisitReason } from '@/domain/visits/reasons';
 import type { MediaReason } from '@/domain/media/media';
 
 /** Reasons that any request can have. The client produces the first three from a transport error. */
@@ -31,4 +33,6 @@ export type ReasonCode =
   | InvitationsReason
   | PickupRequestsReason
   | PrintingReason
-  | SchoolReason;
+  | RestrictionReason
+  | SchoolReason
+  | VisitReason;

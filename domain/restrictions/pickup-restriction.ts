@@ -3,6 +3,9 @@ import { defineCollection } from '@/domain/database/collection';
 import { idSchema, timestampSchema } from '@/domain/database/fields';
 import { mediaUrlSchema } from '@/domain/media/media';
 
+/** Per student. */
+export const MAX_RESTRICTED_PERSON_COUNT = 10;
+
 export const restrictedPersonSchema = z.object({
   id: idSchema,
   /** Null for a person with no account, whom staff must recognize from the photo. */

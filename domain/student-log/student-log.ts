@@ -9,7 +9,14 @@ import type { Student } from '@/domain/school/student';
 import { getSchoolDay } from '@/domain/time/school-time';
 import { listNotCollected } from './not-collected';
 
-export const logStateSchema = z.enum(['notCollected', 'awaitingAnswer', 'onCampus', 'queued', 'released', 'notArrived']);
+export const logStateSchema = z.enum([
+  'notCollected',
+  'awaitingAnswer',
+  'onCampus',
+  'queued',
+  'released',
+  'notArrived',
+]);
 export type LogState = z.infer<typeof logStateSchema>;
 
 /** A null field matches every student. */
@@ -21,11 +28,16 @@ export interface StudentLogFilter {
 
 export type StudentLogHeader =
   | { type: 'notCollectedHeader'; key: string; studentCount: number }
-  | { type: 'scheduleHeader'; key: string; exitSchedule: ExitSchedule | null; presentCount: number; studentCount: number };
+  | {
+      type: 'scheduleHeader';
+      key: string;
+      exitSchedule: ExitSchedule | null;
+      presentCount: number;
+      studentCount: number;
+    };
 
 export type StudentLogItem =
-  | StudentLogHeader
-  | { type: 'student'; key: string; student: Student; lateMinuteCount: number | null };
+  StudentLogHeader | { type: 'student'; key: string; student: Student; lateMinuteCount: number | null };
 
 interface StudentLogOptions {
   records: Pick<GateRecords, 'students' | 'exitSchedules' | 'dailyStudentStatuses' | 'exitValidations'>;
@@ -37,14 +49,22 @@ interface StudentLogOptions {
 }
 
 export function sortExitSchedules(exitSchedules: Iterable<ExitSchedule>): ExitSchedule[] {
-  return [...exitSchedules].sort((first, second) => Number(first.time > second.time) - Number(first.time < second.time));
+  return [...exitSchedules].sort(
+    (first, second) => Number(first.time > second.time) - Number(first.time < second.time),
+  );
 }
 
 /**
  * Returns the Not collected section, then one section per exit schedule. Within a section the order ignores the
  * status, so that a row does not move while staff reach for its button. A schedule's counts ignore the filter.
  */
-export function buildStudentLog({ records, matchingStudents, filter, school, now }: StudentLogOptions): StudentLogItem[] {
+export function buildStudentLog({
+  records,
+  matchingStudents,
+  filter,
+  school,
+  now,
+}: StudentLogOptions): StudentLogItem[] {
   const schoolDay = getSchoolDay(now, school.timeZone);
   const lateMinuteCounts = new Map(
     listNotCollected(records, school, now).map(({ student, lateMinuteCount }) => [student.id, lateMinuteCount]),
@@ -55,7 +75,8 @@ export function buildStudentLog({ records, matchingStudents, filter, school, now
   function hasState(student: Student, state: LogState): boolean {
     if (state === 'notCollected') return lateMinuteCounts.has(student.id);
     const status = findStatus(student);
-    if (state === 'awaitingAnswer') return findById(records.exitValidations, status?.exitValidationId)?.status === 'pending';
+    if (state === 'awaitingAnswer')
+      return findById(records.exitValidations, status?.exitValidationId)?.status === 'pending';
     return (status?.state ?? 'notArrived') === state;
   }
 
@@ -77,7 +98,10 @@ export function buildStudentLog({ records, matchingStudents, filter, school, now
       .filter(({ lateMinuteCount }) => lateMinuteCount !== null)
       .sort((first, second) => Number(second.lateMinuteCount) - Number(first.lateMinuteCount));
     if (sectionRows.length === 0) return [];
-    return [{ type: 'notCollectedHeader', key: 'header:notCollected', studentCount: sectionRows.length }, ...sectionRows];
+    return [
+      { type: 'notCollectedHeader', key: 'header:notCollected', studentCount: sectionRows.length },
+      ...sectionRows,
+    ];
   }
 
   function buildScheduleSection(exitSchedule: ExitSchedule | null): StudentLogItem[] {

@@ -14,7 +14,10 @@ import { notifications } from './notifications';
 import { pickupRequests, pickupRequestsReasons } from './pickup-requests';
 import { printing, printingReasons } from './printing';
 import { records } from './records';
+import { restrictions, restrictionsReasons } from './restrictions';
 import { school, schoolReasons } from './school';
+import { studentLog } from './student-log';
+import { visits, visitsReasons } from './visits';
 
 export const en = {
   account,
@@ -33,7 +36,10 @@ export const en = {
   pickupRequests,
   printing,
   records,
+  restrictions,
   school,
+  studentLog,
+  visits,
   reasons: {
     ...accountReasons,
     ...authorizationsReasons,
@@ -44,6 +50,8 @@ export const en = {
     ...invitationsReasons,
     ...pickupRequestsReasons,
     ...printingReasons,
+    ...restrictionsReasons,
     ...schoolReasons,
+    ...visitsReasons,
   },
 };

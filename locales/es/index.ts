@@ -15,7 +15,10 @@ import { notifications } from './notifications';
 import { pickupRequests, pickupRequestsReasons } from './pickup-requests';
 import { printing, printingReasons } from './printing';
 import { records } from './records';
+import { restrictions, restrictionsReasons } from './restrictions';
 import { school, schoolReasons } from './school';
+import { studentLog } from './student-log';
+import { visits, visitsReasons } from './visits';
 
 export const es: typeof en = {
   account,
@@ -34,7 +37,10 @@ export const es: typeof en = {
   pickupRequests,
   printing,
   records,
+  restrictions,
   school,
+  studentLog,
+  visits,
   reasons: {
     ...accountReasons,
     ...authorizationsReasons,
@@ -45,6 +51,8 @@ export const es: typeof en = {
     ...invitationsReasons,
     ...pickupRequestsReasons,
     ...printingReasons,
+    ...restrictionsReasons,
     ...schoolReasons,
+    ...visitsReasons,
   },
 };

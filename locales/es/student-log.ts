@@ -32,7 +32,10 @@ export const studentLog: typeof en.studentLog = {
     group: 'Grupo',
     clear: 'Borrar filtros',
   },
-  empty: { title: 'Aún no hay alumnos', message: 'Aparecerán aquí cuando la dirección los agregue o importe la lista.' },
+  empty: {
+    title: 'Aún no hay alumnos',
+    message: 'Aparecerán aquí cuando la dirección los agregue o importe la lista.',
+  },
   noMatches: {
     title: 'Ningún alumno coincide',
     message: 'Por ahora nadie cumple con esta búsqueda y estos filtros.',

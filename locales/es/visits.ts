@@ -6,7 +6,10 @@ export const visits: typeof en.visits = {
   search: 'Busca por nombre',
   until: 'vence {{time}}',
   shareFailed: 'No se pudo compartir el pase. El visitante puede fotografiar esta pantalla.',
-  empty: { title: 'Hoy no hay visitantes', message: 'Registra a un visitante o proveedor para darle un código de acceso.' },
+  empty: {
+    title: 'Hoy no hay visitantes',
+    message: 'Registra a un visitante o proveedor para darle un código de acceso.',
+  },
   missing: { title: 'No se encontró la visita', message: 'Este enlace no corresponde a una visita de esta escuela.' },
   statuses: {
     expected: 'Aún no entra',
@@ -40,7 +43,8 @@ export const visits: typeof en.visits = {
   end: {
     open: 'Terminar esta visita ahora',
     title: '¿Terminar esta visita?',
-    message: '{{name}} ya no podrá entrar con el código ni con el QR. Si sigue adentro, aún puedes registrar su salida.',
+    message:
+      '{{name}} ya no podrá entrar con el código ni con el QR. Si sigue adentro, aún puedes registrar su salida.',
     confirm: 'Terminar visita',
     done: 'Visita terminada',
   },

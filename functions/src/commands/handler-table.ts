@@ -11,7 +11,10 @@ import { notificationsHandlers } from '@/functions/src/notifications/handlers';
 import { pickupRequestsHandlers } from '@/functions/src/pickup-requests/handlers';
 import { printingHandlers } from '@/functions/src/printing/handlers';
 import { recordsHandlers } from '@/functions/src/records/handlers';
+import { restrictionsHandlers } from '@/functions/src/restrictions/handlers';
 import { schoolHandlers } from '@/functions/src/school/handlers';
+import { studentLogHandlers } from '@/functions/src/student-log/handlers';
+import { visitsHandlers } from '@/functions/src/visits/handlers';
 import type { CommandHandler } from './handler';
 
 export const HANDLERS: { [Name in CommandName]: CommandHandler<Name> } = {
@@ -27,5 +30,8 @@ export const HANDLERS: { [Name in CommandName]: CommandHandler<Name> } = {
   ...pickupRequestsHandlers,
   ...printingHandlers,
   ...recordsHandlers,
+  ...restrictionsHandlers,
   ...schoolHandlers,
+  ...studentLogHandlers,
+  ...visitsHandlers,
 };

@@ -1,0 +1,96 @@
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ConfirmRestrictionSheet } from '@/components/restrictions/confirm-restriction-sheet';
+import { RestrictedAccountFields } from '@/components/restrictions/restricted-account-fields';
+import { RestrictedStudentsField } from '@/components/restrictions/restricted-students-field';
+import { Button } from '@/components/ui/button';
+import { DiscardGuard } from '@/components/ui/discard-guard';
+import { Field } from '@/components/ui/field';
+import { FormField, FormTextField } from '@/components/ui/form-field';
+import { LoadableView } from '@/components/ui/loadable-view';
+import { PhotoField } from '@/components/ui/photo-field';
+import { Screen } from '@/components/ui/screen';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { useDirectoryStatus } from '@/hooks/gate/use-gate-records';
+import { type RestrictionValues, useRestrictionForm } from '@/hooks/restrictions/use-restriction-form';
+import { showToast } from '@/stores/toast-store';
+
+const KINDS = ['account', 'person'] as const;
+
+export default function NewRestrictionScreen(): ReactNode {
+  const { t } = useTranslation();
+  const directoryStatus = useDirectoryStatus();
+  const { form, saveRestriction, refusal } = useRestrictionForm();
+  const { control, handleSubmit, setValue } = form;
+  const { isDirty, isSubmitting } = form.formState;
+  const kind = useWatch({ control, name: 'kind' });
+  const [valuesToConfirm, setValuesToConfirm] = useState<RestrictionValues | null>(null);
+
+  const reviewForm = handleSubmit((values) => setValuesToConfirm(values));
+  const submitForm = handleSubmit(async (values) => {
+    if (!(await saveRestriction(values))) return;
+    showToast(t('restrictions.form.done'));
+    router.dismissTo('/admin/restrictions');
+  });
+
+  const personFields = (
+    <>
+      <FormTextField control={control} name="name" label={t('restrictions.form.name')} autoCapitalize="words" />
+      <FormField control={control} name="photo">
+        {(field) => (
+          <PhotoField
+            {...field}
+            label={t('restrictions.form.photo')}
+            hint={t('restrictions.form.photoHint')}
+            personName=""
+          />
+        )}
+      </FormField>
+    </>
+  );
+
+  return (
+    <Screen title={t('restrictions.form.title')} footer={<Button label={t('common.continue')} onPress={reviewForm} />}>
+      <LoadableView loadable={directoryStatus}>
+        {() => (
+          <>
+            <RestrictedStudentsField control={control} />
+            <Field label={t('restrictions.form.kind')}>
+              <SegmentedControl
+                overflow="wrap"
+                label={t('restrictions.form.kind')}
+                options={KINDS.map((value) => ({ value, label: t(`restrictions.form.kinds.${value}`) }))}
+                value={kind}
+                onChange={(value) => setValue('kind', value)}
+              />
+            </Field>
+            {kind === 'account' ? (
+              <RestrictedAccountFields control={control} onAccountChange={() => setValue('successorId', null)} />
+            ) : (
+              personFields
+            )}
+            <FormTextField
+              multiline
+              control={control}
+              name="note"
+              label={t('restrictions.form.note')}
+              hint={t('restrictions.form.noteHint')}
+            />
+          </>
+        )}
+      </LoadableView>
+      {valuesToConfirm && (
+        <ConfirmRestrictionSheet
+          values={valuesToConfirm}
+          isPending={isSubmitting}
+          refusal={refusal}
+          onConfirm={submitForm}
+          onClose={() => setValuesToConfirm(null)}
+        />
+      )}
+      <DiscardGuard hasUnsavedInput={isDirty && !isSubmitting} />
+    </Screen>
+  );
+}

@@ -1,0 +1,1 @@
+export type RestrictionReason = 'restrictionOwnAccount' | 'restrictionNeedsSuccessor' | 'restrictionLimitReached';

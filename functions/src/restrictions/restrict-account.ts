@@ -1,0 +1,52 @@
+import { type User, usersCollection } from '@/domain/account/user';
+import { createRefusal, type Refusal } from '@/domain/commands/result';
+import { familiesCollection } from '@/domain/family/family';
+import { pickupRestrictionsCollection } from '@/domain/restrictions/pickup-restriction';
+import { studentsCollection } from '@/domain/school/student';
+import { generateId } from '@/functions/src/codes/generate-code';
+import type { SchoolContext } from '@/functions/src/commands/context';
+import { acceptCommand, type CommandHandler } from '@/functions/src/commands/handler';
+import { revokeFamilyCodes, revokeUserAccess } from '@/functions/src/family/revoke-access';
+import { transferMaster } from '@/functions/src/family/transfer-master';
+import { prepareRestrictions } from './prepare-restrictions';
+
+async function replaceIfMaster(
+  context: SchoolContext,
+  user: User,
+  successorId: string | null,
+): Promise<Refusal | null> {
+  const family = await context.store.get(familiesCollection, user.familyId);
+  if (family?.masterUserId !== user.id) return null;
+  if (successorId === null) return createRefusal('restrictionNeedsSuccessor');
+  return transferMaster(context, family, successorId);
+}
+
+/** Covers the students' families too: an account of another family can have been sent one of their codes. */
+async function revokeExposedCodes(context: SchoolContext, user: User, studentIds: readonly string[]): Promise<void> {
+  const students = await context.store.getMany(studentsCollection, studentIds);
+  const familyIds = new Set([user, ...students].flatMap(({ familyId }) => familyId ?? []));
+  for (const familyId of familyIds) await revokeFamilyCodes(context, familyId);
+}
+
+export const restrictAccount: CommandHandler<'restrictAccount'> = async (
+  context,
+  { userId, successorId, studentIds, note },
+) => {
+  const { store, caller, now } = context;
+  // The caller is an active admin, so this also keeps the school's last admin active.
+  if (userId === caller.id) return createRefusal('restrictionOwnAccount');
+  const user = await store.get(usersCollection, userId);
+  if (!user || user.status === 'deleted') return createRefusal('notFound');
+
+  const { name, photoUrl } = user;
+  const person = { id: generateId(), userId, name, photoUrl, note, createdBy: caller.id, createdAt: now };
+  const restrictions = await prepareRestrictions(store, studentIds, person);
+  if (!restrictions.isAccepted) return restrictions;
+  const transferRefusal = await replaceIfMaster(context, user, successorId);
+  if (transferRefusal) return transferRefusal;
+
+  for (const restriction of restrictions.output) store.set(pickupRestrictionsCollection, restriction);
+  await revokeUserAccess(context, user, 'suspended');
+  await revokeExposedCodes(context, user, studentIds);
+  return acceptCommand({ personId: person.id }, { userId, studentIds, recordId: person.id });
+};
