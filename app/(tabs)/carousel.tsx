@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeliveredEntryRow } from '@/components/carousel/delivered-entry-row';
 import { QueueList } from '@/components/carousel/queue-list';
+import { ArrivalList } from '@/components/pickup-requests/arrival-list';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { List } from '@/components/ui/list';
@@ -11,16 +12,19 @@ import { Screen } from '@/components/ui/screen';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useDeliveredEntries, useQueue } from '@/hooks/carousel/use-queue';
 import { useDirectoryStatus } from '@/hooks/gate/use-gate-records';
+import { useArrivals } from '@/hooks/pickup-requests/use-arrivals';
 
 export default function CarouselScreen(): ReactNode {
   const { t } = useTranslation();
   const directoryStatus = useDirectoryStatus();
   const queue = useQueue();
+  const arrivals = useArrivals();
   const deliveredEntries = useDeliveredEntries();
-  const [section, setSection] = useState<'queued' | 'delivered'>('queued');
+  const [section, setSection] = useState<'queued' | 'arriving' | 'delivered'>('queued');
 
   const lists = {
     queued: <QueueList queue={queue} />,
+    arriving: <ArrivalList arrivals={arrivals} queue={queue} />,
     delivered: (
       <List
         items={deliveredEntries}
@@ -48,6 +52,7 @@ export default function CarouselScreen(): ReactNode {
         label={t('home.tabs.carousel')}
         options={[
           { value: 'queued', label: `${t('gate.states.queued')} ${queue.length}` },
+          { value: 'arriving', label: `${t('pickupRequests.arriving.title')} ${arrivals.length}` },
           { value: 'delivered', label: `${t('carousel.delivered')} ${deliveredEntries.length}` },
         ]}
         value={section}

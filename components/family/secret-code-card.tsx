@@ -17,10 +17,11 @@ interface SecretCodeCardProps {
   expiresAt: number;
   /** The text that Share sends. */
   message: string;
+  children?: ReactNode;
 }
 
 /** A single-use code with its expiry, to copy or share. */
-export function SecretCodeCard({ label, code, expiresAt, message }: SecretCodeCardProps): ReactNode {
+export function SecretCodeCard({ label, code, expiresAt, message, children }: SecretCodeCardProps): ReactNode {
   const { t } = useTranslation();
   const { sharing } = useServices();
   const { formatDateTime } = useFormatters();
@@ -53,6 +54,7 @@ export function SecretCodeCard({ label, code, expiresAt, message }: SecretCodeCa
         />
         <Button isCompact icon="share-outline" label={t('common.share')} onPress={shareMessage} style={layout.fill} />
       </View>
+      {children}
     </Card>
   );
 }

@@ -1,37 +1,37 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PickupRequestPanel } from '@/components/pickup-requests/pickup-request-panel';
 import { Card } from '@/components/ui/card';
-import { EmptyState } from '@/components/ui/empty-state';
 import { LoadableView } from '@/components/ui/loadable-view';
 import { SectionLabel } from '@/components/ui/section-label';
-import { useStudentsToday } from '@/hooks/family/use-students-today';
+import { type StudentToday, useStudentsToday } from '@/hooks/family/use-students-today';
+import { NoStudents } from './no-students';
 import { StudentTodayRow } from './student-today-row';
+
+function TodayContent({ studentsToday }: { studentsToday: StudentToday[] }): ReactNode {
+  if (studentsToday.length === 0) return <NoStudents />;
+  return (
+    <>
+      {studentsToday.map((today) => (
+        <StudentTodayRow
+          key={today.student.id}
+          today={today}
+          onPress={() => router.push(`/my-students/${today.student.id}`)}
+        />
+      ))}
+      <PickupRequestPanel studentsToday={studentsToday} />
+    </>
+  );
+}
 
 export function TodayCard(): ReactNode {
   const { t } = useTranslation();
-  const studentsToday = useStudentsToday();
   return (
     <Card>
       <SectionLabel>{t('common.today')}</SectionLabel>
-      <LoadableView loadable={studentsToday} skeletonRowCount={2}>
-        {(students) =>
-          students.length === 0 ? (
-            <EmptyState
-              icon="school-outline"
-              title={t('home.noStudents.title')}
-              message={t('home.noStudents.message')}
-            />
-          ) : (
-            students.map((item) => (
-              <StudentTodayRow
-                key={item.student.id}
-                {...item}
-                onPress={() => router.push(`/my-students/${item.student.id}`)}
-              />
-            ))
-          )
-        }
+      <LoadableView loadable={useStudentsToday()} skeletonRowCount={2}>
+        {(studentsToday) => <TodayContent studentsToday={studentsToday} />}
       </LoadableView>
     </Card>
   );

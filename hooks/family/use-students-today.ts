@@ -1,4 +1,3 @@
-import { useAccount } from '@/contexts/account-context';
 import { carouselEntriesCollection, type CarouselEntry } from '@/domain/carousel/carousel-entry';
 import { MAX_FAMILY_STUDENT_COUNT } from '@/domain/family/family';
 import { indexById } from '@/domain/gate/gate-records';
@@ -9,9 +8,9 @@ import {
 } from '@/domain/gate/student-status';
 import { type Student, studentsCollection } from '@/domain/school/student';
 import { sortByName } from '@/domain/text/search';
-import { useQuery } from '@/hooks/data/use-query';
 import { useSchoolDay } from '@/hooks/time/use-school-day';
 import { combineLoadables, type Loadable, mapLoadable } from '@/utils/loadable';
+import { useFamilyQuery } from './use-family-query';
 
 export interface StudentToday {
   student: Student;
@@ -21,37 +20,20 @@ export interface StudentToday {
 
 /** The enrolled students of the signed-in relative's family. */
 export function useFamilyStudents(): Loadable<Student[]> {
-  const { familyId } = useAccount().user;
-  const students = useQuery(
-    studentsCollection,
-    familyId
-      ? {
-          where: [
-            ['familyId', '==', familyId],
-            ['status', '==', 'enrolled'],
-          ],
-          limit: MAX_FAMILY_STUDENT_COUNT,
-        }
-      : null,
-  );
+  const students = useFamilyQuery(studentsCollection, {
+    where: [['status', '==', 'enrolled']],
+    limit: MAX_FAMILY_STUDENT_COUNT,
+  });
   return mapLoadable(students, sortByName);
 }
 
 export function useStudentsToday(): Loadable<StudentToday[]> {
-  const { familyId } = useAccount().user;
   const schoolDay = useSchoolDay();
-  const spec = familyId
-    ? ({
-        where: [
-          ['familyId', '==', familyId],
-          ['schoolDay', '==', schoolDay],
-        ],
-      } as const)
-    : null;
+  const spec = { where: [['schoolDay', '==', schoolDay]] } as const;
   const sources = combineLoadables(
     useFamilyStudents(),
-    useQuery(dailyStudentStatusesCollection, spec),
-    useQuery(carouselEntriesCollection, spec),
+    useFamilyQuery(dailyStudentStatusesCollection, spec),
+    useFamilyQuery(carouselEntriesCollection, spec),
   );
 
   return mapLoadable(sources, ([students, statuses, entries]) =>

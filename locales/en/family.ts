@@ -2,6 +2,7 @@ import type { FamilyReason } from '@/domain/family/reasons';
 
 export const family = {
   title: 'Family network',
+  open: 'Open my family',
   relatives: 'Relatives',
   students: 'Students',
   you: 'you',
@@ -10,6 +11,7 @@ export const family = {
   codeExpiry: 'Works once · expires {{date}}',
   shareFailed: 'Sharing did not open. Try again.',
   relative: {
+    title: 'Relative',
     notifications: 'Notifications',
     notificationsFor: 'Notifications for {{name}}',
     notificationsHint: 'Entries, exits and school notices',
@@ -17,10 +19,6 @@ export const family = {
     notificationsOff: 'Notifications are off for {{name}}',
     lockedFields: 'Only the school can change their name, photo and ID.',
     delete: 'Delete relative',
-    deleteTitle: 'Delete {{name}}?',
-    deleteMessage:
-      '{{name}} can no longer collect your students or open your family’s information. Their credential and tag stop working, and the codes they created are revoked.',
-    deleted: '{{name}} was deleted',
   },
   pending: {
     title: '{{name}} used your key',
@@ -32,22 +30,46 @@ export const family = {
     confirmAction: 'Yes, let them collect',
     confirmed: '{{name}} can now collect',
     decline: 'Decline',
-    declineTitle: 'Decline {{name}}?',
-    declineMessage: '{{name}} will not join your family. They would need a new key to ask again.',
-    declineAction: 'Decline request',
-    declined: '{{name}} was declined',
+  },
+  delete: {
+    title: 'Delete {{name}}?',
+    message:
+      'They can no longer collect your students or see your family. Their credential and tag stop working, and the codes they created are revoked.',
+    confirm: 'Delete',
+    done: '{{name}} was deleted',
+  },
+  decline: {
+    title: 'Decline {{name}}?',
+    message: 'They will not join your family. They would need a new key to ask again.',
+    confirm: 'Decline request',
+    done: '{{name}} was declined',
+  },
+  unavailable: {
+    relative: { title: 'Relative not found', message: 'This person is no longer in your family.' },
+    student: { title: 'Student not found', message: 'This student is no longer linked to your family.' },
+    code: { title: 'Code not found', message: 'This code does not belong to your family.' },
+    invitation: { title: 'Ask your master relative', message: 'Only they can invite someone to the family.' },
+    authorization: {
+      title: 'Ask your master relative',
+      message: 'At this school, only they can create an authorization.',
+    },
   },
   invite: {
     action: 'Invite',
     title: 'Invite a relative',
     rowHint: 'A partner, a grandparent, anyone who collects often',
-    heading: 'Add someone who collects often',
-    introduction: 'They get their own credential. For a single pickup, use a temporary authorization.',
     keyLabel: 'Invitation key',
     create: 'Create a key',
     createAnother: 'Create a key for someone else',
     message:
       'Join our family on Bellgate to collect at {{school}}. Open the app, tap “I have an invitation key” and enter {{key}}. The key works once and expires {{date}}.',
+    cancel: {
+      open: 'Cancel this key',
+      title: 'Cancel key {{key}}?',
+      message: 'No one will be able to join with it.',
+      confirm: 'Cancel key',
+      done: 'Key cancelled',
+    },
     howItWorks: 'How it works',
     steps: {
       share: { title: 'Send the key', message: 'It works for one person, for 24 hours.' },
@@ -79,9 +101,10 @@ export const family = {
     title: 'Student',
     history: 'Entries and exits',
     historyToday: 'Today’s entries and exits',
-    noPhoto: 'With a photo, gate staff can recognize {{name}}.',
+    leavesWithAdult: 'Leaves with an adult',
+    schoolTakesPhoto: 'The school takes {{name}}’s photo.',
+    addPhoto: 'With a photo, gate staff can recognize {{name}}.',
     emptyHistory: { title: 'No entries or exits yet', message: 'Each one appears here as the gate registers it.' },
-    notFound: { title: 'Student not found', message: 'This student is no longer linked to your family.' },
   },
 };
 

@@ -16,6 +16,7 @@ export const pickupRequests = {
   withdrawn: 'Request withdrawn',
   arriving: {
     title: 'Arriving',
+    justArrived: 'just arrived',
     enqueue: 'Add to carousel: {{name}}',
     empty: {
       title: 'No one is arriving',

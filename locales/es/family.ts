@@ -2,6 +2,7 @@ import type * as en from '@/locales/en/family';
 
 export const family: typeof en.family = {
   title: 'Red familiar',
+  open: 'Ver mi familia',
   relatives: 'Familiares',
   students: 'Alumnos',
   you: 'tú',
@@ -10,6 +11,7 @@ export const family: typeof en.family = {
   codeExpiry: 'Un solo uso · vence: {{date}}',
   shareFailed: 'No se pudo compartir. Inténtalo de nuevo.',
   relative: {
+    title: 'Familiar',
     notifications: 'Notificaciones',
     notificationsFor: 'Notificaciones de {{name}}',
     notificationsHint: 'Entradas, salidas y avisos de la escuela',
@@ -17,10 +19,6 @@ export const family: typeof en.family = {
     notificationsOff: '{{name}} ya no recibirá notificaciones',
     lockedFields: 'Solo la escuela puede cambiar su nombre, foto e ID.',
     delete: 'Eliminar familiar',
-    deleteTitle: '¿Eliminar a {{name}}?',
-    deleteMessage:
-      '{{name}} ya no podrá recoger a tus alumnos ni ver la información de tu familia. Su credencial y su tag dejarán de funcionar, y se revocarán los códigos que creó.',
-    deleted: 'Eliminaste a {{name}}',
   },
   pending: {
     title: '{{name}} usó tu clave',
@@ -32,22 +30,49 @@ export const family: typeof en.family = {
     confirmAction: 'Sí, puede recoger',
     confirmed: '{{name}} ya puede recoger',
     decline: 'Rechazar',
-    declineTitle: '¿Rechazar a {{name}}?',
-    declineMessage: '{{name}} no se unirá a tu familia. Necesitará otra clave para volver a pedirlo.',
-    declineAction: 'Rechazar solicitud',
-    declined: 'Rechazaste a {{name}}',
+  },
+  delete: {
+    title: '¿Eliminar a {{name}}?',
+    message:
+      'Ya no podrá recoger a tus alumnos ni ver a tu familia. Su credencial y su tag dejarán de funcionar, y se revocarán los códigos que creó.',
+    confirm: 'Eliminar',
+    done: 'Eliminaste a {{name}}',
+  },
+  decline: {
+    title: '¿Rechazar a {{name}}?',
+    message: 'No se unirá a tu familia. Necesitará otra clave para volver a pedirlo.',
+    confirm: 'Rechazar solicitud',
+    done: 'Rechazaste a {{name}}',
+  },
+  unavailable: {
+    relative: { title: 'No encontramos al familiar', message: 'Esta persona ya no está en tu familia.' },
+    student: { title: 'No encontramos al alumno', message: 'Este alumno ya no está vinculado a tu familia.' },
+    code: { title: 'No encontramos el código', message: 'Este código no es de tu familia.' },
+    invitation: {
+      title: 'Pídeselo al familiar titular',
+      message: 'Solo esa persona puede invitar a alguien a la familia.',
+    },
+    authorization: {
+      title: 'Pídeselo al familiar titular',
+      message: 'En esta escuela, solo esa persona puede crear autorizaciones.',
+    },
   },
   invite: {
     action: 'Invitar',
     title: 'Invitar a un familiar',
     rowHint: 'Tu pareja, los abuelos o quien recoja seguido',
-    heading: 'Agrega a quien recoge seguido',
-    introduction: 'Tendrá su propia credencial. Para una sola ocasión, usa una autorización temporal.',
     keyLabel: 'Clave de invitación',
     create: 'Crear una clave',
     createAnother: 'Crear una clave para alguien más',
     message:
       'Únete a nuestra familia en Bellgate para recoger en {{school}}. Abre la app, toca “Tengo una clave de invitación” y escribe {{key}}. La clave sirve una vez y vence el {{date}}.',
+    cancel: {
+      open: 'Cancelar esta clave',
+      title: '¿Cancelar la clave {{key}}?',
+      message: 'Nadie podrá unirse con ella.',
+      confirm: 'Cancelar clave',
+      done: 'Clave cancelada',
+    },
     howItWorks: 'Cómo funciona',
     steps: {
       share: { title: 'Envía la clave', message: 'Sirve para una persona durante 24 horas.' },
@@ -79,12 +104,13 @@ export const family: typeof en.family = {
     title: 'Alumno',
     history: 'Entradas y salidas',
     historyToday: 'Entradas y salidas de hoy',
-    noPhoto: 'Con una foto, el personal de puerta podrá reconocer a {{name}}.',
+    leavesWithAdult: 'Sale con un adulto',
+    schoolTakesPhoto: 'La escuela toma la foto de {{name}}.',
+    addPhoto: 'Con una foto, el personal de puerta podrá reconocer a {{name}}.',
     emptyHistory: {
       title: 'Aún no hay entradas ni salidas',
       message: 'Aparecerán aquí en cuanto la puerta las registre.',
     },
-    notFound: { title: 'No encontramos al alumno', message: 'Este alumno ya no está vinculado a tu familia.' },
   },
 };
 

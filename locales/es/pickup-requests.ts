@@ -16,6 +16,7 @@ export const pickupRequests: typeof en.pickupRequests = {
   withdrawn: 'Solicitud retirada',
   arriving: {
     title: 'Llegando',
+    justArrived: 'acaba de llegar',
     enqueue: 'Agregar al carrusel: {{name}}',
     empty: {
       title: 'Nadie está llegando',

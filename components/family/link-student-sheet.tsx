@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/button';
+import { FormTextField } from '@/components/ui/form-field';
+import { RefusalNotice } from '@/components/ui/notice';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { linkStudentSchema } from '@/domain/family/commands';
+import { useCommand } from '@/hooks/data/use-command';
+import { useSchemaForm } from '@/hooks/ui/use-schema-form';
+import { showToast } from '@/stores/toast-store';
+
+export function LinkStudentSheet({ onClose }: { onClose(): void }): ReactNode {
+  const { t } = useTranslation();
+  const { runCommand, isPending, refusal } = useCommand('linkStudent');
+  const { control, handleSubmit, formState } = useSchemaForm(linkStudentSchema, { code: '' });
+
+  const submitForm = handleSubmit(async (values) => {
+    const result = await runCommand(values);
+    if (!result.isAccepted) return;
+    showToast(t('family.link.done'));
+    onClose();
+  });
+
+  return (
+    <Sheet
+      title={t('family.link.title')}
+      onClose={onClose}
+      hasUnsavedInput={formState.isDirty}
+      footer={<Button label={t('family.link.submit')} isLoading={isPending} onPress={submitForm} />}
+    >
+      <Text color="secondary">{t('family.link.explanation')}</Text>
+      <FormTextField
+        control={control}
+        name="code"
+        label={t('family.linkCode.label')}
+        hint={t('family.link.hint')}
+        icon="link-outline"
+        autoFocus
+        autoCapitalize="characters"
+        autoCorrect={false}
+        autoComplete="off"
+        returnKeyType="done"
+        onSubmitEditing={submitForm}
+      />
+      <RefusalNotice refusal={refusal} />
+    </Sheet>
+  );
+}

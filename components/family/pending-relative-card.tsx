@@ -1,0 +1,55 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Photo } from '@/components/ui/photo';
+import { Text } from '@/components/ui/text';
+import { layout } from '@/constants/layout';
+import type { User } from '@/domain/account/user';
+import { ConfirmRelativeSheet } from './confirm-relative-sheet';
+import { DeleteRelativeSheet } from './delete-relative-sheet';
+
+export function PendingRelativeCard({ relative }: { relative: User }): ReactNode {
+  const { t } = useTranslation();
+  const [openSheet, setOpenSheet] = useState<'confirm' | 'decline' | null>(null);
+  const { name, photoUrl } = relative;
+  const closeSheet = (): void => setOpenSheet(null);
+
+  return (
+    <Card testID="pending-relative" borderColor="accent">
+      <View style={layout.row}>
+        <Photo name={name} url={photoUrl} size={56} />
+        <View style={layout.fill}>
+          <Text variant="title">{t('family.pending.title', { name })}</Text>
+          <Text variant="caption" color="muted">
+            {t(photoUrl ? 'family.pending.checkPhoto' : 'family.pending.noPhoto')}
+          </Text>
+        </View>
+      </View>
+      <View style={layout.row}>
+        <Button
+          isCompact
+          variant="secondary"
+          label={t('family.pending.decline')}
+          onPress={() => setOpenSheet('decline')}
+          style={layout.fill}
+        />
+        <Button
+          isCompact
+          variant="gold"
+          label={t('family.pending.confirm')}
+          isDisabled={!photoUrl}
+          onPress={() => setOpenSheet('confirm')}
+          style={layout.fill}
+        />
+      </View>
+      {openSheet === 'confirm' && photoUrl && (
+        <ConfirmRelativeSheet relative={relative} photoUrl={photoUrl} onClose={closeSheet} />
+      )}
+      {openSheet === 'decline' && (
+        <DeleteRelativeSheet relative={relative} onDeleted={closeSheet} onClose={closeSheet} />
+      )}
+    </Card>
+  );
+}

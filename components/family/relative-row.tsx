@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Switch } from '@/components/ui/choice-rows';
+import { Icon } from '@/components/ui/icon';
+import { Photo } from '@/components/ui/photo';
+import { Row } from '@/components/ui/row';
+import { useAccount } from '@/contexts/account-context';
+import type { User } from '@/domain/account/user';
+import { useNotificationToggle } from '@/hooks/family/use-notification-toggle';
+import { joinDetails } from '@/utils/format';
+import { RelativeChip } from './relative-chip';
+
+function NotificationSwitch({ relative }: { relative: User }): ReactNode {
+  const { t } = useTranslation();
+  const toggle = useNotificationToggle(relative);
+  return (
+    <>
+      <Icon name={toggle.isChecked ? 'notifications' : 'notifications-off-outline'} size={18} color="muted" />
+      <Switch {...toggle} label={t('family.relative.notificationsFor', { name: relative.name })} />
+    </>
+  );
+}
+
+export function RelativeRow({ relative }: { relative: User }): ReactNode {
+  const { t } = useTranslation();
+  const { user } = useAccount();
+  const isActiveRelative = relative.role === 'relative' && relative.status === 'active';
+  return (
+    <Row
+      testID="relative"
+      leading={<Photo name={relative.name} url={relative.photoUrl} />}
+      title={relative.name}
+      subtitle={joinDetails(
+        t(`common.relationships.${relative.relationship ?? 'other'}`),
+        relative.id === user.id && t('family.you'),
+      )}
+      trailing={isActiveRelative ? undefined : <RelativeChip relative={relative} />}
+      actions={user.role === 'master' && isActiveRelative && <NotificationSwitch relative={relative} />}
+      onPress={() => router.push(`/relatives/${relative.id}`)}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TakePhotoButton } from '@/components/account/take-photo-button';
+import { Card } from '@/components/ui/card';
+import { Row } from '@/components/ui/row';
+import { Text } from '@/components/ui/text';
+import { useAccount } from '@/contexts/account-context';
+import { canTakeFirstPhoto } from '@/domain/school/photo-policy';
+import { getFirstName } from '@/domain/text/names';
+import { useGroupName } from '@/hooks/family/use-group-name';
+import type { StudentToday } from '@/hooks/family/use-students-today';
+import { useTodayText } from '@/hooks/family/use-today-text';
+import { joinDetails } from '@/utils/format';
+import { PersonPortrait } from './person-portrait';
+import { StudentTodayChip } from './student-today-chip';
+
+export function StudentSummary({ today }: { today: StudentToday }): ReactNode {
+  const { t } = useTranslation();
+  const { user, school } = useAccount();
+  const { student } = today;
+  const groupName = useGroupName(student);
+  const todayText = useTodayText(today);
+  const exitRule = t(student.mayLeaveAlone ? 'gate.mayLeaveAlone' : 'family.student.leavesWithAdult');
+  const photoHintKey = canTakeFirstPhoto(user.role, school.policy)
+    ? 'family.student.addPhoto'
+    : 'family.student.schoolTakesPhoto';
+
+  return (
+    <Card>
+      <PersonPortrait person={student} details={joinDetails(groupName, exitRule)} />
+      {student.photoUrl === null && (
+        <Text variant="caption" color="muted" isCentered>
+          {t(photoHintKey, { name: getFirstName(student.name) })}
+        </Text>
+      )}
+      <TakePhotoButton subjectType="student" subject={student} />
+      <Row title={t('common.today')} subtitle={todayText} trailing={<StudentTodayChip today={today} />} />
+    </Card>
+  );
+}
