@@ -1,5 +1,5 @@
 import { createFunctions } from '@/functions/src/create-functions';
 import { createDevServices } from './create-dev-services';
 
-export const { runCommand, syncScans, handleMediaRequest, processNotificationJob } =
+export const { redeemCode, runCommand, syncScans, handleMediaRequest, processNotificationJob } =
   createFunctions(createDevServices());

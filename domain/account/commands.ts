@@ -1,11 +1,15 @@
 import { z } from 'zod';
 import { defineCommand } from '@/domain/commands/define-command';
-import { idSchema, languageSchema } from '@/domain/database/fields';
+import { idSchema, languageSchema, optionalPhoneSchema, reasonTextSchema } from '@/domain/database/fields';
 import { mediaUrlSchema } from '@/domain/media/media';
 import { photoSubjectTypeSchema } from './photo-permission';
-import { ROLES } from './user';
+import { relationshipSchema, ROLES } from './user';
+
+/** An empty `phone` keeps the stored one. `relationship` applies only to a relative who has none. */
+export const profileFormSchema = z.object({ phone: optionalPhoneSchema, relationship: relationshipSchema.nullable() });
 
 export const accountCommands = {
+  completeProfile: defineCommand({ roles: ROLES, input: profileFormSchema, output: z.null() }),
   updatePreferences: defineCommand({
     roles: ROLES,
     input: z.object({ language: languageSchema, biometricEnabled: z.boolean() }).partial(),
@@ -15,6 +19,24 @@ export const accountCommands = {
     roles: ROLES,
     statuses: ['active', 'pending'],
     input: z.object({ subjectType: photoSubjectTypeSchema, subjectId: idSchema, photoUrl: mediaUrlSchema }),
+    output: z.null(),
+  }),
+  replaceOwnRegistrationCode: defineCommand({
+    roles: ROLES,
+    replay: 'refuse',
+    input: z.object({}),
+    output: z.object({ code: z.string() }),
+  }),
+  requestAccountDeletion: defineCommand({ roles: ROLES, input: z.object({}), output: z.null() }),
+  withdrawDeletionRequest: defineCommand({ roles: ROLES, input: z.object({}), output: z.null() }),
+  declineDeletionRequest: defineCommand({
+    roles: ['admin'],
+    input: z.object({ userId: idSchema, reason: reasonTextSchema }),
+    output: z.null(),
+  }),
+  completeDeletionRequest: defineCommand({
+    roles: ['admin'],
+    input: z.object({ userId: idSchema, successorId: idSchema.nullable() }),
     output: z.null(),
   }),
 };

@@ -1,1 +1,14 @@
-export type AccountReason = 'wrongPassword' | 'wrongCurrentPassword' | 'accountDisabled' | 'photoAlreadySet';
+export type AccountReason =
+  | 'wrongPassword'
+  | 'wrongCurrentPassword'
+  | 'accountDisabled'
+  | 'photoAlreadySet'
+  | 'registrationCodeNotValid'
+  | 'recoveryNotValid'
+  | 'alreadySignedUp'
+  | 'signUpInProgress'
+  | 'notSignedUp'
+  | 'signInEmailInUse'
+  | 'tooManyCodeAttempts'
+  | 'successorRequired'
+  | 'lastAdminRequired';

@@ -1,1 +1,2 @@
-export type InvitationsReason = 'invitationExpired' | 'invitationUsed' | 'tooManyInvitations' | 'invitedFamilyFull';
+export type InvitationsReason =
+  'invitationKeyNotValid' | 'invitationExpired' | 'invitationUsed' | 'tooManyInvitations' | 'invitedFamilyFull';

@@ -6,6 +6,7 @@ import {
   onCall,
   onRequest,
 } from 'firebase-functions/https';
+import { redeemCode } from './account/redemption/redeem-code';
 import { runCommand } from './commands/run-command';
 import { syncScans } from './gate/sync-scans';
 import { handleMediaRequest } from './media/handle-media-request';
@@ -15,6 +16,7 @@ import type { ServerServices } from './services';
 type CallableHandler = (services: ServerServices, request: CallableRequest<unknown>, now: number) => Promise<unknown>;
 
 export interface Functions {
+  redeemCode: HttpsFunction;
   runCommand: HttpsFunction;
   syncScans: HttpsFunction;
   handleMediaRequest: HttpsFunction;
@@ -32,6 +34,7 @@ export function createFunctions(services: ServerServices, callableOptions: Calla
     });
 
   return {
+    redeemCode: createCallable(redeemCode),
     runCommand: createCallable(runCommand),
     syncScans: createCallable(syncScans),
     // A 10 MB file is held in memory about three times, which bounds the concurrency.

@@ -12,7 +12,7 @@ const app = initializeApp();
 const firestore = getFirestore(app);
 const clock: ServerClock = { getTime: async () => Date.now() };
 
-export const { runCommand, syncScans, handleMediaRequest, processNotificationJob } = createFunctions(
+export const { redeemCode, runCommand, syncScans, handleMediaRequest, processNotificationJob } = createFunctions(
   {
     firestore,
     auth: getAuth(app),

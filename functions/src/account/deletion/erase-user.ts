@@ -1,0 +1,80 @@
+import { type User, usersCollection } from '@/domain/account/user';
+import { createRefusal, type Refusal } from '@/domain/commands/result';
+import { familiesCollection } from '@/domain/family/family';
+import { createMediaUrl } from '@/domain/media/media';
+import { notificationsCollection } from '@/domain/notifications/notification';
+import { addressesCollection } from '@/domain/records/address';
+import { medicalRecordsCollection } from '@/domain/records/medical-record';
+import { deleteAuthAccount } from '@/functions/src/account/auth-accounts';
+import { isLastAdmin } from '@/functions/src/account/last-admin';
+import type { SchoolContext } from '@/functions/src/commands/context';
+import { loadEnrolledStudents } from '@/functions/src/family/family-records';
+import { revokeUserAccess } from '@/functions/src/family/revoke-access';
+import { transferMaster } from '@/functions/src/family/transfer-master';
+import { revokeOpenInvitations } from '@/functions/src/invitations/open-invitations';
+import { mediaCollection } from '@/functions/src/media/media-metadata';
+import { deleteMedia } from '@/functions/src/media/media-storage';
+import { pushInstallationsCollection } from '@/functions/src/notifications/firestore-push-sender';
+import { anonymizeCopies } from './anonymize-copies';
+import { loadMatchingDocuments } from './matching-documents';
+import { closePendingRequest } from './pending-request';
+
+/** Passes the master role of `user`, if any, to `successorId`. Only a family with no enrolled student may have none. */
+async function releaseMasterRole(
+  context: SchoolContext,
+  user: User,
+  successorId: string | null,
+): Promise<Refusal | null> {
+  const { store } = context;
+  const family = await store.get(familiesCollection, user.familyId);
+  if (family?.masterUserId !== user.id) return null;
+
+  if (successorId !== null) {
+    const refusal = await transferMaster(context, family, successorId);
+    if (refusal) return refusal;
+  } else {
+    if ((await loadEnrolledStudents(store, family.id)).length > 0) return createRefusal('successorRequired');
+    store.delete(addressesCollection, family.id);
+    store.delete(medicalRecordsCollection, family.id);
+  }
+  await revokeOpenInvitations(context, family.id);
+  return null;
+}
+
+async function deleteOwnRecords(context: SchoolContext, user: User): Promise<void> {
+  const { store } = context;
+  const [notifications, unattachedFiles] = await Promise.all([
+    loadMatchingDocuments(context, notificationsCollection, { userId: user.id }),
+    loadMatchingDocuments(context, mediaCollection, { uploadedBy: user.id, 'audience.type': 'uploader' }),
+  ]);
+  for (const { id } of notifications) store.delete(notificationsCollection, id);
+  store.delete(pushInstallationsCollection, user.id);
+
+  const mediaUrls = [user.photoUrl, ...unattachedFiles.map(({ id }) => createMediaUrl(id))];
+  await Promise.all(mediaUrls.map((url) => deleteMedia(store, url)));
+}
+
+/**
+ * Deletes the sign-in and the personal data of `user`. The user document stays, with an empty name, because log rows
+ * refer to its id. Refuses, and writes nothing, for the last admin and for a master who needs a successor.
+ */
+export async function eraseUser(
+  context: SchoolContext,
+  user: User,
+  successorId: string | null = null,
+): Promise<Refusal | null> {
+  const { store, services } = context;
+  if (await isLastAdmin(store, user)) return createRefusal('lastAdminRequired');
+  const refusal = await releaseMasterRole(context, user, successorId);
+  if (refusal) return refusal;
+
+  const revokedUser = await revokeUserAccess(context, user, 'deleted');
+  store.set(usersCollection, { ...revokedUser, name: '', relationship: null, email: null, phone: '', photoUrl: null });
+  await Promise.all([
+    deleteOwnRecords(context, user),
+    anonymizeCopies(context, user.id),
+    closePendingRequest(context, user.id, 'completed'),
+  ]);
+  store.runAfterCommit(() => deleteAuthAccount(services.auth, user.id));
+  return null;
+}
