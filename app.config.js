@@ -1,4 +1,4 @@
-const { withGradleProperties } = require('expo/config-plugins');
+const { withAndroidManifest, withGradleProperties } = require('expo/config-plugins');
 const path = require('node:path');
 const { version } = require('./package.json');
 
@@ -13,6 +13,19 @@ function withLargeAsyncStorage(config) {
       ...gradleConfig,
       modResults: [...otherProperties, { type: 'property', key: 'AsyncStorage_db_size_in_MB', value: '100' }],
     };
+  });
+}
+
+/** expo-image-picker needs WRITE_EXTERNAL_STORAGE to open the camera on Android 9 and earlier only. */
+function withLegacyCameraPermission(config) {
+  const name = 'android.permission.WRITE_EXTERNAL_STORAGE';
+  return withAndroidManifest(config, (manifestConfig) => {
+    const { manifest } = manifestConfig.modResults;
+    manifest['uses-permission'] = [
+      ...manifest['uses-permission'].filter((permission) => permission.$['android:name'] !== name),
+      { $: { 'android:name': name, 'android:maxSdkVersion': '28', 'tools:replace': 'android:maxSdkVersion' } },
+    ];
+    return manifestConfig;
   });
 }
 
@@ -32,11 +45,13 @@ module.exports = ({ projectRoot }) => {
     android: {
       package: 'app.bellgate',
       allowBackup: false,
+      permissions: ['POST_NOTIFICATIONS'],
       adaptiveIcon: { foregroundImage: getAssetPath('adaptive-icon.png'), backgroundColor: '#FACC15' },
       blockedPermissions: [
         'SYSTEM_ALERT_WINDOW',
         'READ_EXTERNAL_STORAGE',
-        'WRITE_EXTERNAL_STORAGE',
+        'DOWNLOAD_WITHOUT_NOTIFICATION',
+        'SCHEDULE_EXACT_ALARM',
         'RECORD_AUDIO',
       ].map((name) => `android.permission.${name}`),
     },
@@ -71,6 +86,7 @@ module.exports = ({ projectRoot }) => {
       '@config-plugins/react-native-blob-util',
       '@config-plugins/react-native-pdf',
       withLargeAsyncStorage,
+      withLegacyCameraPermission,
     ],
   };
 };

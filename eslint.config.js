@@ -33,6 +33,12 @@ const PLATFORM_PATTERN = forbidPackages(
   'domain/ is pure: no React and no I/O.',
 );
 
+const GLOBALS_MISSING_ON_HERMES = ['Blob', 'Buffer', 'crypto', 'document', 'Iterator', 'localStorage', 'window'];
+const PROPERTIES_MISSING_ON_HERMES = [
+  ...['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter', 'supportedValuesOf'].map((property) => ({ object: 'Intl', property })),
+  ...['difference', 'fromAsync', 'groupBy', 'isSubsetOf', 'toSorted', 'withResolvers'].map((property) => ({ property })),
+];
+
 const restrictImports = (directory, patterns) => ({
   files: [`${directory}/**`],
   ignores: TEST_FILES,
@@ -72,6 +78,15 @@ module.exports = defineConfig([
       ...(directory === 'domain' ? [PLATFORM_PATTERN] : []),
     ]),
   ),
+  {
+    // Node and browsers have these APIs, so tests and the browser preview would not reveal that a phone lacks them.
+    files: APP_LAYERS.map((directory) => `${directory}/**`),
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-globals': ['error', ...GLOBALS_MISSING_ON_HERMES],
+      'no-restricted-properties': ['error', ...PROPERTIES_MISSING_ON_HERMES],
+    },
+  },
   ...['functions', 'scripts'].map((directory) =>
     restrictImports(directory, [forbidDirectories(APP_LAYERS.filter((layer) => layer !== 'domain'))]),
   ),

@@ -9,6 +9,7 @@ import { useAppResume } from '@/hooks/ui/use-app-resume';
 import { createAppStores, loadAppStores, startAppStores } from '@/stores/app-stores';
 import { reportError } from '@/utils/report-error';
 import { LanguageProvider } from './language-provider';
+import { RecoveryBoundary } from './recovery-boundary';
 import { ThemeProvider } from './theme-provider';
 
 /** Keeps the splash screen until the persisted state is restored. */
@@ -37,7 +38,7 @@ export function AppProviders({ children }: { children: ReactNode }): ReactNode {
       <KeyboardProvider>
         <AppStoresContext value={stores}>
           <LanguageProvider>
-            <ThemeProvider>{children}</ThemeProvider>
+            <ThemeProvider><RecoveryBoundary>{children}</RecoveryBoundary></ThemeProvider>
           </LanguageProvider>
         </AppStoresContext>
       </KeyboardProvider>

@@ -5,11 +5,18 @@ import notifee, {
   EventType,
   type Notification,
 } from '@notifee/react-native';
+import escapeHtml from 'escape-html';
+import { Platform } from 'react-native';
 import { type PushData, pushDataSchema } from '@/domain/notifications/push';
 import { reportError } from '@/utils/report-error';
 import type { LocalNotifications } from './local-notifications';
 
 const CHANNEL_ID = 'school';
+
+/** Notifee renders the title and the body as HTML on Android, and both can contain text that a user wrote. */
+function encodeText(text: string): string {
+  return Platform.OS === 'android' ? escapeHtml(text) : text;
+}
 
 /** Call at startup, outside React: Notifee requires its background handler to be registered that early. */
 export function createNotifeeNotifications(): LocalNotifications {
@@ -47,8 +54,8 @@ export function createNotifeeNotifications(): LocalNotifications {
     async displayMessage({ title, body, data }) {
       await notifee.displayNotification({
         id: data.notificationId,
-        title,
-        body,
+        title: encodeText(title),
+        body: encodeText(body),
         data: data.subject,
         android: { channelId: CHANNEL_ID, pressAction: { id: 'default' } },
         ios: { sound: 'default' },
