@@ -81,7 +81,12 @@ module.exports = ({ projectRoot }) => {
       ],
       [
         'react-native-nfc-manager',
-        { nfcPermission: 'Bellgate reads the NFC tags of school credentials.', includeNdefEntitlement: false },
+        {
+          nfcPermission: 'Bellgate reads the NFC tags of school credentials.',
+          includeNdefEntitlement: false,
+          // iOS reports an ISO 7816 card only when it has a listed application: DESFire and NDEF.
+          selectIdentifiers: ['D2760000850100', 'D2760000850101'],
+        },
       ],
       '@config-plugins/react-native-blob-util',
       '@config-plugins/react-native-pdf',

@@ -35,8 +35,18 @@ const PLATFORM_PATTERN = forbidPackages(
 
 const GLOBALS_MISSING_ON_HERMES = ['Blob', 'Buffer', 'crypto', 'document', 'Iterator', 'localStorage', 'window'];
 const PROPERTIES_MISSING_ON_HERMES = [
-  ...['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter', 'supportedValuesOf'].map((property) => ({ object: 'Intl', property })),
-  ...['difference', 'fromAsync', 'groupBy', 'isSubsetOf', 'toSorted', 'withResolvers'].map((property) => ({ property })),
+  ...[
+    'DisplayNames',
+    'ListFormat',
+    'Locale',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ].map((property) => ({ object: 'Intl', property })),
+  ...['difference', 'fromAsync', 'groupBy', 'isSubsetOf', 'toSorted', 'withResolvers'].map((property) => ({
+    property,
+  })),
 ];
 
 const restrictImports = (directory, patterns) => ({
@@ -87,7 +97,6 @@ module.exports = defineConfig([
       'no-restricted-properties': ['error', ...PROPERTIES_MISSING_ON_HERMES],
     },
   },
-  ...['functions', 'scripts'].map((directory) =>
-    restrictImports(directory, [forbidDirectories(APP_LAYERS.filter((layer) => layer !== 'domain'))]),
-  ),
+  restrictImports('functions', [forbidDirectories(APP_LAYERS.filter((layer) => layer !== 'domain'))]),
+  restrictImports('scripts', [forbidDirectories(APP_LAYERS.filter((layer) => !['domain', 'locales'].includes(layer)))]),
 ]);

@@ -149,6 +149,10 @@ service cloud.firestore {
         allow read: if isAdmin(schoolId) || isFamilyMember(schoolId, resource.data.familyId);
       }
 
+      match /documentConfirmations/{confirmationId} {
+        allow read: if isFamilyMaster(schoolId, resource.data.familyId);
+      }
+
       match /attendanceNotices/{noticeId} {
         allow read: if isGateStaff(schoolId) || isFamilyMember(schoolId, resource.data.familyId);
       }

@@ -11,16 +11,26 @@ function getLuminance(colorHex) {
 }
 
 function getContrastRatio(firstColor, secondColor) {
-  const [darker, lighter] = [getLuminance(firstColor), getLuminance(secondColor)].sort((first, second) => first - second);
+  const [darker, lighter] = [getLuminance(firstColor), getLuminance(secondColor)].sort(
+    (first, second) => first - second,
+  );
   return (lighter + 0.05) / (darker + 0.05);
 }
 
-describe.each([['light', LIGHT_COLORS], ['dark', DARK_COLORS]])('the %s theme', (_, colors) => {
-  it.each(['text', 'secondary', 'muted', 'accent', 'link', 'success', 'warning', 'danger'])('has 4.5:1 contrast for %s on every surface', (name) => {
-    const ratios = ['background', 'card', 'row', 'tabBar'].map((surface) => getContrastRatio(colors[name], colors[surface]));
+describe.each([
+  ['light', LIGHT_COLORS],
+  ['dark', DARK_COLORS],
+])('the %s theme', (_, colors) => {
+  it.each(['text', 'secondary', 'muted', 'accent', 'link', 'success', 'warning', 'danger'])(
+    'has 4.5:1 contrast for %s on every surface',
+    (name) => {
+      const ratios = ['background', 'card', 'row', 'tabBar'].map((surface) =>
+        getContrastRatio(colors[name], colors[surface]),
+      );
 
-    expect(Math.min(...ratios)).toBeGreaterThanOrEqual(MIN_CONTRAST_RATIO);
-  });
+      expect(Math.min(...ratios)).toBeGreaterThanOrEqual(MIN_CONTRAST_RATIO);
+    },
+  );
 });
 
 it.each(Object.entries(PALETTE))('has 4.5:1 contrast for white on %s', (_, colorHex) => {

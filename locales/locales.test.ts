@@ -3,7 +3,8 @@ import { en } from './en';
 import { es } from './es';
 
 function listPlaceholders(value) {
-  if (typeof value === 'string') return [...new Set(value.match(/(?<={{)\w+/g))].filter((name) => name !== 'count').sort();
+  if (typeof value === 'string')
+    return [...new Set(value.match(/(?<={{)\w+/g))].filter((name) => name !== 'count').sort();
   return Object.fromEntries(Object.entries(value).map(([key, child]) => [key, listPlaceholders(child)]));
 }
 

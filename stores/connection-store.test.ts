@@ -8,14 +8,27 @@ import { createConnectionStore } from './connection-store';
 
 const SERVER_OFFSET_MS = 90_000;
 
-const respondToRequest = async () => ({ status: 200, data: { result: { serverTime: Date.now() + SERVER_OFFSET_MS, payload: [] } } });
+const respondToRequest = async () => ({
+  status: 200,
+  data: { result: { serverTime: Date.now() + SERVER_OFFSET_MS, payload: [] } },
+});
 const timeOutRequest = () => Promise.reject(new AxiosError('timeout', AxiosError.ECONNABORTED));
 
 async function startConnection(adapter, storage = createFakeStorage()) {
   const functions = axios.create({ adapter });
   const clock = createClock(Date.now);
-  const api = createFunctionsApi(createHttpClient(functions, { getIdToken: async () => ({ isAccepted: true, output: null }) }), clock, () => 'id');
-  const store = createConnectionStore({ api, clock, storage, network: createFakeNetwork(functions), database: { setNetworkEnabled: async () => undefined } });
+  const api = createFunctionsApi(
+    createHttpClient(functions, { getIdToken: async () => ({ isAccepted: true, output: null }) }),
+    clock,
+    () => 'id',
+  );
+  const store = createConnectionStore({
+    api,
+    clock,
+    storage,
+    network: createFakeNetwork(functions),
+    database: { setNetworkEnabled: async () => undefined },
+  });
   await store.load();
   store.start();
   await jest.advanceTimersByTimeAsync(0);

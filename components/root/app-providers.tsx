@@ -38,7 +38,9 @@ export function AppProviders({ children }: { children: ReactNode }): ReactNode {
       <KeyboardProvider>
         <AppStoresContext value={stores}>
           <LanguageProvider>
-            <ThemeProvider><RecoveryBoundary>{children}</RecoveryBoundary></ThemeProvider>
+            <ThemeProvider>
+              <RecoveryBoundary>{children}</RecoveryBoundary>
+            </ThemeProvider>
           </LanguageProvider>
         </AppStoresContext>
       </KeyboardProvider>

@@ -7,7 +7,10 @@ import { Screen } from '@/components/ui/screen';
 function RecoveryScreen({ onRetry }: { onRetry(): void }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Screen hasConnectionBanner={false} footer={<Button icon="refresh" label={t('common.recovery.action')} onPress={onRetry} />}>
+    <Screen
+      hasConnectionBanner={false}
+      footer={<Button icon="refresh" label={t('common.recovery.action')} onPress={onRetry} />}
+    >
       <EmptyState icon="construct-outline" title={t('common.recovery.title')} message={t('common.recovery.message')} />
     </Screen>
   );
@@ -22,6 +25,10 @@ export class RecoveryBoundary extends Component<{ children: ReactNode }, { hasFa
   }
 
   override render(): ReactNode {
-    return this.state.hasFailed ? <RecoveryScreen onRetry={() => this.setState({ hasFailed: false })} /> : this.props.children;
+    return this.state.hasFailed ? (
+      <RecoveryScreen onRetry={() => this.setState({ hasFailed: false })} />
+    ) : (
+      this.props.children
+    );
   }
 }

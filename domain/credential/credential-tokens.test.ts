@@ -1,7 +1,12 @@
 import { HOUR_MS } from '@/domain/time/duration';
 import { isRefreshDue, selectCurrentToken, TOKEN_BATCH_SIZE } from './credential-tokens';
 
-const batch = { qrSubjectId: 'subject', qrPublicKey: 'key', firstExp: 60, signatures: Array.from({ length: TOKEN_BATCH_SIZE }, (_, index) => `signature${index}`) };
+const batch = {
+  qrSubjectId: 'subject',
+  qrPublicKey: 'key',
+  firstExp: 60,
+  signatures: Array.from({ length: TOKEN_BATCH_SIZE }, (_, index) => `signature${index}`),
+};
 
 describe('selectCurrentToken', () => {
   it('keeps a token until 5 seconds before its exp', () => {
@@ -18,7 +23,10 @@ describe('selectCurrentToken', () => {
 });
 
 describe('isRefreshDue', () => {
-  it.each([[8, false], [11, true]])('after %i hours is %s', (hourCount, expected) => {
+  it.each([
+    [8, false],
+    [11, true],
+  ])('after %i hours is %s', (hourCount, expected) => {
     expect(isRefreshDue(batch, hourCount * HOUR_MS)).toBe(expected);
   });
 });

@@ -48,7 +48,11 @@ export const common = {
     offline: { title: 'No connection', message: 'Check your Wi-Fi or mobile data, then try again.' },
     error: { title: 'This did not load', message: 'Something went wrong on our side. Nothing was lost.' },
   },
-  recovery: { title: 'Something went wrong', message: 'Nothing that was saved is lost, including scans that are waiting to sync.', action: 'Reopen Bellgate' },
+  recovery: {
+    title: 'Something went wrong',
+    message: 'Nothing that was saved is lost, including scans that are waiting to sync.',
+    action: 'Reopen Bellgate',
+  },
   noMatches: { title: 'No matches', message: 'Check the spelling, or try fewer letters.' },
   discard: { title: 'Discard your changes?', message: 'What you entered here has not been saved.', confirm: 'Discard' },
   roles: {

@@ -47,7 +47,11 @@ export const common: typeof en.common = {
     offline: { title: 'Sin conexión', message: 'Revisa tu Wi-Fi o tus datos móviles y vuelve a intentarlo.' },
     error: { title: 'No se pudo cargar', message: 'Algo falló de nuestro lado. No se perdió nada.' },
   },
-  recovery: { title: 'Algo salió mal', message: 'No se perdió nada de lo guardado, ni los registros que faltan por enviar.', action: 'Volver a abrir Bellgate' },
+  recovery: {
+    title: 'Algo salió mal',
+    message: 'No se perdió nada de lo guardado, ni los registros que faltan por enviar.',
+    action: 'Volver a abrir Bellgate',
+  },
   noMatches: { title: 'Sin resultados', message: 'Revisa cómo está escrito o prueba con menos letras.' },
   discard: {
     title: '¿Descartar los cambios?',

@@ -6,7 +6,10 @@ import { createExpoFilePicker } from './expo-file-picker';
 
 jest.mock('expo-document-picker');
 jest.mock('expo-image-picker');
-jest.mock('expo-image-manipulator', () => ({ ImageManipulator: { manipulate: jest.fn() }, SaveFormat: { JPEG: 'jpeg' } }));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
 
 const JPEG_BYTES = new Uint8Array([0xff, 0xd8, 0xff]);
 const CANCELLED = { canceled: true, assets: null };
@@ -31,7 +34,9 @@ describe('pickPhoto', () => {
   it('re-encodes a HEIC photo as JPEG', async () => {
     mockHeicPhoto(300);
 
-    expect(await picker.pickPhoto('gallery', 'portrait')).toMatchObject({ file: { uri: expect.stringMatching(/\.jpeg$/), bytes: JPEG_BYTES } });
+    expect(await picker.pickPhoto('gallery', 'portrait')).toMatchObject({
+      file: { uri: expect.stringMatching(/\.jpeg$/), bytes: JPEG_BYTES },
+    });
   });
 
   it('reduces a large portrait', async () => {
@@ -64,7 +69,10 @@ describe('pickPhoto', () => {
 describe('pickFile', () => {
   beforeEach(async () => {
     const copyUri = await files.writeFile('note.jpg', JPEG_BYTES);
-    getDocumentAsync.mockImplementation(async ({ copyToCacheDirectory }) => ({ canceled: false, assets: [{ name: 'note.jpg', uri: copyToCacheDirectory ? copyUri : 'content://documents/1' }] }));
+    getDocumentAsync.mockImplementation(async ({ copyToCacheDirectory }) => ({
+      canceled: false,
+      assets: [{ name: 'note.jpg', uri: copyToCacheDirectory ? copyUri : 'content://documents/1' }],
+    }));
   });
 
   it('reads the copy of a content URI', async () => {

@@ -39,7 +39,9 @@ it('displays a message in the channel that it created', async () => {
 
   await notifications.displayMessage({ title: 'Title', body: 'Body', data });
 
-  expect(notifee.displayNotification.mock.calls[0][0].android.channelId).toBe(notifee.createChannel.mock.calls[0][0].id);
+  expect(notifee.displayNotification.mock.calls[0][0].android.channelId).toBe(
+    notifee.createChannel.mock.calls[0][0].id,
+  );
 });
 
 it('reports a denied permission', async () => {
@@ -51,5 +53,7 @@ it('reports a denied permission', async () => {
 it('displays markup as text', async () => {
   await createNotifeeNotifications().displayMessage({ title: '<b>', body: '', data });
 
-  expect(notifee.displayNotification.mock.calls[0][0].title).toBe(Platform.select({ android: '&lt;b&gt;', ios: '<b>' }));
+  expect(notifee.displayNotification.mock.calls[0][0].title).toBe(
+    Platform.select({ android: '&lt;b&gt;', ios: '<b>' }),
+  );
 });

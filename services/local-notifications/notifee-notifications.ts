@@ -1,5 +1,6 @@
 import notifee, {
   AndroidImportance,
+  AndroidStyle,
   AuthorizationStatus,
   type Event,
   EventType,
@@ -57,7 +58,11 @@ export function createNotifeeNotifications(): LocalNotifications {
         title: encodeText(title),
         body: encodeText(body),
         data: data.subject,
-        android: { channelId: CHANNEL_ID, pressAction: { id: 'default' } },
+        android: {
+          channelId: CHANNEL_ID,
+          pressAction: { id: 'default' },
+          style: { type: AndroidStyle.BIGTEXT, text: encodeText(body || title) },
+        },
         ios: { sound: 'default' },
       });
     },

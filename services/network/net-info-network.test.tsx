@@ -1,7 +1,9 @@
 import NetInfo from '@react-native-community/netinfo';
 import { createNetInfoNetwork } from './net-info-network';
 
-jest.mock('@react-native-community/netinfo', () => jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock.js'));
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock.js'),
+);
 
 it.each([
   [{ isConnected: true, isInternetReachable: null }, true],

@@ -13,7 +13,10 @@ function createPdfBytes(byteCount) {
   return Buffer.concat([Buffer.from('%PDF-'), randomBytes(byteCount - 5)]);
 }
 
-describe.each([['fake', createFakeMediaStore], ['real', createRealMediaStore]])('the %s MediaStore', (_, createMediaStore) => {
+describe.each([
+  ['fake', createFakeMediaStore],
+  ['real', createRealMediaStore],
+])('the %s MediaStore', (_, createMediaStore) => {
   let mediaStore;
 
   beforeAll(async () => {
@@ -29,17 +32,23 @@ describe.each([['fake', createFakeMediaStore], ['real', createRealMediaStore]])(
   });
 
   it('takes the type from the bytes', async () => {
-    const url = getOutput(await mediaStore.put('photo', drawPortrait('test', { hasLongHair: true, age: 'adult' }), 'image/jpeg'));
+    const url = getOutput(
+      await mediaStore.put('photo', drawPortrait('test', { hasLongHair: true, age: 'adult' }), 'image/jpeg'),
+    );
 
     expect(getOutput(await mediaStore.get(url)).mime).toBe('image/png');
   });
 
   it('refuses a file above the limit', async () => {
-    expect(await mediaStore.put('document', createPdfBytes(10 * MEGABYTE + 1), 'application/pdf')).toMatchObject({ reason: 'fileTooLarge' });
+    expect(await mediaStore.put('document', createPdfBytes(10 * MEGABYTE + 1), 'application/pdf')).toMatchObject({
+      reason: 'fileTooLarge',
+    });
   });
 
   it('refuses a type that the kind does not allow', async () => {
-    expect(await mediaStore.put('photo', createPdfBytes(100), 'image/jpeg')).toMatchObject({ reason: 'fileTypeNotAllowed' });
+    expect(await mediaStore.put('photo', createPdfBytes(100), 'image/jpeg')).toMatchObject({
+      reason: 'fileTypeNotAllowed',
+    });
   });
 
   it('refuses an unknown URL', async () => {

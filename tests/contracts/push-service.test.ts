@@ -13,7 +13,10 @@ function buildData() {
   return { notificationId: randomUUID(), subject: { type: 'student', id: 'sofia' } };
 }
 
-describe.each([['fake', (user) => createFakePushService(user.id)], ['real', createRealPushService]])('the %s PushService', (_, createPushService) => {
+describe.each([
+  ['fake', (user) => createFakePushService(user.id)],
+  ['real', createRealPushService],
+])('the %s PushService', (_, createPushService) => {
   let user, push, messages, unsubscribe;
 
   async function sendAndReceive(data) {

@@ -7,7 +7,13 @@ import { createHttpClient } from '@/services/api/http-client';
 import { identifyUser } from '@/tests/support/gate-actions';
 import { createTestClient, getOutput, signInAs } from '@/tests/support/test-client';
 import { createTestGate } from '@/tests/support/test-gate';
-import { createTestCampus, createTestFamily, createTestSchool, createTestUser, updateDocument } from '@/tests/support/test-school';
+import {
+  createTestCampus,
+  createTestFamily,
+  createTestSchool,
+  createTestUser,
+  updateDocument,
+} from '@/tests/support/test-school';
 
 const JPEG_BYTES = Buffer.from([0xff, 0xd8, 0xff, 0x00]);
 
@@ -21,7 +27,19 @@ beforeAll(async () => {
 
 beforeEach(async () => {
   const audience = { type: 'student', studentId: campus.student.id };
-  photoUrl = await writeMedia(backend.firestore, { id: generateId(), schoolId: campus.school.id, kind: 'photo', mime: 'image/jpeg', audience, uploadedBy: 'admin', createdAt: 0 }, JPEG_BYTES);
+  photoUrl = await writeMedia(
+    backend.firestore,
+    {
+      id: generateId(),
+      schoolId: campus.school.id,
+      kind: 'photo',
+      mime: 'image/jpeg',
+      audience,
+      uploadedBy: 'admin',
+      createdAt: 0,
+    },
+    JPEG_BYTES,
+  );
 });
 
 describe("a student's photo", () => {
@@ -31,7 +49,10 @@ describe("a student's photo", () => {
 
   it.each([
     ['another family', async () => (await createTestFamily(campus.school, 'Kim')).master],
-    ['a pending relative', () => createTestUser(campus.school, { role: 'relative', familyId: campus.family.id, status: 'pending' })],
+    [
+      'a pending relative',
+      () => createTestUser(campus.school, { role: 'relative', familyId: campus.family.id, status: 'pending' }),
+    ],
     ['a temporary account', () => createTestUser(campus.school, { role: 'temporary' })],
     ['the viewer, while the student is not on the carousel', () => createTestUser(campus.school, { role: 'viewer' })],
     ['the admin of another school', async () => createTestUser(await createTestSchool(), { role: 'admin' })],
@@ -48,19 +69,30 @@ describe("a student's photo", () => {
 
     await (await createTestGate(campus.staff)).enqueueStudent(identifyUser(campus.master), campus.student);
 
-    expect(await fetchPhotoAs(await createTestUser(campus.school, { role: 'viewer' }))).toMatchObject({ isAccepted: true });
+    expect(await fetchPhotoAs(await createTestUser(campus.school, { role: 'viewer' }))).toMatchObject({
+      isAccepted: true,
+    });
   });
 });
 
 describe("an upload that skips the device's checks", () => {
   async function uploadBytes(bytes) {
     const { clients, auth } = await signInAs(campus.master);
-    const request = { url: 'handleMediaRequest', method: 'POST', params: { kind: 'photo' }, headers: { 'Content-Type': 'image/jpeg' }, data: bytes, timeout: 60_000 };
+    const request = {
+      url: 'handleMediaRequest',
+      method: 'POST',
+      params: { kind: 'photo' },
+      headers: { 'Content-Type': 'image/jpeg' },
+      data: bytes,
+      timeout: 60_000,
+    };
     return getOutput(await createHttpClient(clients.functions, auth).sendRequest(request));
   }
 
   it('is refused above the size limit', async () => {
-    expect(await uploadBytes(Buffer.concat([JPEG_BYTES, Buffer.alloc(2 * MEGABYTE)]))).toMatchObject({ reason: 'fileTooLarge' });
+    expect(await uploadBytes(Buffer.concat([JPEG_BYTES, Buffer.alloc(2 * MEGABYTE)]))).toMatchObject({
+      reason: 'fileTooLarge',
+    });
   });
 
   it('is refused for HEIC bytes labelled as JPEG', async () => {
@@ -71,5 +103,7 @@ describe("an upload that skips the device's checks", () => {
 it('refuses a document upload by a relative', async () => {
   const { mediaStore } = await signInAs(campus.master);
 
-  expect(await mediaStore.put('document', Buffer.from('%PDF-'), 'application/pdf')).toMatchObject({ reason: 'forbidden' });
+  expect(await mediaStore.put('document', Buffer.from('%PDF-'), 'application/pdf')).toMatchObject({
+    reason: 'forbidden',
+  });
 });

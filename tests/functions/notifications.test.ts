@@ -14,7 +14,12 @@ let campus;
 function notifyMasterThrough(pushSender) {
   return runTransaction(backend.firestore, campus.school.id, async (store) => {
     const context = await loadSchoolContext({ ...backend, pushSender }, store, campus.school.id, Date.now());
-    notifyUser(context, campus.master, { subject: { type: 'student', id: campus.student.id }, text: { en: text, es: text } }, 'first');
+    notifyUser(
+      context,
+      campus.master,
+      { subject: { type: 'student', id: campus.student.id }, text: { en: text, es: text } },
+      'first',
+    );
   });
 }
 
@@ -29,7 +34,10 @@ it('leaves an unread row when the push fails', async () => {
 });
 
 describe('markNotificationsRead', () => {
-  it.each([['master', true], ['relative', false]])("sent by the %s leaves the master's row with read %s", async (caller, read) => {
+  it.each([
+    ['master', true],
+    ['relative', false],
+  ])("sent by the %s leaves the master's row with read %s", async (caller, read) => {
     await notifyMasterThrough(backend.pushSender);
 
     await (await signInAs(campus[caller])).api.runCommand('markNotificationsRead', { notificationIds: ['first'] });

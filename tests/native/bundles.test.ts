@@ -10,7 +10,12 @@ const outputDirectory = mkdtempSync(path.join(tmpdir(), 'bellgate-export-'));
 
 function readOutputFile(platform, extension) {
   const directory = path.join(outputDirectory, '_expo/static/js', platform);
-  return readFileSync(path.join(directory, readdirSync(directory).find((fileName) => fileName.endsWith(extension))));
+  return readFileSync(
+    path.join(
+      directory,
+      readdirSync(directory).find((fileName) => fileName.endsWith(extension)),
+    ),
+  );
 }
 
 beforeAll(() => {

@@ -9,7 +9,8 @@ const projectDirectory = mkdtempSync(path.join(tmpdir(), 'bellgate-prebuild-'));
 const readProjectFile = (filePath) => readFileSync(path.join(projectDirectory, filePath), 'utf8');
 
 beforeAll(() => {
-  for (const name of ['app.config.js', 'package.json', 'assets']) cpSync(name, path.join(projectDirectory, name), { recursive: true });
+  for (const name of ['app.config.js', 'package.json', 'assets'])
+    cpSync(name, path.join(projectDirectory, name), { recursive: true });
   symlinkSync(path.resolve('node_modules'), path.join(projectDirectory, 'node_modules'));
   execFileSync('expo', ['prebuild', '--no-install'], { cwd: projectDirectory, stdio: 'pipe' });
 });
@@ -20,16 +21,34 @@ describe('the Android project', () => {
   const readManifest = () => readProjectFile('android/app/src/main/AndroidManifest.xml');
 
   function listPermissions(isRemoved) {
-    const elements = readManifest().match(/<uses-permission [^>]*>/g).filter((element) => element.includes('tools:node="remove"') === isRemoved);
+    const elements = readManifest()
+      .match(/<uses-permission [^>]*>/g)
+      .filter((element) => element.includes('tools:node="remove"') === isRemoved);
     return elements.map((element) => element.match(/android\.permission\.(\w+)/)[1]).sort();
   }
 
   it('requests only the required permissions', () => {
-    expect(listPermissions(false)).toEqual(['ACCESS_NETWORK_STATE', 'CAMERA', 'INTERNET', 'NFC', 'POST_NOTIFICATIONS', 'USE_BIOMETRIC', 'USE_FINGERPRINT', 'VIBRATE', 'WRITE_EXTERNAL_STORAGE']);
+    expect(listPermissions(false)).toEqual([
+      'ACCESS_NETWORK_STATE',
+      'CAMERA',
+      'INTERNET',
+      'NFC',
+      'POST_NOTIFICATIONS',
+      'USE_BIOMETRIC',
+      'USE_FINGERPRINT',
+      'VIBRATE',
+      'WRITE_EXTERNAL_STORAGE',
+    ]);
   });
 
   it('removes the unused permissions that libraries declare', () => {
-    expect(listPermissions(true)).toEqual(['DOWNLOAD_WITHOUT_NOTIFICATION', 'READ_EXTERNAL_STORAGE', 'RECORD_AUDIO', 'SCHEDULE_EXACT_ALARM', 'SYSTEM_ALERT_WINDOW']);
+    expect(listPermissions(true)).toEqual([
+      'DOWNLOAD_WITHOUT_NOTIFICATION',
+      'READ_EXTERNAL_STORAGE',
+      'RECORD_AUDIO',
+      'SCHEDULE_EXACT_ALARM',
+      'SYSTEM_ALERT_WINDOW',
+    ]);
   });
 
   it('limits the storage permission to Android 9', () => {
@@ -49,7 +68,12 @@ describe('the iOS project', () => {
   it('has only the required usage descriptions', () => {
     const keys = readProjectFile('ios/Bellgate/Info.plist').match(/\w+UsageDescription/g);
 
-    expect(keys.sort()).toEqual(['NFCReaderUsageDescription', 'NSCameraUsageDescription', 'NSFaceIDUsageDescription', 'NSPhotoLibraryUsageDescription']);
+    expect(keys.sort()).toEqual([
+      'NFCReaderUsageDescription',
+      'NSCameraUsageDescription',
+      'NSFaceIDUsageDescription',
+      'NSPhotoLibraryUsageDescription',
+    ]);
   });
 
   it('has the NFC tag entitlement', () => {

@@ -3,7 +3,6 @@ import { AppState, BackHandler, Platform } from 'react-native';
 import { createCredentialToken } from '@/tests/support/gate-actions';
 import { createTestServices, renderApp } from '@/tests/support/render-app';
 import { createTestCampus } from '@/tests/support/test-school';
-import { waitUntil } from '@/tests/support/wait-until';
 
 let campus;
 
@@ -28,7 +27,8 @@ describe('the viewer', () => {
     await database.setNetworkEnabled(false);
     await screen.findByText('Reconnecting');
 
-    for (const [eventName, listener] of AppState.addEventListener.mock.calls) if (eventName === 'change') listener('active');
+    for (const [eventName, listener] of AppState.addEventListener.mock.calls)
+      if (eventName === 'change') listener('active');
 
     expect(await screen.findByText('Live')).toBeOnTheScreen();
   });

@@ -8,6 +8,7 @@ import {
   usersCollection,
 } from '@/domain/account/user';
 import { carouselEntriesCollection } from '@/domain/carousel/carousel-entry';
+import { docResponsesCollection } from '@/domain/documents/document';
 import { MAX_FAMILY_STUDENT_COUNT } from '@/domain/family/family';
 import { createMediaUrl, type MediaKind } from '@/domain/media/media';
 import { studentsCollection } from '@/domain/school/student';
@@ -40,7 +41,11 @@ async function isShownOnCarousel(reader: DocumentReader, { id }: MediaMetadata):
   return entries.length > 0;
 }
 
-async function isSharedWithFamily(reader: DocumentReader, caller: User, { audience }: MediaMetadata): Promise<boolean> {
+async function isSharedWithFamily(
+  reader: DocumentReader,
+  caller: User,
+  { id, audience }: MediaMetadata,
+): Promise<boolean> {
   switch (audience.type) {
     case 'uploader':
     case 'gate':
@@ -57,7 +62,16 @@ async function isSharedWithFamily(reader: DocumentReader, caller: User, { audien
         where: [['familyId', '==', caller.familyId]],
         limit: MAX_FAMILY_STUDENT_COUNT,
       });
-      return students.some(({ groupId }) => groupId !== null && audience.groupIds.includes(groupId));
+      if (students.some(({ groupId }) => groupId !== null && audience.groupIds.includes(groupId))) return true;
+      // A family keeps access to a document that it accepted, also after its students change groups.
+      const responses = await reader.query(docResponsesCollection, {
+        where: [
+          ['familyId', '==', caller.familyId],
+          ['pdfUrl', '==', createMediaUrl(id)],
+        ],
+        limit: 1,
+      });
+      return responses.length > 0;
     }
   }
 }
