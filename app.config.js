@@ -1,4 +1,4 @@
-const { withAndroidManifest, withGradleProperties } = require('expo/config-plugins');
+const { withAndroidManifest, withGradleProperties, withInfoPlist } = require('expo/config-plugins');
 const path = require('node:path');
 const { version } = require('./package.json');
 
@@ -26,6 +26,15 @@ function withLegacyCameraPermission(config) {
       { $: { 'android:name': name, 'android:maxSdkVersion': '28', 'tools:replace': 'android:maxSdkVersion' } },
     ];
     return manifestConfig;
+  });
+}
+
+/** Prebuild applies the development client's plugin to every project in the workspace, but only dev/device links it. */
+function withoutDevClientPermission(config) {
+  return withInfoPlist(config, (plistConfig) => {
+    delete plistConfig.modResults.NSLocalNetworkUsageDescription;
+    delete plistConfig.modResults.NSBonjourServices;
+    return plistConfig;
   });
 }
 
@@ -92,6 +101,7 @@ module.exports = ({ projectRoot }) => {
       '@config-plugins/react-native-pdf',
       withLargeAsyncStorage,
       withLegacyCameraPermission,
+      ...(projectRoot === __dirname ? [withoutDevClientPermission] : []),
     ],
   };
 };

@@ -56,8 +56,8 @@ export function createConnectionStore({
   function handleReachability(isReachable: boolean): void {
     const { isOnline: wasOnline, hasConnected } = store.getState();
     const isOnline = isReachable && hasNetwork;
-    if (isOnline !== wasOnline || (isOnline && !hasConnected))
-      store.setState({ isOnline, hasConnected: hasConnected || isOnline });
+    if (isOnline !== wasOnline || (isReachable && !hasConnected))
+      store.setState({ isOnline, hasConnected: hasConnected || isReachable });
     if (isReachable) persistedClockOffset.save(clock.getOffsetMs()).catch(reportError);
     // After an outage, Firestore's own backoff can wait a minute.
     if (isOnline && !wasOnline) restartStreams().catch(reportError);

@@ -2,11 +2,12 @@ import { Tabs } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PendingExitValidationPrompt } from '@/components/exit-validations/pending-exit-validation-prompt';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { TYPOGRAPHY } from '@/constants/theme';
 import { useAccount } from '@/contexts/account-context';
 import { useTheme } from '@/contexts/theme-context';
-import { GATE_ROLES, hasRole, type Role, ROLES } from '@/domain/account/user';
+import { FAMILY_ROLES, GATE_ROLES, hasRole, type Role, ROLES } from '@/domain/account/user';
 import type { home } from '@/locales/en/home';
 
 interface Tab {
@@ -30,8 +31,16 @@ const TABS: Tab[] = [
     allowedRoles: ROLES,
     tabBarRoles: NON_GATE_ROLES,
   },
+  {
+    name: 'family',
+    icon: 'people-outline',
+    focusedIcon: 'people',
+    allowedRoles: FAMILY_ROLES,
+    tabBarRoles: FAMILY_ROLES,
+  },
   { name: 'scan', icon: 'scan-outline', focusedIcon: 'scan', allowedRoles: GATE_ROLES, tabBarRoles: ['staff'] },
   { name: 'carousel', icon: 'car-outline', focusedIcon: 'car', allowedRoles: GATE_ROLES, tabBarRoles: ['staff'] },
+  { name: 'student-log', icon: 'list-outline', focusedIcon: 'list', allowedRoles: GATE_ROLES, tabBarRoles: ['staff'] },
   {
     name: 'settings',
     icon: 'settings-outline',
@@ -48,30 +57,33 @@ export default function TabsLayout(): ReactNode {
   const { bottom } = useSafeAreaInsets();
 
   return (
-    <Tabs
-      screenOptions={{
-        headerShown: false,
-        tabBarLabelPosition: 'below-icon',
-        tabBarInactiveTintColor: colors.muted,
-        tabBarLabelStyle: TYPOGRAPHY.chip,
-        tabBarAllowFontScaling: false,
-        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom, paddingTop: 2 },
-      }}
-    >
-      {TABS.map(({ name, icon, focusedIcon, allowedRoles, tabBarRoles }) => (
-        <Tabs.Protected key={name} guard={hasRole(user, allowedRoles)}>
-          <Tabs.Screen
-            name={name}
-            options={{
-              title: t(`home.tabs.${name}`),
-              href: hasRole(user, tabBarRoles) ? undefined : null,
-              tabBarIcon: ({ focused }) => (
-                <Icon name={focused ? focusedIcon : icon} size={24} color={focused ? 'accent' : 'muted'} />
-              ),
-            }}
-          />
-        </Tabs.Protected>
-      ))}
-    </Tabs>
+    <>
+      <Tabs
+        screenOptions={{
+          headerShown: false,
+          tabBarLabelPosition: 'below-icon',
+          tabBarInactiveTintColor: colors.muted,
+          tabBarLabelStyle: TYPOGRAPHY.chip,
+          tabBarAllowFontScaling: false,
+          tabBarStyle: { height: TAB_BAR_HEIGHT + bottom, paddingTop: 2 },
+        }}
+      >
+        {TABS.map(({ name, icon, focusedIcon, allowedRoles, tabBarRoles }) => (
+          <Tabs.Protected key={name} guard={hasRole(user, allowedRoles)}>
+            <Tabs.Screen
+              name={name}
+              options={{
+                title: t(`home.tabs.${name}`),
+                href: hasRole(user, tabBarRoles) ? undefined : null,
+                tabBarIcon: ({ focused }) => (
+                  <Icon name={focused ? focusedIcon : icon} size={24} color={focused ? 'accent' : 'muted'} />
+                ),
+              }}
+            />
+          </Tabs.Protected>
+        ))}
+      </Tabs>
+      <PendingExitValidationPrompt />
+    </>
   );
 }

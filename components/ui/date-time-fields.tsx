@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DatePickerModal, en, es, registerTranslation, TimePickerModal } from 'react-native-paper-dates';
+import { useIsBlocked } from '@/contexts/blocked-context';
 import { useFormatters } from '@/hooks/time/use-formatters';
 import { type FieldProps, PickerField } from './field';
 
@@ -28,6 +29,7 @@ export function DateField({
 }: DateTimeFieldProps & { minDay?: string; maxDay?: string }): ReactNode {
   const { t, i18n } = useTranslation();
   const { formatDay } = useFormatters();
+  const isBlocked = useIsBlocked();
   const [isOpen, setIsOpen] = useState(false);
 
   function confirmDate({ date }: { date: Date | undefined }): void {
@@ -46,7 +48,7 @@ export function DateField({
       />
       {isOpen && (
         <DatePickerModal
-          visible
+          visible={!isBlocked}
           mode="single"
           locale={i18n.language}
           label={field.label}
@@ -65,6 +67,7 @@ export function DateField({
 /** `value` is HH:mm. */
 export function TimeField({ value, onChange, ...field }: DateTimeFieldProps): ReactNode {
   const { t, i18n } = useTranslation();
+  const isBlocked = useIsBlocked();
   const [isOpen, setIsOpen] = useState(false);
   const [hours, minutes] = (value || '12:00').split(':').map(Number);
 
@@ -84,7 +87,7 @@ export function TimeField({ value, onChange, ...field }: DateTimeFieldProps): Re
       />
       {isOpen && (
         <TimePickerModal
-          visible
+          visible={!isBlocked}
           use24HourClock
           locale={i18n.language}
           label={field.label}

@@ -1,10 +1,10 @@
 import { NavigationContext, useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useContext, useEffect, useId } from 'react';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
-import useLatestCallback from 'use-latest-callback';
 import { useStore } from 'zustand';
 import { layout } from '@/constants/layout';
+import { useAndroidBack } from '@/hooks/ui/use-android-back';
 import { overlayStore, registerOverlay } from '@/stores/overlay-store';
 
 interface OverlayProps {
@@ -16,17 +16,9 @@ interface OverlayProps {
 function OverlayLayer({ label, onClose, children }: OverlayProps): ReactNode {
   const overlayId = useId();
   const isCovered = useStore(overlayStore, ({ overlayIds }) => overlayIds.slice(0, -1).includes(overlayId));
-  const closeOverlay = useLatestCallback(onClose);
 
   useEffect(() => registerOverlay(overlayId), [overlayId]);
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      closeOverlay();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [closeOverlay]);
+  useAndroidBack(onClose);
 
   return (
     <Portal>

@@ -13,7 +13,7 @@ export interface PagedQuery<T> {
 /** A live query whose limit grows by one page at a time. */
 export function usePagedQuery<T extends StoredDocument>(
   collection: Collection<T>,
-  spec: Omit<QuerySpec<T>, 'limit'>,
+  spec: Omit<QuerySpec<T>, 'limit'> | null,
 ): PagedQuery<T> {
   const specKey = JSON.stringify(spec);
   const [paging, setPaging] = useState<{ specKey: string; limit: number; previousDocuments: Loadable<T[]> } | null>(
@@ -21,7 +21,7 @@ export function usePagedQuery<T extends StoredDocument>(
   );
   const currentPaging = paging?.specKey === specKey ? paging : null;
   const limit = currentPaging?.limit ?? PAGE_SIZE;
-  const documents = useQuery(collection, { ...spec, limit });
+  const documents = useQuery(collection, spec && { ...spec, limit });
 
   return {
     documents: documents.status === 'loading' && currentPaging ? currentPaging.previousDocuments : documents,

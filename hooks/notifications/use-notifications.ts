@@ -7,6 +7,7 @@ import {
   notificationsCollection,
   type NotificationSubject,
 } from '@/domain/notifications/notification';
+import { useIsScreenVisible } from '@/hooks/account/use-is-screen-visible';
 import { useIsOnline } from '@/hooks/data/use-is-online';
 import { type PagedQuery, usePagedQuery } from '@/hooks/data/use-paged-query';
 import { useQuery } from '@/hooks/data/use-query';
@@ -31,16 +32,18 @@ export function useUnreadNotifications(): Notification[] {
   return getLoadedData(notifications) ?? [];
 }
 
-/** Marks the notifications about a subject as read while its screen is mounted. Without `id`, marks all of `type`. */
+/** Marks the notifications about a subject as read while its screen is visible. Without `id`, marks all of `type`. */
 export function useMarkSubjectRead(type: NotificationSubject['type'], id?: string): void {
   const { api } = useServices();
   const isOnline = useIsOnline();
+  const isVisible = useIsScreenVisible();
   const joinedIds = useUnreadNotifications()
     .filter(({ subject }) => subject.type === type && (id === undefined || subject.id === id))
     .map((notification) => notification.id)
     .join();
 
   useEffect(() => {
-    if (joinedIds && isOnline) void api.runCommand('markNotificationsRead', { notificationIds: joinedIds.split(',') });
-  }, [api, joinedIds, isOnline]);
+    if (joinedIds && isOnline && isVisible)
+      void api.runCommand('markNotificationsRead', { notificationIds: joinedIds.split(',') });
+  }, [api, joinedIds, isOnline, isVisible]);
 }

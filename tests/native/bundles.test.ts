@@ -19,9 +19,11 @@ function readOutputFile(platform, extension) {
 }
 
 beforeAll(() => {
-  const { JEST_WORKER_ID, ...environment } = process.env;
   const options = ['--platform', 'ios', '--platform', 'android', '--source-maps', '--output-dir', outputDirectory];
-  execFileSync('expo', ['export', ...options], { env: { ...environment, NODE_ENV: 'production' }, stdio: 'pipe' });
+  execFileSync('expo', ['export', ...options], {
+    env: { ...process.env, JEST_WORKER_ID: undefined, NODE_ENV: 'production' },
+    stdio: 'pipe',
+  });
 });
 
 afterAll(() => rmSync(outputDirectory, { recursive: true }));

@@ -14,9 +14,14 @@ function convertToVideo(png: Buffer) {
   return Buffer.concat([Buffer.from(header), luma, Buffer.alloc(luma.length / 2, 128)]);
 }
 
+/** Replaces the video at `videoPath`. Chromium reads the file each time its camera starts. */
+export async function writeElementVideo(element: Locator, videoPath: string) {
+  writeFileSync(videoPath, convertToVideo(await element.screenshot()));
+}
+
 /** Launches a Chromium whose camera shows a screenshot of `element` on black. */
 export async function launchBrowserFilming(element: Locator, videoPath: string) {
-  writeFileSync(videoPath, convertToVideo(await element.screenshot()));
+  await writeElementVideo(element, videoPath);
   return chromium.launch(
     getLaunchOptions([
       '--use-fake-ui-for-media-stream',

@@ -40,7 +40,7 @@ export function getOutput<T>(result: Result<T>): T {
 
 export async function signInAs(user: Pick<User, 'email'>) {
   const client = createTestClient();
-  getOutput(await client.auth.signIn(user.email, TEST_PASSWORD));
+  getOutput(await client.auth.signIn(user.email ?? '', TEST_PASSWORD));
   return client;
 }
 

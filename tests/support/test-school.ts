@@ -42,7 +42,9 @@ export async function updateDocument<T extends StoredDocument>(
   id: string,
   fields: Partial<T>,
 ) {
-  return saveDocument(school, collection, { ...(await readDocument(school, collection, id)), ...fields });
+  const document = await readDocument(school, collection, id);
+  if (!document) throw new Error(`No document of "${collection.name}" has the id "${id}"`);
+  return saveDocument(school, collection, { ...document, ...fields });
 }
 
 export function readNotifications(user: Pick<User, 'id' | 'schoolId'>) {
@@ -67,7 +69,7 @@ export async function createTestUser(school: SchoolRef, fields: Pick<User, 'role
   const id = generateId();
   const user = buildUser({ id, schoolId: school.id, email: `${id.toLowerCase()}@example.com`, ...fields });
   if (user.registeredAt !== null)
-    await backend.auth.createUser({ uid: user.id, email: user.email, password: TEST_PASSWORD });
+    await backend.auth.createUser({ uid: user.id, email: user.email ?? undefined, password: TEST_PASSWORD });
   return saveDocument(school, usersCollection, user);
 }
 
