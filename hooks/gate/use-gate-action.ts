@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useGateStore } from '@/contexts/stores-context';
 import type { Refusal } from '@/domain/commands/result';
 import type { GateAction, GateActionType } from '@/domain/gate/operation';
+import { useRefusalText } from '@/hooks/ui/use-refusal-text';
 import { showToast } from '@/stores/toast-store';
 import { playHaptic } from '@/utils/haptics';
 
@@ -25,6 +26,7 @@ export interface GateActionControl {
 export function useGateAction(): GateActionControl {
   const { t } = useTranslation();
   const gateStore = useGateStore();
+  const getRefusalText = useRefusalText();
   const [state, setState] = useState<GateActionState>({ status: 'idle' });
   const isSubmitting = useRef(false);
   const isMounted = useRef(false);
@@ -47,7 +49,9 @@ export function useGateAction(): GateActionControl {
     isSubmitting.current = false;
 
     if (outcome.status === 'refused') {
-      playHaptic('danger');
+      // Staff who closed the card before the answer must still learn of the refusal.
+      if (isMounted.current) playHaptic('danger');
+      else showToast(getRefusalText(outcome.refusal), 'danger');
       setState(outcome);
       return false;
     }

@@ -42,7 +42,11 @@ export function createGateStore({ services, connection, school, staffId }: GateS
   const queue = createScanQueue(services, school.id);
   const store = createStore<{ records: GateRecords }>(() => ({ records: directory.getState().records }));
   const runExclusively = pLimit(1);
-  const getRecords = (): GateRecords => store.getState().records;
+
+  function getRecords(): GateRecords | null {
+    const { state, syncedAt } = directory.getState();
+    return state === 'loading' || syncedAt === null ? null : store.getState().records;
+  }
 
   function isCurrentDay({ operation }: QueuedScan): boolean {
     return getSchoolDay(operation.confirmedAt, timeZone) === directory.getState().schoolDay;

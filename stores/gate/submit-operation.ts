@@ -24,14 +24,16 @@ interface SubmitOptions {
   queue: ScanQueue;
   /** Has a concurrency of 1, so that each offline decision sees the previous one. */
   runExclusively: LimitFunction;
-  getRecords(): GateRecords;
+  /** Returns null until the directory is complete. A partial one can lack a restriction. */
+  getRecords(): GateRecords | null;
   timeZone: string;
   isOnline: boolean;
 }
 
 const STORAGE_FAILURE: FinalOutcome = { status: 'refused', refusal: createRefusal('storageFull') };
 
-function findOfflineRefusal(records: GateRecords, operation: GateOperation, timeZone: string): Refusal | null {
+function findOfflineRefusal(records: GateRecords | null, operation: GateOperation, timeZone: string): Refusal | null {
+  if (!records) return createRefusal('directoryMissing');
   const reason = checkOfflineAction(records, operation.action);
   if (reason) return createRefusal(reason);
   const evaluation = evaluateOnDevice(records, operation, timeZone);
@@ -62,9 +64,10 @@ async function submitOffline(
 function canAcceptUnanswered(
   { getRecords, timeZone }: SubmitOptions,
   operation: GateOperation,
-  initialRecords: GateRecords,
+  initialRecords: GateRecords | null,
 ): boolean {
   const records = getRecords();
+  if (!records) return false;
   // Records that contain the operation's own effect would refuse it as a repeat.
   const mayContainOperation =
     getActionStudentIds(operation.action).length === 0 || isOperationReflected(records, operation, timeZone);

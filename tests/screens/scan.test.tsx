@@ -1,10 +1,15 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { notificationAsync } from 'expo-haptics';
 import { carouselEntriesCollection } from '@/domain/carousel/carousel-entry';
+import { studentsCollection } from '@/domain/school/student';
 import { MINUTE_MS } from '@/domain/time/duration';
 import { buildEntry, buildExit, createCredentialToken, identifyUser } from '@/tests/support/gate-actions';
 import { createTestServices, renderApp } from '@/tests/support/render-app';
 import { createTestGate } from '@/tests/support/test-gate';
-import { createTestCampus, readDocuments } from '@/tests/support/test-school';
+import { createTestCampus, readDocuments, updateDocument } from '@/tests/support/test-school';
+import { waitUntil } from '@/tests/support/wait-until';
+
+jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), notificationAsync: jest.fn(async () => undefined) }));
 
 let campus;
 
@@ -107,4 +112,27 @@ it('offers the settings and the manual field when the camera is denied', async (
 
   expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
   expect(screen.getByLabelText('Type a code')).toBeOnTheScreen();
+});
+
+it('hides "Read tag" on a device with no NFC', async () => {
+  const services = createTestServices();
+  services.nfc.setAvailability('unsupported');
+
+  await renderApp({ user: campus.staff, url: '/scan', services });
+
+  await screen.findByText('Point at a credential or pickup code');
+  expect(screen.queryByRole('button', { name: 'Read tag' })).toBeNull();
+});
+
+it('plays a haptic for a morning entry', async () => {
+  await updateDocument(campus.school, studentsCollection, campus.student.id, { nfcTagId: '04A25B1C' });
+  const { nfc } = await renderApp({ user: campus.staff, url: '/morning-entry' });
+  await waitUntil(nfc.isReading);
+  jest.mocked(notificationAsync).mockClear();
+
+  nfc.finishRead({ status: 'read', tagId: '04a25b1c' });
+
+  await screen.findByText(/^Entry registered/);
+  await waitUntil(() => jest.mocked(notificationAsync).mock.calls.length > 0);
+  expect(jest.mocked(notificationAsync).mock.calls).toEqual([['success']]);
 });

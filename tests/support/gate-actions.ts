@@ -51,6 +51,18 @@ export function buildDeliver(entry, acknowledgedIds = []): GateAction {
   return { type: 'deliver', entryId: entry.id, studentId: entry.studentId, acknowledgedIds };
 }
 
+export function buildBoard(identification: Identification, routeId): GateAction {
+  return { type: 'board', identification, routeId, acknowledgedIds: [] };
+}
+
+export function buildCancelQueued(entry, reason = 'The adult left'): GateAction {
+  return { type: 'cancelQueued', entryId: entry.id, studentId: entry.studentId, reason };
+}
+
+export function buildCancelEvent(student, accessEventId): GateAction {
+  return { type: 'cancelEvent', studentId: student.id, accessEventId, reason: 'Wrong student' };
+}
+
 export function buildOperation(staff, action: GateAction, fields: Partial<GateOperation> = {}): GateOperation {
   const confirmedAt = 'identification' in action ? action.identification.scannedAt : Date.now();
   return { requestId: randomUUID(), staffId: staff.id, confirmedAt, isAcceptedOffline: false, action, ...fields };

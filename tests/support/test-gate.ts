@@ -1,8 +1,12 @@
+import { createFakeStorage } from '@/dev/fakes/fake-storage';
 import { carouselEntriesCollection } from '@/domain/carousel/carousel-entry';
 import type { GateAction, GateOperation, Identification } from '@/domain/gate/operation';
+import { createConnectionStore } from '@/stores/connection-store';
+import { createGateStore } from '@/stores/gate/gate-store';
 import { buildEnqueue, buildOperation } from './gate-actions';
 import { getOutput, signInAs } from './test-client';
 import { readDocuments } from './test-school';
+import { waitUntil } from './wait-until';
 
 /** Sends gate actions straight to `syncScans` as `staff`. */
 export async function createTestGate(staff) {
@@ -24,4 +28,52 @@ export async function createTestGate(staff) {
   }
 
   return { ...client, sendOperations, sendAction, enqueueStudent };
+}
+
+/** Runs the app's gate store on a signed-in `client`, with a storage that survives `restart`. */
+export async function startGateDevice(client, school, staff) {
+  const requestIds: string[] = [];
+  const services = {
+    ...client,
+    storage: createFakeStorage(),
+    generateUuid() {
+      requestIds.push(client.generateUuid());
+      return requestIds.at(-1);
+    },
+  };
+  let store, connection, stopFunctions;
+
+  async function startStores() {
+    connection = createConnectionStore(services);
+    store = createGateStore({ services, connection, school, staffId: staff.id });
+    stopFunctions = [connection.start(), store.start()];
+    await store.queue.load();
+    await waitUntil(() => store.directory.getState().state !== 'loading');
+  }
+
+  const stopStores = () => stopFunctions.forEach((stop) => stop());
+
+  async function waitUntilSynced() {
+    await waitUntil(
+      () =>
+        connection.getState().isOnline &&
+        store.directory.getState().state === 'live' &&
+        store.queue.getState().scans.every(({ result }) => result !== null),
+    );
+  }
+
+  client.network.setMode('online');
+  await startStores();
+  await waitUntilSynced();
+  return {
+    network: client.network,
+    getStore: () => store,
+    getLastRequestId: () => requestIds.at(-1),
+    waitUntilSynced,
+    stop: stopStores,
+    async restart() {
+      stopStores();
+      await startStores();
+    },
+  };
 }

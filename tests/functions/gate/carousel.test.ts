@@ -1,7 +1,7 @@
 import { usersCollection } from '@/domain/account/user';
 import { carouselEntriesCollection } from '@/domain/carousel/carousel-entry';
 import { accessEventsCollection } from '@/domain/gate/access-event';
-import { buildDeliver, buildEnqueue, buildExit, identifyUser } from '@/tests/support/gate-actions';
+import { buildCancelQueued, buildDeliver, buildEnqueue, buildExit, identifyUser } from '@/tests/support/gate-actions';
 import { signInAs } from '@/tests/support/test-client';
 import { createTestGate } from '@/tests/support/test-gate';
 import {
@@ -15,8 +15,7 @@ import {
 
 let campus, gate, entry;
 
-const cancelEntry = (reason = 'The adult left') =>
-  gate.sendAction({ type: 'cancelQueued', entryId: entry.id, studentId: entry.studentId, reason });
+const cancelEntry = (reason?: string) => gate.sendAction(buildCancelQueued(entry, reason));
 const readEntry = () => readDocument(campus.school, carouselEntriesCollection, entry.id);
 
 beforeEach(async () => {
