@@ -16,7 +16,12 @@ it('passes a code once while it stays in view', () => {
 });
 
 it('passes a code again after 2 s out of view', () => {
-  expect(listPassedTexts([[0, 'a'], [2000, 'a']])).toEqual(['a', 'a']);
+  expect(
+    listPassedTexts([
+      [0, 'a'],
+      [2000, 'a'],
+    ]),
+  ).toEqual(['a', 'a']);
 });
 
 it('passes each of two alternating codes once', () => {
@@ -24,9 +29,20 @@ it('passes each of two alternating codes once', () => {
 });
 
 it('does not pass the code that stayed in view during a pause', () => {
-  expect(listPassedTexts([[0, 'a'], [1500, 'a', true], [3000, 'a']])).toEqual(['a']);
+  expect(
+    listPassedTexts([
+      [0, 'a'],
+      [1500, 'a', true],
+      [3000, 'a'],
+    ]),
+  ).toEqual(['a']);
 });
 
 it('passes a code that first appeared during a pause', () => {
-  expect(listPassedTexts([[0, 'a', true], [1, 'a']])).toEqual(['a']);
+  expect(
+    listPassedTexts([
+      [0, 'a', true],
+      [1, 'a'],
+    ]),
+  ).toEqual(['a']);
 });

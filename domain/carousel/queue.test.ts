@@ -1,15 +1,29 @@
 import { buildQueue, suggestIsland } from './queue';
 
-const ISLANDS = [{ id: 'green', name: 'Green' }, { id: 'blue', name: 'Blue' }];
+const ISLANDS = [
+  { id: 'green', name: 'Green' },
+  { id: 'blue', name: 'Blue' },
+];
 
-const buildEntry = (id, createdAt, fields = {}) => ({ id, createdAt, islandId: 'blue', familyId: null, status: 'queued', ...fields });
+const buildEntry = (id, createdAt, fields = {}) => ({
+  id,
+  createdAt,
+  islandId: 'blue',
+  familyId: null,
+  status: 'queued',
+  ...fields,
+});
 const listPositions = (entries) => buildQueue(entries).map(({ entry, position }) => `${entry.id}${position}`);
 
 describe('buildQueue', () => {
   it.each([
     ['orders by createdAt', [buildEntry('a', 2), buildEntry('b', 1)], ['b1', 'a2']],
     ['orders equal times by id', [buildEntry('b', 1), buildEntry('a', 1)], ['a1', 'b2']],
-    ['numbers each island separately', [buildEntry('a', 1), buildEntry('b', 2, { islandId: 'green' }), buildEntry('c', 3)], ['a1', 'b1', 'c2']],
+    [
+      'numbers each island separately',
+      [buildEntry('a', 1), buildEntry('b', 2, { islandId: 'green' }), buildEntry('c', 3)],
+      ['a1', 'b1', 'c2'],
+    ],
     ['renumbers after a cancellation', [buildEntry('a', 1, { status: 'cancelled' }), buildEntry('b', 2)], ['b1']],
     ['renumbers after a delivery', [buildEntry('a', 1, { status: 'delivered' }), buildEntry('b', 2)], ['b1']],
   ])('%s', (_, entries, expected) => {

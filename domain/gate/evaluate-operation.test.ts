@@ -11,7 +11,17 @@ import {
   identifyStudent,
   identifyUser,
 } from '@/tests/support/gate-actions';
-import { buildRestriction, carpool, master, NOW, pickupCode, sibling, stranger, student, visit } from '@/tests/support/gate-fixtures';
+import {
+  buildRestriction,
+  carpool,
+  master,
+  NOW,
+  pickupCode,
+  sibling,
+  stranger,
+  student,
+  visit,
+} from '@/tests/support/gate-fixtures';
 import { createInMemoryGate } from '@/tests/support/in-memory-gate';
 
 const masterScan = identifyUser(master, NOW);
@@ -19,7 +29,12 @@ const strangerScan = identifyUser(stranger, NOW);
 const studentScan = identifyStudent(student, NOW);
 const siblingScan = identifyStudent(sibling, NOW);
 const codeScan = identifyAuthorization(pickupCode, NOW);
-const visitScan = { subjectType: 'visit', subjectId: visit.id, scannedAt: NOW, proof: { method: 'manual', code: visit.code } };
+const visitScan = {
+  subjectType: 'visit',
+  subjectId: visit.id,
+  scannedAt: NOW,
+  proof: { method: 'manual', code: visit.code },
+};
 const endedVisitScan = { ...visitScan, scannedAt: visit.validTo };
 const PHOTO = { proof: { method: 'photo' } };
 
@@ -36,7 +51,11 @@ it.each([
   ['a family handover', buildExit(masterScan, [student]), { type: 'handover', personId: master.id, foreign: false }],
   ['a handover by photograph', buildExit({ ...masterScan, ...PHOTO }, [student]), { method: 'photo' }],
   ['a handover by pickup code', buildExit(codeScan, [student]), { authorizationId: pickupCode.id, foreign: true }],
-  ['a carpool handover', buildExit(strangerScan, [student], { authorizationIds: [carpool.id] }), { personId: stranger.id, foreign: true }],
+  [
+    'a carpool handover',
+    buildExit(strangerScan, [student], { authorizationIds: [carpool.id] }),
+    { personId: stranger.id, foreign: true },
+  ],
   ['a lone exit', buildExit(siblingScan, [sibling]), { type: 'exit', studentId: sibling.id }],
   ['a boarding', buildBoard(studentScan, 'north'), { type: 'handover', routeId: 'north', label: 'North route' }],
   ['the entry of an adult', buildEntry(masterScan, []), { type: 'entry', studentId: null }],
@@ -50,10 +69,18 @@ it.each([
 it.each([
   ['a handover to a visitor', 'notAuthorized', buildExit(visitScan, [student])],
   ['a handover to a sibling', 'notAuthorized', buildExit(siblingScan, [student])],
-  ['the use of another person’s authorization', 'notAuthorized', buildExit(strangerScan, [student], { authorizationIds: [pickupCode.id] })],
+  [
+    'the use of another person’s authorization',
+    'notAuthorized',
+    buildExit(strangerScan, [student], { authorizationIds: [pickupCode.id] }),
+  ],
   ['a pickup code that was not presented', 'codeUnknown', buildExit({ ...codeScan, ...PHOTO }, [student])],
   ['an adult with no proof', 'codeUnknown', buildExit({ ...masterScan, proof: studentScan.proof }, [student])],
-  ['the tag of another person', 'tagUnknown', buildExit({ ...masterScan, proof: { method: 'nfc', tagId: student.nfcTagId } }, [student])],
+  [
+    'the tag of another person',
+    'tagUnknown',
+    buildExit({ ...masterScan, proof: { method: 'nfc', tagId: student.nfcTagId } }, [student]),
+  ],
   ['an unknown student', 'notFound', buildEntry(masterScan, [{ id: 'unknown' }])],
   ['an unknown island', 'notFound', buildEnqueue(masterScan, [student], { islandId: 'unknown' })],
   ['queueing for another family', 'notAuthorized', buildEnqueue(strangerScan, [student])],
@@ -79,7 +106,9 @@ describe('a repeated action', () => {
   ])('%s after %i minutes has the reason %s', (_, minuteCount, expectedReason, buildAction, students) => {
     gate.applyAction(buildAction(masterScan, students));
 
-    expect(gate.applyAction(buildAction(identifyUser(master, NOW + minuteCount * MINUTE_MS), students)).reason).toBe(expectedReason);
+    expect(gate.applyAction(buildAction(identifyUser(master, NOW + minuteCount * MINUTE_MS), students)).reason).toBe(
+      expectedReason,
+    );
   });
 });
 
@@ -103,13 +132,17 @@ describe('exit', () => {
   });
 
   it('uses a pickup code per student', () => {
-    expect(gate.applyAction(buildExit(codeScan, [student])).authorizations).toMatchObject([{ usedStudentIds: [student.id] }]);
+    expect(gate.applyAction(buildExit(codeScan, [student])).authorizations).toMatchObject([
+      { usedStudentIds: [student.id] },
+    ]);
   });
 
   it('leaves a standing authorization reusable', () => {
     gate.setDocuments({ authorizations: [{ ...carpool, kind: 'standing' }] });
 
-    expect(gate.applyAction(buildExit(strangerScan, [student], { authorizationIds: [carpool.id] })).authorizations).toEqual([]);
+    expect(
+      gate.applyAction(buildExit(strangerScan, [student], { authorizationIds: [carpool.id] })).authorizations,
+    ).toEqual([]);
   });
 
   it.each([
@@ -144,7 +177,9 @@ describe('deliver', () => {
   it('accepts an authorization that expired in the queue', () => {
     const action = buildDeliver(enqueueStudent(codeScan));
 
-    expect(gate.applyAction(action, { confirmedAt: pickupCode.validTo }).carouselEntries).toMatchObject([{ status: 'delivered' }]);
+    expect(gate.applyAction(action, { confirmedAt: pickupCode.validTo }).carouselEntries).toMatchObject([
+      { status: 'delivered' },
+    ]);
   });
 
   it.each([
@@ -166,7 +201,9 @@ describe('deliver', () => {
   });
 
   it('refuses an entry of the previous day', () => {
-    expect(gate.applyAction(buildDeliver(enqueueStudent()), { confirmedAt: NOW + 20 * HOUR_MS }).reason).toBe('entryNotQueued');
+    expect(gate.applyAction(buildDeliver(enqueueStudent()), { confirmedAt: NOW + 20 * HOUR_MS }).reason).toBe(
+      'entryNotQueued',
+    );
   });
 });
 
@@ -182,7 +219,9 @@ describe('cancelEvent', () => {
   it('records a cancellation that names the event', () => {
     const eventId = recordEvent(buildEntry(masterScan, [student]));
 
-    expect(gate.applyAction(buildCancelEvent(student, eventId)).accessEvents).toMatchObject([{ type: 'cancellation', cancelledEventId: eventId }]);
+    expect(gate.applyAction(buildCancelEvent(student, eventId)).accessEvents).toMatchObject([
+      { type: 'cancellation', cancelledEventId: eventId },
+    ]);
   });
 
   it('restores the previous state', () => {

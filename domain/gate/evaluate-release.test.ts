@@ -17,14 +17,27 @@ import { createReceiverRef } from './receiver';
 import { addTransition, createInitialStatus } from './student-status';
 
 const buildUserFields = (user, fields = {}) => ({ receiver: { type: 'relative', user: { ...user, ...fields } } });
-const buildCodeFields = (fields = {}) => ({ receiver: { type: 'authorization', authorization: { ...pickupCode, ...fields }, holder: null } });
+const buildCodeFields = (fields = {}) => ({
+  receiver: { type: 'authorization', authorization: { ...pickupCode, ...fields }, holder: null },
+});
 const buildCarpoolFields = (holder) => ({ receiver: { type: 'authorization', authorization: carpool, holder } });
-const buildRouteFields = (pass) => ({ receiver: { type: 'route', routeId: 'north', routeName: '', boardingPass: pass } });
-const buildAloneFields = (status = null, familyId = student.familyId) => ({ receiver: { type: 'alone', exitValidation: status && { status, familyId } } });
+const buildRouteFields = (pass) => ({
+  receiver: { type: 'route', routeId: 'north', routeName: '', boardingPass: pass },
+});
+const buildAloneFields = (status = null, familyId = student.familyId) => ({
+  receiver: { type: 'alone', exitValidation: status && { status, familyId } },
+});
 
 const buildEntry = (at) => ({ type: 'entry', accessEventId: 'entry', at });
-const buildRelease = (at) => ({ type: 'release', accessEventId: 'release', at, receiverRef: createReceiverRef(buildUserFields(relative).receiver) });
-const buildStatusFields = (...transitions) => ({ status: transitions.reduce(addTransition, createInitialStatus(student, SCHOOL_DAY)) });
+const buildRelease = (at) => ({
+  type: 'release',
+  accessEventId: 'release',
+  at,
+  receiverRef: createReceiverRef(buildUserFields(relative).receiver),
+});
+const buildStatusFields = (...transitions) => ({
+  status: transitions.reduce(addTransition, createInitialStatus(student, SCHOOL_DAY)),
+});
 
 function evaluateWith(fields) {
   const defaults = { student, restriction: null, acknowledgedIds: [], scannedAt: NOW, releasedAt: NOW };
@@ -36,7 +49,10 @@ it.each([
   ['a relative', buildUserFields(relative)],
   ['a pickup code', buildCodeFields()],
   ['a pickup code at validFrom', buildCodeFields({ validFrom: NOW })],
-  ['a pickup code that expired after the scan', { ...buildCodeFields({ validTo: NOW + 1 }), releasedAt: NOW + HOUR_MS }],
+  [
+    'a pickup code that expired after the scan',
+    { ...buildCodeFields({ validTo: NOW + 1 }), releasedAt: NOW + HOUR_MS },
+  ],
   ['a pickup code that was used for a sibling', buildCodeFields({ usedStudentIds: ['mateo'] })],
   ['a carpool holder', buildCarpoolFields(stranger)],
   ['a student who may leave alone', { ...buildAloneFields(), student: { ...student, mayLeaveAlone: true } }],
@@ -56,7 +72,11 @@ it.each([
   ['an account at validUntil', 'accountInactive', buildUserFields(relative, { validUntil: NOW })],
   ['another family', 'notAuthorized', buildUserFields(stranger)],
   ['staff with the same familyId', 'notAuthorized', buildUserFields(staff, { familyId: student.familyId })],
-  ['an adult and a student who both have no family', 'notAuthorized', { ...buildUserFields(master, { familyId: null }), student: { ...student, familyId: null } }],
+  [
+    'an adult and a student who both have no family',
+    'notAuthorized',
+    { ...buildUserFields(master, { familyId: null }), student: { ...student, familyId: null } },
+  ],
   ['a code for another student', 'notAuthorized', buildCodeFields({ studentIds: ['mateo'] })],
   ['a code of a previous family', 'notAuthorized', buildCodeFields({ familyId: 'kim' })],
   ['a code revoked after the scan', 'authorizationRevoked', buildCodeFields({ revokedAt: NOW + 1 })],
@@ -75,8 +95,16 @@ it.each([
   ['an expired pass', 'tokenExpired', buildRouteFields({ ...boardingPass, validTo: NOW })],
   ['a withdrawn student', 'studentWithdrawn', { student: { ...student, status: 'withdrawn' } }],
   ['a restricted master', 'receiverRestricted', { restriction: buildRestriction(student, master.id) }],
-  ['a restricted carpool holder', 'receiverRestricted', { ...buildCarpoolFields(stranger), restriction: buildRestriction(student, stranger.id) }],
-  ['a restricted and suspended relative', 'receiverRestricted', { ...buildUserFields(relative, { status: 'suspended' }), restriction: buildRestriction(student, relative.id) }],
+  [
+    'a restricted carpool holder',
+    'receiverRestricted',
+    { ...buildCarpoolFields(stranger), restriction: buildRestriction(student, stranger.id) },
+  ],
+  [
+    'a restricted and suspended relative',
+    'receiverRestricted',
+    { ...buildUserFields(relative, { status: 'suspended' }), restriction: buildRestriction(student, relative.id) },
+  ],
   ['an unacknowledged restriction', 'acknowledgementRequired', { restriction: buildRestriction(student, null) }],
   ['a repeat within 2 minutes', 'alreadyRegistered', buildStatusFields(buildRelease(NOW - 2 * MINUTE_MS + 1))],
   ['a repeat after 2 minutes', 'alreadyReleased', buildStatusFields(buildRelease(NOW - 2 * MINUTE_MS))],
@@ -86,5 +114,8 @@ it.each([
 });
 
 it('says who collected a student who has left, and when', () => {
-  expect(evaluateWith(buildStatusFields(buildRelease(NOW - HOUR_MS))).details).toMatchObject({ receiverName: 'Daniel Ruiz', at: NOW - HOUR_MS });
+  expect(evaluateWith(buildStatusFields(buildRelease(NOW - HOUR_MS))).details).toMatchObject({
+    receiverName: 'Daniel Ruiz',
+    at: NOW - HOUR_MS,
+  });
 });

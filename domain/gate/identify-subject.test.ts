@@ -14,7 +14,10 @@ import {
 } from '@/tests/support/gate-fixtures';
 import { identifySubject, listNamedSubjects } from './identify-subject';
 
-const buildQrProof = (type, id) => ({ method: 'qr', qrToken: devTokenSigner.createToken({ type, id, exp: NOW / 1000 + 60 }) });
+const buildQrProof = (type, id) => ({
+  method: 'qr',
+  qrToken: devTokenSigner.createToken({ type, id, exp: NOW / 1000 + 60 }),
+});
 
 it.each([
   ['a credential', buildQrProof('credential', master.qrSubjectId), { subject: { user: master } }],
@@ -34,7 +37,10 @@ it.each([
 
 it('listNamedSubjects keeps a suspended account and omits deleted and withdrawn people', () => {
   const records = mergeRecords(BASE_RECORDS, {
-    users: [{ ...master, status: 'suspended' }, { ...relative, status: 'deleted' }],
+    users: [
+      { ...master, status: 'suspended' },
+      { ...relative, status: 'deleted' },
+    ],
     students: [{ ...sibling, status: 'withdrawn' }],
   });
 

@@ -9,7 +9,16 @@ import {
   identifyStudent,
   identifyUser,
 } from '@/tests/support/gate-actions';
-import { boardingPass, buildRestriction, master, NOW, relative, SCHOOL_DAY, sibling, student } from '@/tests/support/gate-fixtures';
+import {
+  boardingPass,
+  buildRestriction,
+  master,
+  NOW,
+  relative,
+  SCHOOL_DAY,
+  sibling,
+  student,
+} from '@/tests/support/gate-fixtures';
 import { createInMemoryGate } from '@/tests/support/in-memory-gate';
 
 const relativeScan = identifyUser(relative, NOW);
@@ -60,7 +69,10 @@ it('records an arrival that another gate also recorded', () => {
 it('records an adult’s earlier entry without returning them to campus', () => {
   gate.applyAction(buildExit(laterMasterScan, []));
 
-  expect(gate.replayAction(buildEntry(identifyUser(master, NOW), []))).toMatchObject({ accessEvents: [{ type: 'entry' }], campusPresences: [] });
+  expect(gate.replayAction(buildEntry(identifyUser(master, NOW), []))).toMatchObject({
+    accessEvents: [{ type: 'entry' }],
+    campusPresences: [],
+  });
 });
 
 describe('a conflict', () => {
@@ -71,8 +83,16 @@ describe('a conflict', () => {
     ['acknowledgementRequired', handover, { pickupRestrictions: [buildRestriction(student, null)] }],
     ['notAuthorized', handover, { students: [{ ...student, familyId: 'kim' }] }],
     ['studentWithdrawn', handover, { students: [{ ...student, status: 'withdrawn' }] }],
-    ['validationRequired', buildExit(identifyStudent(sibling, NOW), [sibling]), { students: [{ ...sibling, mayLeaveAlone: false }] }],
-    ['wrongRoute', buildBoard(identifyStudent(student, NOW), 'north'), { boardingPasses: [{ ...boardingPass, routeId: 'south' }] }],
+    [
+      'validationRequired',
+      buildExit(identifyStudent(sibling, NOW), [sibling]),
+      { students: [{ ...sibling, mayLeaveAlone: false }] },
+    ],
+    [
+      'wrongRoute',
+      buildBoard(identifyStudent(student, NOW), 'north'),
+      { boardingPasses: [{ ...boardingPass, routeId: 'south' }] },
+    ],
   ])('with the reason %s is recorded together with the release', (reason, action, changedDocuments) => {
     gate.setDocuments(changedDocuments);
 
@@ -99,6 +119,8 @@ describe('a conflict', () => {
   it('names only the affected sibling', () => {
     gate.setDocuments({ pickupRestrictions: [buildRestriction(sibling, relative.id)] });
 
-    expect(gate.replayAction(buildExit(relativeScan, [student, sibling])).conflicts).toMatchObject([{ studentId: sibling.id }]);
+    expect(gate.replayAction(buildExit(relativeScan, [student, sibling])).conflicts).toMatchObject([
+      { studentId: sibling.id },
+    ]);
   });
 });

@@ -1,6 +1,16 @@
 import { HOUR_MS } from '@/domain/time/duration';
 import { buildEnqueue, buildEntry, buildExit, identifyUser } from '@/tests/support/gate-actions';
-import { buildRestriction, carpool, master, NOW, SCHOOL_DAY, sibling, stranger, student, visit } from '@/tests/support/gate-fixtures';
+import {
+  buildRestriction,
+  carpool,
+  master,
+  NOW,
+  SCHOOL_DAY,
+  sibling,
+  stranger,
+  student,
+  visit,
+} from '@/tests/support/gate-fixtures';
 import { createInMemoryGate } from '@/tests/support/in-memory-gate';
 import { createEnqueueAction, createEntryAction, createExitAction } from './card-actions';
 import { checkScan, createScan, getDefaultSelection, listCardStudents } from './scan-card';
@@ -17,7 +27,11 @@ beforeEach(() => {
 
 const listStudents = (scan = masterScan) => listCardStudents(gate.getRecords(), scan, SCHOOL_DAY);
 const listStudentIds = (scan) => listStudents(scan).map((cardStudent) => cardStudent.student.id);
-const selectAll = (scan = masterScan) => ({ identification: scan.identification, selectedStudents: listStudents(scan), acknowledgedIds: [] });
+const selectAll = (scan = masterScan) => ({
+  identification: scan.identification,
+  selectedStudents: listStudents(scan),
+  acknowledgedIds: [],
+});
 
 describe('listCardStudents', () => {
   it.each([
@@ -58,7 +72,9 @@ describe('getDefaultSelection', () => {
 it('reports the restriction of a suspended account', () => {
   gate.setDocuments({ pickupRestrictions: [buildRestriction(student, master.id)] });
 
-  expect(checkScan(gate.getRecords(), scanSubject({ type: 'user', user: { ...master, status: 'suspended' } }))).toBe('receiverRestricted');
+  expect(checkScan(gate.getRecords(), scanSubject({ type: 'user', user: { ...master, status: 'suspended' } }))).toBe(
+    'receiverRestricted',
+  );
 });
 
 describe('the actions of a card', () => {

@@ -30,7 +30,9 @@ describe('an offline restart', () => {
   it('restores a school of 5,000 students and 10,000 adults from values under 1 MB', async () => {
     server.setDocuments({
       students: Array.from({ length: 5000 }, (_, index) => buildStudent({ id: `student-${index}` })),
-      users: Array.from({ length: 10_000 }, (_, index) => buildUser({ id: `user-${index}`, schoolId: school.id, role: 'relative' })),
+      users: Array.from({ length: 10_000 }, (_, index) =>
+        buildUser({ id: `user-${index}`, schoolId: school.id, role: 'relative' }),
+      ),
     });
 
     await restartOffline();
@@ -49,7 +51,9 @@ describe('an offline restart', () => {
   });
 
   it('does not restore a removed record', async () => {
-    server.setDocuments({ directoryRecords: [{ id: 'islands_blue', collectionName: 'islands', documentId: 'blue', document: null }] });
+    server.setDocuments({
+      directoryRecords: [{ id: 'islands_blue', collectionName: 'islands', documentId: 'blue', document: null }],
+    });
 
     await restartOffline();
 

@@ -34,7 +34,9 @@ it('sends the scans of two runs in their original order', async () => {
 
   await gate.setNetworkMode('online');
 
-  expect(server.accessEvents.map(({ at }) => at)).toEqual(Array.from({ length: 50 }, (_, index) => NOW + index * MINUTE_MS));
+  expect(server.accessEvents.map(({ at }) => at)).toEqual(
+    Array.from({ length: 50 }, (_, index) => NOW + index * MINUTE_MS),
+  );
 });
 
 it('erases a scan once it is synced', async () => {

@@ -13,7 +13,17 @@ import {
 } from '@/tests/support/gate-actions';
 import { startFakeGateDevice } from '@/tests/support/fake-gate-device';
 import { createFakeGateServer } from '@/tests/support/fake-gate-server';
-import { buildRestriction, carpool, master, NOW, pickupCode, relative, sibling, stranger, student } from '@/tests/support/gate-fixtures';
+import {
+  buildRestriction,
+  carpool,
+  master,
+  NOW,
+  pickupCode,
+  relative,
+  sibling,
+  stranger,
+  student,
+} from '@/tests/support/gate-fixtures';
 import { ANSWER_TIMEOUT_MS } from './submit-operation';
 
 const masterScan = identifyUser(master, NOW);
@@ -30,7 +40,8 @@ beforeEach(async () => {
   gate = await startFakeGateDevice(server);
 });
 
-const getVerdict = (outcome) => outcome.refusal?.reason ?? (outcome.status === 'unconfirmed' ? 'unconfirmed' : 'accepted');
+const getVerdict = (outcome) =>
+  outcome.refusal?.reason ?? (outcome.status === 'unconfirmed' ? 'unconfirmed' : 'accepted');
 
 async function enqueueStudent(scan) {
   await gate.submitAction(buildEnqueue(scan, [student]));
@@ -57,9 +68,24 @@ describe.each([
   ['the wrong route', () => buildBoard(studentScan, 'south'), 'wrongRoute', null],
   ['a card left open', () => buildExit(identifyUser(master, NOW - 5 * MINUTE_MS), [student]), 'scanExpired', null],
   ['a pickup code', () => foreignHandover, 'accepted', 'offlineForeignReceiver'],
-  ['a carpool', () => buildExit(identifyUser(stranger, NOW), [student], { authorizationIds: [carpool.id] }), 'accepted', 'offlineForeignReceiver'],
-  ['a foreign delivery', async () => buildDeliver(await enqueueStudent(codeScan)), 'accepted', 'offlineForeignReceiver'],
-  ['a lone exit that needs validation', () => buildExit(studentScan, [student]), 'validationRequired', 'offlineValidationRequired'],
+  [
+    'a carpool',
+    () => buildExit(identifyUser(stranger, NOW), [student], { authorizationIds: [carpool.id] }),
+    'accepted',
+    'offlineForeignReceiver',
+  ],
+  [
+    'a foreign delivery',
+    async () => buildDeliver(await enqueueStudent(codeScan)),
+    'accepted',
+    'offlineForeignReceiver',
+  ],
+  [
+    'a lone exit that needs validation',
+    () => buildExit(studentScan, [student]),
+    'validationRequired',
+    'offlineValidationRequired',
+  ],
   ['Add to carousel', () => buildEnqueue(masterScan, [student]), 'accepted', 'offlineCarousel'],
 ])('the verdict for %s', (_, buildAction, onlineVerdict, offlineRefusalReason) => {
   it.each([

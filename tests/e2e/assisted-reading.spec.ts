@@ -10,7 +10,10 @@ let campus, gate;
 test.beforeEach(async ({ openDevice }) => {
   await writeAppConfig();
   campus = await createTestCampus();
-  await updateDocument(campus.school, usersCollection, campus.relative.id, { name: 'Iñaki Núñez', nfcTagId: 'E00401007E113CAD' });
+  await updateDocument(campus.school, usersCollection, campus.relative.id, {
+    name: 'Iñaki Núñez',
+    nfcTagId: 'E00401007E113CAD',
+  });
   gate = await openDevice(campus.staff);
   await openScanner(gate);
 });

@@ -28,7 +28,12 @@ test.beforeEach(async () => {
   await writeAppConfig();
   campus = await createTestCampus();
   const context = createSeedContext(campus.school, Date.now());
-  const photoUrl = addPortrait(context, 'elena', { hasLongHair: true, age: 'adult' }, { type: 'user', userId: campus.master.id });
+  const photoUrl = addPortrait(
+    context,
+    'elena',
+    { hasLongHair: true, age: 'adult' },
+    { type: 'user', userId: campus.master.id },
+  );
   context.set(usersCollection, { ...campus.master, photoUrl });
   await context.flush();
 });
@@ -46,7 +51,9 @@ async function restartOffline(page) {
   await page.goto('/');
 }
 
-test('launching in airplane mode shows "No connection" and the cached credential (check 10)', async ({ openDevice }) => {
+test('launching in airplane mode shows "No connection" and the cached credential (check 10)', async ({
+  openDevice,
+}) => {
   const parent = await openCredential(openDevice);
 
   await restartOffline(parent);
@@ -75,7 +82,9 @@ test('a handover after hours offline and a restart syncs with its original time'
   await writeElementVideo(getQr(parent), videoPath);
 
   await pressButton(gate, 'Keep scanning');
-  await expect(gate.getByRole('dialog', { name: 'Family' }).getByRole('img', { name: 'Photo of Elena Ruiz' })).toBeVisible();
+  await expect(
+    gate.getByRole('dialog', { name: 'Family' }).getByRole('img', { name: 'Photo of Elena Ruiz' }),
+  ).toBeVisible();
   const earliestTime = await getDeviceTime(gate);
   await pressButton(gate, 'Exit');
   await expect(gate.getByText('Offline · 1 to sync')).toBeVisible();
@@ -92,7 +101,9 @@ test('a handover after hours offline and a restart syncs with its original time'
   await browser.close();
 });
 
-test('an offline handover to a suspended relative becomes a conflict that an admin resolves', async ({ openDevice }) => {
+test('an offline handover to a suspended relative becomes a conflict that an admin resolves', async ({
+  openDevice,
+}) => {
   const admin = await openDevice(await createTestUser(campus.school, { role: 'admin' }));
   const gate = await openDevice(campus.staff);
   await openScanner(gate);

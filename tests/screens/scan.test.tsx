@@ -9,7 +9,10 @@ import { createTestGate } from '@/tests/support/test-gate';
 import { createTestCampus, readDocuments, updateDocument } from '@/tests/support/test-school';
 import { waitUntil } from '@/tests/support/wait-until';
 
-jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), notificationAsync: jest.fn(async () => undefined) }));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  notificationAsync: jest.fn(async () => undefined),
+}));
 
 let campus;
 

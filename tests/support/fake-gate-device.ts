@@ -43,7 +43,13 @@ export async function startFakeGateDevice(server) {
     stopStore?.();
     signedInStaffId = staffId;
     readCount = 0;
-    const services = { storage, api: { syncScans }, database: { subscribeToChanges }, clock: createClock(Date.now), generateUuid: randomUUID };
+    const services = {
+      storage,
+      api: { syncScans },
+      database: { subscribeToChanges },
+      clock: createClock(Date.now),
+      generateUuid: randomUUID,
+    };
     store = createGateStore({ services, connection, school, staffId });
     stopStore = store.start();
     await jest.advanceTimersByTimeAsync(0);

@@ -18,18 +18,25 @@ export function createFakeGateServer() {
   function setRow(collectionName, document) {
     rowByPath.set(`${collectionName}/${document.id}`, { collectionName, document, updatedAt });
     if (!isDirectoryCollectionName(collectionName)) return;
-    setRow('directoryRecords', { id: `${collectionName}_${document.id}`, collectionName, documentId: document.id, document });
+    setRow('directoryRecords', {
+      id: `${collectionName}_${document.id}`,
+      collectionName,
+      documentId: document.id,
+      document,
+    });
   }
 
   function setDocuments(documentsByName) {
     records = mergeRecords(records, documentsByName);
     updatedAt = Math.max(Date.now(), updatedAt + 1);
-    for (const [name, documents] of Object.entries(documentsByName)) documents.forEach((document) => setRow(name, document));
+    for (const [name, documents] of Object.entries(documentsByName))
+      documents.forEach((document) => setRow(name, document));
     changes.emit();
   }
 
   function processOperation(operation, submittedBy) {
-    if (getActionStudentIds(operation.action).some((id) => failingStudentIds.has(id))) return createRefusal('serverError');
+    if (getActionStudentIds(operation.action).some((id) => failingStudentIds.has(id)))
+      return createRefusal('serverError');
     if (acceptedResultByRequestId.has(operation.requestId)) return acceptedResultByRequestId.get(operation.requestId);
 
     const evaluation = evaluateOnServer(records, operation, Date.now());
@@ -50,7 +57,10 @@ export function createFakeGateServer() {
     syncScans: (operations, submittedBy) => operations.map((operation) => processOperation(operation, submittedBy)),
     listChanges: (collectionName, where, cursor) =>
       [...rowByPath.values()].filter(
-        (row) => row.collectionName === collectionName && row.updatedAt > cursor && where.every(([field, , value]) => row.document[field] === value),
+        (row) =>
+          row.collectionName === collectionName &&
+          row.updatedAt > cursor &&
+          where.every(([field, , value]) => row.document[field] === value),
       ),
   };
 }

@@ -9,7 +9,10 @@ export function createInMemoryGate() {
   let records = BASE_RECORDS;
   const setDocuments = (documentsByName) => void (records = mergeRecords(records, documentsByName));
 
-  function applyAction(action: GateAction, { delayMs = 0, ...fields }: Partial<GateOperation> & { delayMs?: number } = {}) {
+  function applyAction(
+    action: GateAction,
+    { delayMs = 0, ...fields }: Partial<GateOperation> & { delayMs?: number } = {},
+  ) {
     const confirmedAt = 'identification' in action ? action.identification.scannedAt : NOW;
     const operation = buildOperation(staff, action, { confirmedAt, ...fields });
     const evaluation = evaluateOnServer(records, operation, operation.confirmedAt + delayMs);
@@ -20,7 +23,8 @@ export function createInMemoryGate() {
   return {
     setDocuments,
     applyAction,
-    replayAction: (action: GateAction, delayMs = 3 * HOUR_MS) => applyAction(action, { isAcceptedOffline: true, delayMs }),
+    replayAction: (action: GateAction, delayMs = 3 * HOUR_MS) =>
+      applyAction(action, { isAcceptedOffline: true, delayMs }),
     getRecords: () => records,
     getStatus: ({ id }) => records.dailyStudentStatuses.get(getDailyRecordId(SCHOOL_DAY, id)),
   };

@@ -41,12 +41,14 @@ const PRESENTATION_BY_REASON: Partial<Record<ReasonCode, Presentation>> = {
 
 interface RefusalPanelProps {
   refusal: Refusal;
+  /** Replaces "Do not release a student". */
+  instruction?: string;
   /** A second `Button`. */
   alternativeAction?: ReactNode;
   onClose(): void;
 }
 
-export function RefusalPanel({ refusal, alternativeAction, onClose }: RefusalPanelProps): ReactNode {
+export function RefusalPanel({ refusal, instruction, alternativeAction, onClose }: RefusalPanelProps): ReactNode {
   const { t } = useTranslation();
   const getRefusalText = useRefusalText();
   const { icon, title, headline } = PRESENTATION_BY_REASON[refusal.reason] ?? DEFAULT_PRESENTATION;
@@ -59,7 +61,11 @@ export function RefusalPanel({ refusal, alternativeAction, onClose }: RefusalPan
 
   return (
     <VerdictPanel
-      verdict={{ tone: 'danger', title: t(`gate.verdicts.${title}`), subtitle: t('gate.card.doNotRelease') }}
+      verdict={{
+        tone: 'danger',
+        title: t(`gate.verdicts.${title}`),
+        subtitle: instruction ?? t('gate.card.doNotRelease'),
+      }}
       footer={footer}
       onClose={onClose}
     >

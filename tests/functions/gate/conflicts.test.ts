@@ -68,7 +68,9 @@ describe('resolveConflict', () => {
   it('stores the note and the admin', async () => {
     await resolveConflictAs(admin);
 
-    expect(await readConflicts()).toMatchObject([{ status: 'resolved', resolution: { note: 'The family confirmed', resolvedBy: admin.id } }]);
+    expect(await readConflicts()).toMatchObject([
+      { status: 'resolved', resolution: { note: 'The family confirmed', resolvedBy: admin.id } },
+    ]);
   });
 
   it('requires a note', async () => {

@@ -30,7 +30,13 @@ export async function createGateSimulation({ school, stranger, gateClients, obse
   const authorization = await saveDocument(
     school,
     authorizationsCollection,
-    buildAuthorization({ id: generateId(), familyId: family.id, studentIds, createdBy: master.id, validFrom: Date.now() }),
+    buildAuthorization({
+      id: generateId(),
+      familyId: family.id,
+      studentIds,
+      createdBy: master.id,
+      validFrom: Date.now(),
+    }),
   );
   const masterClient = await signInAs(master);
   const gates = await Promise.all(gateClients.map(({ client, staff }) => startGateDevice(client, school, staff)));
@@ -40,7 +46,9 @@ export async function createGateSimulation({ school, stranger, gateClients, obse
 
   function identifyReceiver(receiver, target) {
     if (receiver === 'alone') return identifyStudent(target);
-    return receiver === 'pickupCode' ? identifyAuthorization(authorization) : identifyUser({ master, relative, stranger }[receiver]);
+    return receiver === 'pickupCode'
+      ? identifyAuthorization(authorization)
+      : identifyUser({ master, relative, stranger }[receiver]);
   }
 
   /** Returns null when the gate shows nothing to deliver or cancel. */

@@ -6,18 +6,18 @@ import { createGateSimulation } from './gate-simulation';
 
 const SEED = Number(process.env.GATE_SEED ?? 20270109);
 const RUN_COUNT = Number(process.env.GATE_RUN_COUNT ?? 8);
-const STEP_COUNT = 50;
+const GROUP_COUNT = 32;
 const GATE_COUNT = 3;
 
 const WEIGHT_BY_STEP_TYPE = {
-  entry: 14,
-  exit: 16,
-  enqueue: 9,
-  deliver: 10,
+  entry: 10,
+  exit: 20,
+  enqueue: 3,
+  deliver: 3,
   cancelQueued: 2,
   cancelEvent: 4,
-  disconnect: 4,
-  reconnect: 9,
+  disconnect: 6,
+  reconnect: 5,
   restart: 4,
   revokeCode: 1,
   deleteRelative: 1,
@@ -25,13 +25,29 @@ const WEIGHT_BY_STEP_TYPE = {
 };
 
 const stepArbitrary = fc.record({
-  type: fc.oneof(...Object.entries(WEIGHT_BY_STEP_TYPE).map(([type, weight]) => ({ arbitrary: fc.constant(type), weight }))),
+  type: fc.oneof(
+    ...Object.entries(WEIGHT_BY_STEP_TYPE).map(([type, weight]) => ({ arbitrary: fc.constant(type), weight })),
+  ),
   gateIndex: fc.nat(GATE_COUNT - 1),
   studentIndex: fc.nat(1),
   receiver: fc.constantFrom('master', 'relative', 'relative', 'relative', 'pickupCode', 'stranger', 'alone'),
   isResponseLost: fc.nat(6).map((value) => value === 0),
 });
-const sequenceArbitrary = fc.noBias(fc.array(stepArbitrary, { minLength: STEP_COUNT, maxLength: STEP_COUNT }));
+// Independent steps rarely form a whole pickup, so some groups are one, with a random step while the student waits.
+const pickupArbitrary = fc
+  .tuple(stepArbitrary, stepArbitrary)
+  .map(([step, interveningStep]) => [
+    ...['reconnect', 'entry', 'enqueue'].map((type) => ({ ...step, type, isResponseLost: false })),
+    interveningStep,
+    { ...step, type: 'deliver' },
+  ]);
+const groupArbitrary = fc.oneof(
+  { arbitrary: fc.tuple(stepArbitrary), weight: 8 },
+  { arbitrary: pickupArbitrary, weight: 1 },
+);
+const sequenceArbitrary = fc
+  .noBias(fc.array(groupArbitrary, { minLength: GROUP_COUNT, maxLength: GROUP_COUNT }))
+  .map((groups) => groups.flat());
 
 async function createGateClient(school) {
   const staff = await createTestUser(school, { role: 'staff' });

@@ -11,7 +11,8 @@ export function createOutcomeChecker({ school, family, model, observedCases }) {
     const release = { id, type: 'release', stepIndex, receiver, studentId };
     const breach = model.findBreach(release);
     const hasConflict = (await readDocument(school, conflictsCollection, id)) !== null;
-    if (breach) expect({ breach, status, hasConflict }).toEqual({ breach, status: 'acceptedOffline', hasConflict: true });
+    if (breach)
+      expect({ breach, status, hasConflict }).toEqual({ breach, status: 'acceptedOffline', hasConflict: true });
     // The offline delivery of a cancelled entry is a conflict too, although it breaks no guarantee.
     else if (action.type === 'exit') expect(hasConflict).toBe(false);
     observedCases.add(breach ? `conflict:${breach}` : `accepted:${action.type}`);

@@ -19,7 +19,8 @@ export function createReleaseModel(loneStudentId: string) {
   function isReceiverAllowed({ studentId, receiver }: ModelEvent) {
     if (receiver === 'stranger' || revokedReceivers.has(receiver)) return false;
     if (receiver === 'alone') return studentId === loneStudentId;
-    if (receiver === 'pickupCode') return !events.some((event) => event.studentId === studentId && event.receiver === receiver);
+    if (receiver === 'pickupCode')
+      return !events.some((event) => event.studentId === studentId && event.receiver === receiver);
     return !restrictions.has(`${studentId}:${receiver}`);
   }
 

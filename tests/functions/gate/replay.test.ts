@@ -14,7 +14,8 @@ const OFFLINE = { isAcceptedOffline: true };
 let campus, gate;
 
 const readEvents = () => readDocuments(campus.school, accessEventsCollection, { orderBy: [['at', 'asc']] });
-const buildStudentEntry = (student) => buildOperation(campus.staff, buildEntry(identifyStudent(student), [student]), OFFLINE);
+const buildStudentEntry = (student) =>
+  buildOperation(campus.staff, buildEntry(identifyStudent(student), [student]), OFFLINE);
 
 beforeEach(async () => {
   campus = await createTestCampus();
@@ -24,8 +25,14 @@ beforeEach(async () => {
 describe('a release by QR, NFC, manual code and replay', () => {
   function buildReleases(scannedAt) {
     const identification = identifyUser(campus.master, scannedAt);
-    const proofs = [identification.proof, { method: 'nfc', tagId: TAG_ID }, { method: 'manual', code: campus.master.credentialId }];
-    return proofs.map((proof) => buildOperation(campus.staff, buildExit({ ...identification, proof }, [campus.student])));
+    const proofs = [
+      identification.proof,
+      { method: 'nfc', tagId: TAG_ID },
+      { method: 'manual', code: campus.master.credentialId },
+    ];
+    return proofs.map((proof) =>
+      buildOperation(campus.staff, buildExit({ ...identification, proof }, [campus.student])),
+    );
   }
 
   beforeEach(() => updateDocument(campus.school, usersCollection, campus.master.id, { nfcTagId: TAG_ID }));
@@ -56,9 +63,14 @@ it('records 50 scans with their original times after a restart and a lost respon
   for (let index = 0; index < 50; index++) {
     gate.clock.setOffsetMs(index * MINUTE_MS);
     const buildAction = index % 2 === 0 ? buildEntry : buildExit;
-    await device.getStore().submitAction(buildAction(identifyUser(campus.master, gate.clock.getTime()), [campus.student]));
+    await device
+      .getStore()
+      .submitAction(buildAction(identifyUser(campus.master, gate.clock.getTime()), [campus.student]));
   }
-  const expectedTimes = device.getStore().queue.getState().scans.map(({ operation }) => operation.confirmedAt);
+  const expectedTimes = device
+    .getStore()
+    .queue.getState()
+    .scans.map(({ operation }) => operation.confirmedAt);
   await advanceServerClock(2 * HOUR_MS);
   device.network.setMode('dropResponses');
   await device.getStore().queue.flushScans();
@@ -73,7 +85,11 @@ it('records 50 scans with their original times after a restart and a lost respon
 });
 
 it('accepts the operations around a malformed one', async () => {
-  const results = await gate.sendOperations([buildStudentEntry(campus.student), { requestId: 'x' }, buildStudentEntry(campus.sibling)]);
+  const results = await gate.sendOperations([
+    buildStudentEntry(campus.student),
+    { requestId: 'x' },
+    buildStudentEntry(campus.sibling),
+  ]);
 
   expect(results).toMatchObject([{ isAccepted: true }, { reason: 'invalidInput' }, { isAccepted: true }]);
 });
@@ -112,5 +128,7 @@ it('opens one exit validation for a lone exit that is refused twice', async () =
 
   await gate.sendOperations([buildOperation(campus.staff, action), buildOperation(campus.staff, action)]);
 
-  expect(await readDocuments(campus.school, exitValidationsCollection)).toMatchObject([{ status: 'pending', requestedBy: campus.staff.id }]);
+  expect(await readDocuments(campus.school, exitValidationsCollection)).toMatchObject([
+    { status: 'pending', requestedBy: campus.staff.id },
+  ]);
 });
