@@ -11,7 +11,7 @@ service cloud.firestore {
     function isActive() {
       return request.auth != null
         && getCaller().status == 'active'
-        && request.auth.token.auth_time * 1000 >= getCaller().sessionsValidAfter
+        && request.auth.token.get('grantedAt', request.auth.token.auth_time * 1000) >= getCaller().sessionsValidAfter
         && (getCaller().validUntil == null || request.time.toMillis() < getCaller().validUntil);
     }
 

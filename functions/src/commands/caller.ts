@@ -11,7 +11,8 @@ export async function loadCaller(reader: DocumentReader, token: DecodedIdToken |
   const caller = await reader.get(usersCollection, token.uid);
   if (!caller) throw new HttpsError('permission-denied', `uid (${token.uid}) is not a user of this school`);
 
-  const authenticatedAt = token.auth_time * SECOND_MS;
+  // A custom token can be exchanged again for a new auth_time, so its session dates from its `grantedAt` claim.
+  const authenticatedAt = typeof token.grantedAt === 'number' ? token.grantedAt : token.auth_time * SECOND_MS;
   if (authenticatedAt < caller.sessionsValidAfter) {
     throw new HttpsError(
       'unauthenticated',
