@@ -1,0 +1,12 @@
+export type PeopleReason =
+  | 'personEmailInUse'
+  | 'signInEmailLocked'
+  | 'familyHasMaxMembers'
+  | 'familyHasStudents'
+  | 'relativeRoleFixed'
+  | 'accessEndInPast'
+  | 'masterNotRemovable'
+  | 'personNotActive'
+  | 'personNotSuspended'
+  | 'personRestricted'
+  | 'tagInUse';

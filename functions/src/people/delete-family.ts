@@ -1,0 +1,24 @@
+import { createRefusal } from '@/domain/commands/result';
+import { familiesCollection } from '@/domain/family/family';
+import { addressesCollection } from '@/domain/records/address';
+import { medicalRecordsCollection } from '@/domain/records/medical-record';
+import { eraseUser } from '@/functions/src/account/erase-user';
+import { acceptCommand, type CommandHandler } from '@/functions/src/commands/handler';
+import { revokeFamilyCodes } from '@/functions/src/family/revoke-access';
+import { loadFamilyMembers } from '@/functions/src/notifications/notify';
+import { detachWithdrawnStudents, findEnrolledStudent } from '@/functions/src/school/records';
+
+export const deleteFamily: CommandHandler<'deleteFamily'> = async (context, { familyId }) => {
+  const { store } = context;
+  if (!(await store.get(familiesCollection, familyId))) return createRefusal('notFound');
+  const student = await findEnrolledStudent(store, 'familyId', familyId);
+  if (student) return createRefusal('familyHasStudents', { name: student.name });
+
+  await revokeFamilyCodes(context, familyId);
+  for (const member of await loadFamilyMembers(store, familyId)) await eraseUser(context, member);
+  await detachWithdrawnStudents(store, 'familyId', familyId);
+  store.delete(addressesCollection, familyId);
+  store.delete(medicalRecordsCollection, familyId);
+  store.delete(familiesCollection, familyId);
+  return acceptCommand(null, { recordId: familyId });
+};

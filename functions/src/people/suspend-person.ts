@@ -1,0 +1,18 @@
+import { createRefusal } from '@/domain/commands/result';
+import { isLastAdmin } from '@/functions/src/account/last-admin';
+import { acceptCommand, type CommandHandler } from '@/functions/src/commands/handler';
+import { revokeUserAccess } from '@/functions/src/family/revoke-access';
+import { revokeOpenInvitations } from '@/functions/src/invitations/open-invitations';
+import { loadPerson } from './person-records';
+
+export const suspendPerson: CommandHandler<'suspendPerson'> = async (context, { userId }) => {
+  const user = await loadPerson(context.store, userId);
+  if (!user) return createRefusal('notFound');
+  // Suspending and reactivating a pending relative would skip the master's confirmation.
+  if (user.status !== 'active') return createRefusal('personNotActive');
+  if (await isLastAdmin(context.store, user)) return createRefusal('lastAdmin');
+
+  await revokeUserAccess(context, user, 'suspended');
+  if (user.role === 'master' && user.familyId !== null) await revokeOpenInvitations(context, user.familyId);
+  return acceptCommand(null, { userId });
+};
