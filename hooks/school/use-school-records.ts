@@ -4,7 +4,7 @@ import type { Collection, StoredDocument } from '@/domain/database/collection';
 import { findById } from '@/domain/directory/directory';
 import type { ExitSchedule } from '@/domain/school/exit-schedule';
 import type { Student } from '@/domain/school/student';
-import { indexEnrolledStudents, type StudentReferenceField } from '@/domain/school/student-filter';
+import { indexEnrolledStudents, matchesStudentFilter, type StudentReferenceField } from '@/domain/school/student-filter';
 import { sortByName } from '@/domain/text/search';
 import { useDocument } from '@/hooks/data/use-document';
 import { useDirectoryStatus, useGateCollection } from '@/hooks/gate/use-gate-records';
@@ -13,6 +13,12 @@ import { combineLoadables, createReadyLoadable, type Loadable, mapLoadable } fro
 
 export function useSortedByName<T extends { name: string }>(records: ReadonlyMap<string, T>): T[] {
   return useMemo(() => sortByName([...records.values()]), [records]);
+}
+
+/** Sorted by name. */
+export function useFilteredStudents(filter: string): Student[] {
+  const students = useSortedByName(useGateCollection('students'));
+  return useMemo(() => students.filter((student) => matchesStudentFilter(student, filter)), [students, filter]);
 }
 
 /** Earliest first. */

@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PrintSelectionScreen } from '@/components/printing/print-selection-screen';
 import { CardPrintSheet, LetterPrintSheet, type PrintKind } from '@/components/printing/print-sheets';
@@ -6,12 +6,10 @@ import { useGroupOptions } from '@/components/school/use-record-options';
 import type { User } from '@/domain/account/user';
 import { MAX_CARD_COUNT } from '@/domain/printing/commands';
 import { FIXED_LETTER_SCOPES } from '@/domain/printing/recipients';
-import { matchesStudentFilter } from '@/domain/school/student-filter';
-import { useGateCollection } from '@/hooks/gate/use-gate-records';
 import { usePersonSummary } from '@/hooks/people/use-person-summary';
 import { useLetterRecipients } from '@/hooks/printing/use-letter-recipients';
 import { getRecordName } from '@/hooks/school/use-record-search';
-import { useSortedByName, useStudentSearchText, useStudentSummary } from '@/hooks/school/use-school-records';
+import { useFilteredStudents, useStudentSearchText, useStudentSummary } from '@/hooks/school/use-school-records';
 
 interface KindScreenProps {
   onKindChange(kind: PrintKind): void;
@@ -45,18 +43,13 @@ function LettersScreen({ onKindChange }: KindScreenProps): ReactNode {
 function CardsScreen({ onKindChange }: KindScreenProps): ReactNode {
   const { t } = useTranslation();
   const [filter, setFilter] = useState('enrolled');
-  const allStudents = useSortedByName(useGateCollection('students'));
-  const students = useMemo(
-    () => allStudents.filter((student) => matchesStudentFilter(student, filter)),
-    [allStudents, filter],
-  );
   const options = [{ value: 'enrolled', label: t('school.students.filters.enrolled') }, ...useGroupOptions()];
   return (
     <PrintSelectionScreen
       kind="cards"
       onKindChange={onKindChange}
       filter={{ options, value: filter, onChange: setFilter }}
-      people={students}
+      people={useFilteredStudents(filter)}
       getSearchText={useStudentSearchText()}
       getSummary={useStudentSummary()}
       maxCount={MAX_CARD_COUNT}
