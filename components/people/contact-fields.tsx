@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { LanguageField } from '@/components/school/language-field';
 import { FormField, FormTextField } from '@/components/ui/form-field';
 import { SelectField } from '@/components/ui/select-field';
-import { RELATIONSHIPS } from '@/domain/account/user';
+import { type Relationship, RELATIONSHIPS } from '@/domain/account/user';
 import type { Language } from '@/domain/database/fields';
 import type { ContactValues } from '@/domain/people/forms';
 
@@ -37,7 +37,7 @@ export function ContactFields({ isRelative, isRegistered = false }: ContactField
       />
       {isRelative && (
         <FormField control={control} name="relationship">
-          {(field) => <SelectField {...field} label={t('people.relationship')} options={relationshipOptions} />}
+          {(field) => <SelectField<Relationship> {...field} label={t('people.relationship')} options={relationshipOptions} />}
         </FormField>
       )}
       <FormTextField

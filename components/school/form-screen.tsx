@@ -15,7 +15,7 @@ export interface FormContainerProps {
 }
 
 /** A form with a Save button, which asks before its input is discarded. */
-export function FormScreen({ title, formState, refusal, onSubmit, children }: FormContainerProps): ReactNode {
+export function FormScreen({ title, formState, refusal, submitLabel, onSubmit, children }: FormContainerProps & { submitLabel?: string }): ReactNode {
   const { t } = useTranslation();
   const { isDirty, isSubmitting, errors } = formState;
   const footer = (
@@ -25,7 +25,7 @@ export function FormScreen({ title, formState, refusal, onSubmit, children }: Fo
       ) : (
         <RefusalNotice refusal={refusal} />
       )}
-      <Button label={t('common.save')} isLoading={isSubmitting} onPress={onSubmit} />
+      <Button label={submitLabel ?? t('common.save')} isLoading={isSubmitting} onPress={onSubmit} />
     </>
   );
   return (

@@ -10,12 +10,13 @@ import { getLoadedData, type Loadable } from '@/utils/loadable';
 interface RecordScreenProps<T> {
   title: string;
   loadable: Loadable<T | null>;
+  missingMessage?: string;
   /** Returns the whole `Screen`. */
   children(record: T): ReactNode;
 }
 
 /** Renders the screen of one record, or its loading, failed or missing state. */
-export function RecordScreen<T>({ title, loadable, children }: RecordScreenProps<T>): ReactNode {
+export function RecordScreen<T>({ title, loadable, missingMessage, children }: RecordScreenProps<T>): ReactNode {
   const { t } = useTranslation();
   const record = getLoadedData(loadable);
   if (record !== null) return children(record);
@@ -27,7 +28,7 @@ export function RecordScreen<T>({ title, loadable, children }: RecordScreenProps
           <EmptyState
             icon="help-circle-outline"
             title={t('school.notFound')}
-            message={t('reasons.notFound')}
+            message={missingMessage ?? t('reasons.notFound')}
             action={<Button variant="secondary" label={t('school.goBack')} onPress={navigateBack} />}
           />
         )}

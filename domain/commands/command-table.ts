@@ -8,6 +8,7 @@ import { familyCommands } from '@/domain/family/commands';
 import { gateCommands } from '@/domain/gate/commands';
 import { invitationsCommands } from '@/domain/invitations/commands';
 import { notificationsCommands } from '@/domain/notifications/commands';
+import { peopleCommands } from '@/domain/people/commands';
 import { pickupRequestsCommands } from '@/domain/pickup-requests/commands';
 import { printingCommands } from '@/domain/printing/commands';
 import { recordsCommands } from '@/domain/records/commands';
@@ -27,6 +28,7 @@ const definitions = {
   ...gateCommands,
   ...invitationsCommands,
   ...notificationsCommands,
+  ...peopleCommands,
   ...pickupRequestsCommands,
   ...printingCommands,
   ...recordsCommands,

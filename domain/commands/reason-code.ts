@@ -4,6 +4,7 @@ import type { ExitValidationReason } from '@/domain/exit-validations/reasons';
 import type { FamilyReason } from '@/domain/family/reasons';
 import type { GateReason } from '@/domain/gate/reasons';
 import type { InvitationsReason } from '@/domain/invitations/reasons';
+import type { PeopleReason } from '@/domain/people/reasons';
 import type { PickupRequestsReason } from '@/domain/pickup-requests/reasons';
 import type { PrintingReason } from '@/domain/printing/reasons';
 import type { RestrictionReason } from '@/domain/restrictions/reasons';
@@ -31,6 +32,7 @@ export type ReasonCode =
   | FamilyReason
   | GateReason
   | InvitationsReason
+  | PeopleReason
   | PickupRequestsReason
   | PrintingReason
   | RestrictionReason

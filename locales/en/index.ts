@@ -11,6 +11,7 @@ import { invitationsReasons } from './invitations';
 import { launch } from './launch';
 import { logs } from './logs';
 import { notifications } from './notifications';
+import { people, peopleReasons } from './people';
 import { pickupRequests, pickupRequestsReasons } from './pickup-requests';
 import { printing, printingReasons } from './printing';
 import { records } from './records';
@@ -33,6 +34,7 @@ export const en = {
   launch,
   logs,
   notifications,
+  people,
   pickupRequests,
   printing,
   records,
@@ -48,6 +50,7 @@ export const en = {
     ...familyReasons,
     ...gateReasons,
     ...invitationsReasons,
+    ...peopleReasons,
     ...pickupRequestsReasons,
     ...printingReasons,
     ...restrictionsReasons,

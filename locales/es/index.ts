@@ -12,6 +12,7 @@ import { invitationsReasons } from './invitations';
 import { launch } from './launch';
 import { logs } from './logs';
 import { notifications } from './notifications';
+import { people, peopleReasons } from './people';
 import { pickupRequests, pickupRequestsReasons } from './pickup-requests';
 import { printing, printingReasons } from './printing';
 import { records } from './records';
@@ -34,6 +35,7 @@ export const es: typeof en = {
   launch,
   logs,
   notifications,
+  people,
   pickupRequests,
   printing,
   records,
@@ -49,6 +51,7 @@ export const es: typeof en = {
     ...familyReasons,
     ...gateReasons,
     ...invitationsReasons,
+    ...peopleReasons,
     ...pickupRequestsReasons,
     ...printingReasons,
     ...restrictionsReasons,

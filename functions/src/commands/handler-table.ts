@@ -8,6 +8,7 @@ import { familyHandlers } from '@/functions/src/family/handlers';
 import { gateHandlers } from '@/functions/src/gate/handlers';
 import { invitationsHandlers } from '@/functions/src/invitations/handlers';
 import { notificationsHandlers } from '@/functions/src/notifications/handlers';
+import { peopleHandlers } from '@/functions/src/people/handlers';
 import { pickupRequestsHandlers } from '@/functions/src/pickup-requests/handlers';
 import { printingHandlers } from '@/functions/src/printing/handlers';
 import { recordsHandlers } from '@/functions/src/records/handlers';
@@ -27,6 +28,7 @@ export const HANDLERS: { [Name in CommandName]: CommandHandler<Name> } = {
   ...gateHandlers,
   ...invitationsHandlers,
   ...notificationsHandlers,
+  ...peopleHandlers,
   ...pickupRequestsHandlers,
   ...printingHandlers,
   ...recordsHandlers,

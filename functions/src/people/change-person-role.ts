@@ -11,7 +11,7 @@ export const changePersonRole: CommandHandler<'changePersonRole'> = async (conte
   const user = await loadPerson(store, userId);
   if (!user) return createRefusal('notFound');
   if (hasRole(user, FAMILY_ROLES)) return createRefusal('relativeRoleFixed');
-  if (role !== 'admin' && (await isLastAdmin(store, user))) return createRefusal('lastAdmin');
+  if (role !== 'admin' && (await isLastAdmin(store, user))) return createRefusal('lastAdminRequired');
   const validUntil = getValidUntil({ role, lastDay }, school.timeZone);
   if (validUntil !== null && validUntil <= now) return createRefusal('accessEndInPast');
 

@@ -1,8 +1,6 @@
 import { createRefusal } from '@/domain/commands/result';
 import { familiesCollection } from '@/domain/family/family';
-import { addressesCollection } from '@/domain/records/address';
-import { medicalRecordsCollection } from '@/domain/records/medical-record';
-import { eraseUser } from '@/functions/src/account/erase-user';
+import { eraseUser } from '@/functions/src/account/deletion/erase-user';
 import { acceptCommand, type CommandHandler } from '@/functions/src/commands/handler';
 import { revokeFamilyCodes } from '@/functions/src/family/revoke-access';
 import { loadFamilyMembers } from '@/functions/src/notifications/notify';
@@ -15,10 +13,9 @@ export const deleteFamily: CommandHandler<'deleteFamily'> = async (context, { fa
   if (student) return createRefusal('familyHasStudents', { name: student.name });
 
   await revokeFamilyCodes(context, familyId);
+  // eraseUser refuses no member of a family with no enrolled student, and deletes its address and medical record.
   for (const member of await loadFamilyMembers(store, familyId)) await eraseUser(context, member);
   await detachWithdrawnStudents(store, 'familyId', familyId);
-  store.delete(addressesCollection, familyId);
-  store.delete(medicalRecordsCollection, familyId);
   store.delete(familiesCollection, familyId);
   return acceptCommand(null, { recordId: familyId });
 };

@@ -10,7 +10,7 @@ export const suspendPerson: CommandHandler<'suspendPerson'> = async (context, { 
   if (!user) return createRefusal('notFound');
   // Suspending and reactivating a pending relative would skip the master's confirmation.
   if (user.status !== 'active') return createRefusal('personNotActive');
-  if (await isLastAdmin(context.store, user)) return createRefusal('lastAdmin');
+  if (await isLastAdmin(context.store, user)) return createRefusal('lastAdminRequired');
 
   await revokeUserAccess(context, user, 'suspended');
   if (user.role === 'master' && user.familyId !== null) await revokeOpenInvitations(context, user.familyId);

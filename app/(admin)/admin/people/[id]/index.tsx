@@ -12,6 +12,7 @@ import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import type { User } from '@/domain/account/user';
 import { formatCredentialId } from '@/domain/codes/code';
+import { useMarkSubjectRead } from '@/hooks/notifications/use-notifications';
 import { usePerson } from '@/hooks/people/use-person';
 import { usePersonStatus } from '@/hooks/people/use-person-status';
 import { joinDetails } from '@/utils/format';
@@ -53,6 +54,7 @@ function PersonProfileScreen({ user }: { user: User }): ReactNode {
 export default function PersonScreen(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
+  useMarkSubjectRead('person', id);
   return (
     <RecordScreen title={t('people.title')} loadable={usePerson(id)}>
       {(user) => <PersonProfileScreen user={user} />}
