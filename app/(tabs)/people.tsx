@@ -46,7 +46,9 @@ export default function PeopleScreen(): ReactNode {
           <EmptyState
             icon="people-outline"
             {...t('people.empty', { returnObjects: true })}
-            action={<Button variant="secondary" label={t('people.showAll')} onPress={() => setFilterValue('everyone')} />}
+            action={
+              <Button variant="secondary" label={t('people.showAll')} onPress={() => setFilterValue('everyone')} />
+            }
           />
         }
       />

@@ -37,7 +37,9 @@ export function ContactFields({ isRelative, isRegistered = false }: ContactField
       />
       {isRelative && (
         <FormField control={control} name="relationship">
-          {(field) => <SelectField<Relationship> {...field} label={t('people.relationship')} options={relationshipOptions} />}
+          {(field) => (
+            <SelectField<Relationship> {...field} label={t('people.relationship')} options={relationshipOptions} />
+          )}
         </FormField>
       )}
       <FormTextField

@@ -15,7 +15,10 @@ export function FamilyRow({ family, detail }: { family: Family; detail?: string 
     <Row
       leading={<Photo name={master?.name || family.name} url={master?.photoUrl ?? null} />}
       title={t('common.familyName', { name: family.name })}
-      subtitle={joinDetails(master?.name, detail ?? t('people.families.relativeCount', { count: family.memberIds.length }))}
+      subtitle={joinDetails(
+        master?.name,
+        detail ?? t('people.families.relativeCount', { count: family.memberIds.length }),
+      )}
       onPress={() => router.push(`/admin/families/${family.id}`)}
     />
   );

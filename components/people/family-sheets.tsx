@@ -70,7 +70,9 @@ export function TransferMasterSheet({ family, onClose }: FamilySheetProps): Reac
 
   return (
     <Sheet title={t('people.transfer.title')} footer={footer} onClose={onClose}>
-      <Text color="secondary">{t(candidates.length > 0 ? 'people.transfer.message' : 'people.transfer.noCandidates')}</Text>
+      <Text color="secondary">
+        {t(candidates.length > 0 ? 'people.transfer.message' : 'people.transfer.noCandidates')}
+      </Text>
       {candidates.map((user) => (
         <RadioRow
           key={user.id}

@@ -32,7 +32,9 @@ export function PersonCodeSheet({ user, onClose }: { user: User; onClose(): void
       <ConfirmSheet
         variant="primary"
         title={t('people.code.title')}
-        message={t(user.registeredAt === null ? 'people.code.forRegistration' : 'people.code.forRecovery', { name: user.name })}
+        message={t(user.registeredAt === null ? 'people.code.forRegistration' : 'people.code.forRecovery', {
+          name: user.name,
+        })}
         confirmLabel={t('people.code.issue')}
         isPending={isPending}
         refusal={refusal}

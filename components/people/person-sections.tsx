@@ -70,7 +70,12 @@ export function PersonCredentialSection({ user }: { user: User }): ReactNode {
       )}
       <SheetRow icon="refresh-outline" title={reissueText.action} subtitle={t('people.reissueHint')}>
         {(closeSheet) => (
-          <ConfirmCommandSheet command="reissueCredential" input={{ userId: user.id }} text={reissueText} onClose={closeSheet} />
+          <ConfirmCommandSheet
+            command="reissueCredential"
+            input={{ userId: user.id }}
+            text={reissueText}
+            onClose={closeSheet}
+          />
         )}
       </SheetRow>
       <TakePhotoButton subjectType="user" subject={user} />

@@ -25,7 +25,12 @@ export function RoleFields({ roles }: { roles: readonly AssignableRole[] }): Rea
     <>
       <FormField control={control} name="role">
         {(field) => (
-          <SelectField {...field} label={t('people.role')} hint={t(`people.roleDescriptions.${role}`)} options={options} />
+          <SelectField
+            {...field}
+            label={t('people.role')}
+            hint={t(`people.roleDescriptions.${role}`)}
+            options={options}
+          />
         )}
       </FormField>
       {role === 'temporary' && (

@@ -55,7 +55,12 @@ export function TagRow({ subjectType, subject }: PhotoSubjectProps): ReactNode {
   return (
     <>
       {subject.nfcTagId ? (
-        <Row icon="radio-outline" title={t('people.tag.label')} subtitle={formatTagId(subject.nfcTagId)} actions={removeButton} />
+        <Row
+          icon="radio-outline"
+          title={t('people.tag.label')}
+          subtitle={formatTagId(subject.nfcTagId)}
+          actions={removeButton}
+        />
       ) : (
         <Row
           icon="radio-outline"
@@ -67,7 +72,12 @@ export function TagRow({ subjectType, subject }: PhotoSubjectProps): ReactNode {
       {refusal?.reason === 'tagInUse' ? <TagInUseNotice tagId={readTagId} /> : <RefusalNotice refusal={refusal} />}
       {openSheet === 'read' && <NfcReadSheet onTag={assignTag} onClose={() => setOpenSheet(null)} />}
       {openSheet === 'remove' && (
-        <ConfirmCommandSheet command="removeTag" input={holderRef} text={removalText} onClose={() => setOpenSheet(null)} />
+        <ConfirmCommandSheet
+          command="removeTag"
+          input={holderRef}
+          text={removalText}
+          onClose={() => setOpenSheet(null)}
+        />
       )}
     </>
   );

@@ -15,7 +15,14 @@ export interface FormContainerProps {
 }
 
 /** A form with a Save button, which asks before its input is discarded. */
-export function FormScreen({ title, formState, refusal, submitLabel, onSubmit, children }: FormContainerProps & { submitLabel?: string }): ReactNode {
+export function FormScreen({
+  title,
+  formState,
+  refusal,
+  submitLabel,
+  onSubmit,
+  children,
+}: FormContainerProps & { submitLabel?: string }): ReactNode {
   const { t } = useTranslation();
   const { isDirty, isSubmitting, errors } = formState;
   const footer = (

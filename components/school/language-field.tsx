@@ -11,7 +11,10 @@ interface LanguageFieldProps extends FieldProps {
 
 export function LanguageField({ value, onChange, ...field }: LanguageFieldProps): ReactNode {
   const { t } = useTranslation();
-  const options = LANGUAGES.map((language) => ({ value: language, label: t(`account.settings.languages.${language}`) }));
+  const options = LANGUAGES.map((language) => ({
+    value: language,
+    label: t(`account.settings.languages.${language}`),
+  }));
   return (
     <Field {...field}>
       <SegmentedControl overflow="wrap" label={field.label} options={options} value={value} onChange={onChange} />

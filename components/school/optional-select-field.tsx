@@ -13,7 +13,13 @@ interface OptionalSelectFieldProps extends FieldProps {
 }
 
 /** A `SelectField` whose first option is null. */
-export function OptionalSelectField({ options, nullLabel, value, onChange, ...field }: OptionalSelectFieldProps): ReactNode {
+export function OptionalSelectField({
+  options,
+  nullLabel,
+  value,
+  onChange,
+  ...field
+}: OptionalSelectFieldProps): ReactNode {
   return (
     <SelectField
       {...field}

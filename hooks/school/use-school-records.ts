@@ -4,7 +4,11 @@ import type { Collection, StoredDocument } from '@/domain/database/collection';
 import { findById } from '@/domain/directory/directory';
 import type { ExitSchedule } from '@/domain/school/exit-schedule';
 import type { Student } from '@/domain/school/student';
-import { indexEnrolledStudents, matchesStudentFilter, type StudentReferenceField } from '@/domain/school/student-filter';
+import {
+  indexEnrolledStudents,
+  matchesStudentFilter,
+  type StudentReferenceField,
+} from '@/domain/school/student-filter';
 import { sortByName } from '@/domain/text/search';
 import { useDocument } from '@/hooks/data/use-document';
 import { useDirectoryStatus, useGateCollection } from '@/hooks/gate/use-gate-records';

@@ -101,13 +101,15 @@ export const people = {
   reactivate: {
     action: 'Reactivate',
     title: 'Reactivate {{name}}?',
-    message: 'They get their role back and can sign in again. Their tag and codes stay cancelled: issue new ones if needed.',
+    message:
+      'They get their role back and can sign in again. Their tag and codes stay cancelled: issue new ones if needed.',
     done: 'Access restored',
   },
   remove: {
     action: 'Remove person',
     title: 'Remove {{name}}?',
-    message: 'Their account, contact details, photo, tag and codes are deleted, and the logs no longer show their name. This cannot be undone.',
+    message:
+      'Their account, contact details, photo, tag and codes are deleted, and the logs no longer show their name. This cannot be undone.',
     done: 'Person removed',
   },
   transfer: {

@@ -101,7 +101,8 @@ export const people: typeof en.people = {
   reactivate: {
     action: 'Reactivar',
     title: '¿Reactivar a {{name}}?',
-    message: 'Recupera su rol y puede volver a entrar. Su etiqueta y sus códigos siguen cancelados: genera otros si hace falta.',
+    message:
+      'Recupera su rol y puede volver a entrar. Su etiqueta y sus códigos siguen cancelados: genera otros si hace falta.',
     done: 'Acceso restablecido',
   },
   remove: {
@@ -135,7 +136,8 @@ export const people: typeof en.people = {
     nameHint: 'Solo los apellidos, por ejemplo “Ruiz Medina”.',
     studentJoins: '{{name}} quedará en esta familia.',
     addRelative: 'Agregar familiar',
-    noActiveMaster: 'Esta familia no tiene un titular activo, así que nadie puede aprobar salidas ni responder documentos.',
+    noActiveMaster:
+      'Esta familia no tiene un titular activo, así que nadie puede aprobar salidas ni responder documentos.',
     manage: 'Administrar',
     records: 'Domicilio y ficha médica',
     rename: 'Cambiar apellidos',

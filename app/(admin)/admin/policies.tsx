@@ -54,7 +54,11 @@ export default function PoliciesScreen(): ReactNode {
     return (
       <FormField control={control} name={SWITCH_FIELDS[switchName]}>
         {({ value, onChange }) => (
-          <SwitchRow {...t(`school.policies.${switchName}`, { returnObjects: true })} isChecked={value} onChange={onChange} />
+          <SwitchRow
+            {...t(`school.policies.${switchName}`, { returnObjects: true })}
+            isChecked={value}
+            onChange={onChange}
+          />
         )}
       </FormField>
     );
@@ -75,7 +79,9 @@ export default function PoliciesScreen(): ReactNode {
         autoCapitalize="words"
       />
       <FormField control={control} name="language">
-        {(field) => <LanguageField {...field} label={t('school.policies.language')} hint={t('school.policies.languageHint')} />}
+        {(field) => (
+          <LanguageField {...field} label={t('school.policies.language')} hint={t('school.policies.languageHint')} />
+        )}
       </FormField>
       <Row
         icon="shield-checkmark-outline"

@@ -43,7 +43,11 @@ function AssignmentSheet({ command, options, studentIds, onAssigned, onClose }: 
 
   const footer =
     options.length === 0 ? (
-      <Button icon="add" label={t(`school.students.${command}.missing`)} onPress={() => router.push(LIST_HREFS[command])} />
+      <Button
+        icon="add"
+        label={t(`school.students.${command}.missing`)}
+        onPress={() => router.push(LIST_HREFS[command])}
+      />
     ) : (
       <>
         <RefusalNotice refusal={refusal} />

@@ -31,7 +31,13 @@ export function StudentForm({ mode, defaultValues, refusal, onSubmit }: StudentF
       refusal={refusal}
       onSubmit={handleSubmit((values) => onSubmit(values))}
     >
-      <FormTextField control={control} name="name" label={t('school.fullName')} autoCapitalize="words" autoCorrect={false} />
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('school.fullName')}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
       <FormField control={control} name="groupId">
         {(field) => (
           <OptionalSelectField
@@ -58,7 +64,9 @@ export function StudentForm({ mode, defaultValues, refusal, onSubmit }: StudentF
             <OptionalSelectField
               {...field}
               label={t('school.students.family')}
-              hint={familyOptions.find(({ value }) => value === field.value)?.description ?? t('school.students.familyHint')}
+              hint={
+                familyOptions.find(({ value }) => value === field.value)?.description ?? t('school.students.familyHint')
+              }
               nullLabel={t('school.students.filters.noFamily')}
               options={familyOptions}
             />

@@ -40,7 +40,11 @@ export function StudentCardSection({ student }: { student: Student }): ReactNode
   return (
     <Section label={t('school.students.card')}>
       <TagRow subjectType="student" subject={student} />
-      <SheetRow icon="print-outline" title={t('school.students.printCard')} subtitle={t('school.students.printCardHint')}>
+      <SheetRow
+        icon="print-outline"
+        title={t('school.students.printCard')}
+        subtitle={t('school.students.printCardHint')}
+      >
         {(closeSheet) => <CardPrintSheet students={[student]} onClose={closeSheet} />}
       </SheetRow>
       <SheetRow icon="refresh-outline" title={reissueText.action} subtitle={t('school.students.reissueHint')}>

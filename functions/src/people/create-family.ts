@@ -19,5 +19,8 @@ export const createFamily: CommandHandler<'createFamily'> = async (context, { fa
   const master = await createUser(context, { ...contact, email: contact.email || null, role: 'master', familyId });
   store.set(familiesCollection, { id: familyId, name: familyName, masterUserId: master.id, memberIds: [master.id] });
   if (student) await moveStudent(context, student, familyId);
-  return acceptCommand({ familyId }, { recordId: familyId, userId: master.id, studentIds: student ? [student.id] : [] });
+  return acceptCommand(
+    { familyId },
+    { recordId: familyId, userId: master.id, studentIds: student ? [student.id] : [] },
+  );
 };

@@ -10,7 +10,8 @@ export const reactivatePerson: CommandHandler<'reactivatePerson'> = async ({ sto
   if (user.status !== 'suspended') return createRefusal('personNotSuspended');
   // No limit: the restriction may be on any student of the school.
   const restrictions = await store.query(pickupRestrictionsCollection, {});
-  if (restrictions.some((restriction) => isUserRestricted(restriction, userId))) return createRefusal('personRestricted');
+  if (restrictions.some((restriction) => isUserRestricted(restriction, userId)))
+    return createRefusal('personRestricted');
 
   store.set(usersCollection, { ...user, status: 'active' });
   return acceptCommand(null, { userId });

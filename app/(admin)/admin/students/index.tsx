@@ -24,7 +24,10 @@ function useStudentFilter(): ListFilter {
   const options = [
     ...FIXED_STUDENT_FILTERS.map((filter) => ({ value: filter, label: t(`school.students.filters.${filter}`) })),
     ...useGroupOptions(),
-    ...useExitScheduleOptions().map((option) => ({ ...option, label: t('school.students.exitFilter', { time: option.label }) })),
+    ...useExitScheduleOptions().map((option) => ({
+      ...option,
+      label: t('school.students.exitFilter', { time: option.label }),
+    })),
   ];
   return { options, value, onChange: setValue };
 }
@@ -48,7 +51,9 @@ function NoStudents({ filter }: { filter: ListFilter }): ReactNode {
     <EmptyState
       icon="school-outline"
       {...t('school.students.emptyFilter', { returnObjects: true })}
-      action={<Button variant="secondary" label={t('school.students.showAll')} onPress={() => filter.onChange('enrolled')} />}
+      action={
+        <Button variant="secondary" label={t('school.students.showAll')} onPress={() => filter.onChange('enrolled')} />
+      }
     />
   );
 }
@@ -72,7 +77,9 @@ export default function StudentsScreen(): ReactNode {
     </ListSummary>
   ) : (
     <ListSummary label={joinDetails(getFilterLabel(filter), String(search.matches.length))}>
-      {search.matches.length > 0 && <TextButton label={t('school.students.select')} onPress={() => setSelectedIds([])} />}
+      {search.matches.length > 0 && (
+        <TextButton label={t('school.students.select')} onPress={() => setSelectedIds([])} />
+      )}
     </ListSummary>
   );
   const footer = selectedIds ? (

@@ -16,7 +16,14 @@ function PersonForm({ user }: { user: User }): ReactNode {
   const { t } = useTranslation();
   const { id, name, relationship, phone, email, language } = user;
   const { runCommand, refusal } = useSaveCommand('updatePerson', navigateBack);
-  const form = useSchemaForm(personDetailsSchema, { userId: id, name, relationship, phone, email: email ?? '', language });
+  const form = useSchemaForm(personDetailsSchema, {
+    userId: id,
+    name,
+    relationship,
+    phone,
+    email: email ?? '',
+    language,
+  });
   return (
     <FormScreen
       title={t('people.edit')}

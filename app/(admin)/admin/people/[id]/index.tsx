@@ -1,7 +1,11 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PersonAccessSection, PersonCredentialSection, PersonDetailsSection } from '@/components/people/person-sections';
+import {
+  PersonAccessSection,
+  PersonCredentialSection,
+  PersonDetailsSection,
+} from '@/components/people/person-sections';
 import { PROFILE_PHOTO_SIZE, ProfileCard, SectionGrid } from '@/components/school/profile-layout';
 import { RecordScreen } from '@/components/school/record-screen';
 import { Button } from '@/components/ui/button';
@@ -22,7 +26,11 @@ function PersonProfileScreen({ user }: { user: User }): ReactNode {
   const { status, label, tone } = usePersonStatus(user);
   const hasAccess = status === 'active' || status === 'notRegistered';
   const editButton = (
-    <Button icon="pencil-outline" label={t('people.edit')} onPress={() => router.push(`/admin/people/${user.id}/edit`)} />
+    <Button
+      icon="pencil-outline"
+      label={t('people.edit')}
+      onPress={() => router.push(`/admin/people/${user.id}/edit`)}
+    />
   );
 
   return (
@@ -39,9 +47,15 @@ function PersonProfileScreen({ user }: { user: User }): ReactNode {
       />
       {!hasAccess && <Notice tone={tone} message={t(`people.statusNotices.${status}`)} />}
       {status === 'restricted' && (
-        <Row icon="ban-outline" title={t('home.menu.restrictions')} onPress={() => router.push('/admin/restrictions')} />
+        <Row
+          icon="ban-outline"
+          title={t('home.menu.restrictions')}
+          onPress={() => router.push('/admin/restrictions')}
+        />
       )}
-      {status === 'notRegistered' && user.familyId !== null && <Notice tone="muted" message={t('people.noAppNeeded')} />}
+      {status === 'notRegistered' && user.familyId !== null && (
+        <Notice tone="muted" message={t('people.noAppNeeded')} />
+      )}
       <SectionGrid>
         <PersonDetailsSection user={user} />
         {hasAccess && <PersonCredentialSection user={user} />}

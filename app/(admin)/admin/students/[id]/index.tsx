@@ -28,7 +28,10 @@ function StudentProfile({ student }: { student: Student }): ReactNode {
         leading={<Photo name={student.name} url={student.photoUrl} size={PROFILE_PHOTO_SIZE} />}
         category={t(`school.students.statuses.${student.status}`)}
         name={student.name}
-        summary={joinDetails(getSummary(student), student.externalId && t('school.recordId', { id: student.externalId }))}
+        summary={joinDetails(
+          getSummary(student),
+          student.externalId && t('school.recordId', { id: student.externalId }),
+        )}
       />
       <StudentRestrictions student={student} />
     </>
