@@ -1,0 +1,40 @@
+export const STUDENT_FIELDS = ['id', 'name', 'group', 'familyId', 'status'] as const;
+export const ONE_ROSTER_FIELDS = ['role', 'agentIds'] as const;
+export const CONTACT_FIELDS = [
+  'name',
+  'relationship',
+  'type',
+  'isPrimary',
+  'email',
+  'phone',
+  'phoneType',
+  'id',
+  'mayPickUp',
+  'mustNotPickUp',
+  'status',
+] as const;
+
+export type StudentField = (typeof STUDENT_FIELDS)[number] | (typeof ONE_ROSTER_FIELDS)[number];
+export type ContactField = (typeof CONTACT_FIELDS)[number];
+
+/** The column indexes of each field. The cells of a name or a group are joined in this order. */
+export type FieldColumns<Field extends string> = Partial<Record<Field, readonly number[]>>;
+
+export interface ContactMapping {
+  columns: FieldColumns<ContactField>;
+  /** The role that the headers state, such as "mother" in "Mother's phone". Empty for "Contact phone". */
+  headerRole: string;
+}
+
+export interface ColumnMapping {
+  /** `contactColumns` covers a row per student and a row per student and contact: rows merge by student id. */
+  layout: 'contactColumns' | 'oneRoster';
+  student: FieldColumns<StudentField>;
+  contacts: readonly ContactMapping[];
+}
+
+export interface RosterSettings {
+  mapping: ColumnMapping;
+  /** Whether the contacts of a category may collect, by `ContactCategory.key`. A missing key has the default. */
+  categoryOverrides: ReadonlyMap<string, boolean>;
+}

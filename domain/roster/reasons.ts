@@ -1,0 +1,11 @@
+export type RosterReason =
+  | 'rosterTooLarge'
+  | 'rosterTooManyRows'
+  | 'rosterNotUtf8Csv'
+  | 'rosterEmpty'
+  | 'rosterUnbalancedQuote'
+  | 'rosterNoIdColumn'
+  | 'rosterNoNameColumn'
+  | 'rosterNoRoleColumn'
+  | 'rosterImportIncomplete'
+  | 'rosterStudentListed';

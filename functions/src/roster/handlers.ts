@@ -1,0 +1,4 @@
+import { importRosterBatch } from './import-roster-batch';
+import { withdrawUnlistedStudents } from './withdraw-unlisted-students';
+
+export const rosterHandlers = { importRosterBatch, withdrawUnlistedStudents };
