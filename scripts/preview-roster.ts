@@ -59,6 +59,8 @@ function printPreview([fileArgument, ...otherArguments]: string[]): number {
     return 1;
   }
   console.log(formatPreview(plan.output));
+  for (const warning of plan.output.warnings)
+    console.error(`Row ${warning.rowNumber}: ${t(`roster.rowErrors.${warning.cause}`, { replace: warning })}`);
   for (const { rowNumber, name, cause } of plan.output.omittedContacts)
     console.error(`Row ${rowNumber}: contact (${name}) is not imported. ${t(`roster.omissions.${cause}`)}`);
   return 0;

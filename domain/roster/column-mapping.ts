@@ -1,5 +1,3 @@
-export const STUDENT_FIELDS = ['id', 'name', 'group', 'familyId', 'status'] as const;
-export const ONE_ROSTER_FIELDS = ['role', 'agentIds'] as const;
 export const CONTACT_FIELDS = [
   'name',
   'relationship',
@@ -14,7 +12,8 @@ export const CONTACT_FIELDS = [
   'status',
 ] as const;
 
-export type StudentField = (typeof STUDENT_FIELDS)[number] | (typeof ONE_ROSTER_FIELDS)[number];
+/** Only the OneRoster layout has `role` and `agentIds`. */
+export type StudentField = 'id' | 'name' | 'group' | 'familyId' | 'status' | 'role' | 'agentIds';
 export type ContactField = (typeof CONTACT_FIELDS)[number];
 
 /** The column indexes of each field. The cells of a name or a group are joined in this order. */

@@ -19,7 +19,7 @@ const importNoticeSchema = z.object({
     'familyMismatch',
     'notLinked',
     'relativeSuspended',
-    'masterDenied',
+    'masterSuspended',
   ]),
 });
 export type ImportNotice = z.infer<typeof importNoticeSchema>;

@@ -1,4 +1,4 @@
-import { type ImportSummary, MAX_BATCH_STUDENT_COUNT, type RosterBatch } from './commands';
+import { type ImportNotice, type ImportSummary, MAX_BATCH_STUDENT_COUNT, type RosterBatch } from './commands';
 import type { RosterComparison } from './compare-roster';
 import type { RosterPlan } from './plan-roster';
 import type { PlannedFamily } from './planned-family';
@@ -34,4 +34,16 @@ export function mergeSummaries(summaries: readonly ImportSummary[]): ImportSumma
     createdRelativeCount: sumCounts('createdRelativeCount'),
     notices: summaries.flatMap(({ notices }) => notices),
   };
+}
+
+/** Adds to each notice the name of the student or relative that it is about. */
+export function addNoticeNames(notices: readonly ImportNotice[], plan: RosterPlan): (ImportNotice & { name?: string })[] {
+  const rows = new Map(
+    plan.families.flatMap(({ students, relatives }) => students.map((student) => [student.rowNumber, { student, relatives }])),
+  );
+  return notices.map((notice) => {
+    const row = rows.get(notice.rowNumber);
+    const person = notice.relativeIndex === null ? row?.student : row?.relatives[notice.relativeIndex];
+    return { ...notice, name: person?.name };
+  });
 }

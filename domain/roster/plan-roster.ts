@@ -17,6 +17,8 @@ export interface RosterPlan {
   families: PlannedFamily[];
   /** The first error of each bad row, in row order. */
   errors: RowError[];
+  /** The invalid values that are ignored in rows that are imported. */
+  warnings: RowError[];
   /** The students whom `errors` leave out, as far as their rows are readable. */
   skippedStudents: Pick<RosterEntry, 'externalId' | 'name'>[];
   omittedContacts: OmittedContact[];
@@ -70,9 +72,10 @@ export function planRoster(
   const entries = restoreKnownIds(fileEntries, knownStudents);
   const students = mergeEntries(entries);
   const errors = students.flatMap((student) => student.errors);
+  const validStudents = students.filter((student) => student.errors.length === 0);
   const families: PlannedFamily[] = [];
 
-  for (const siblings of groupSiblings(students.filter((student) => student.errors.length === 0))) {
+  for (const siblings of groupSiblings(validStudents)) {
     const familyPlan = siblings.length <= MAX_FAMILY_STUDENT_COUNT ? planFamily(siblings) : null;
     if (familyPlan && familyPlan.family.relatives.length <= MAX_FAMILY_MEMBER_COUNT) {
       families.push(familyPlan.family);
@@ -89,6 +92,7 @@ export function planRoster(
     output: {
       families,
       errors: sortByRow(Array.from(errorsByRow.values(), ([firstError]) => firstError)),
+      warnings: sortByRow(validStudents.flatMap(({ contacts }) => contacts).flatMap(({ warnings }) => warnings)),
       skippedStudents: entries.filter(({ externalId }) => !plannedIds.has(externalId)),
       omittedContacts: sortByRow(omittedContacts),
       categories: listCategories(entries),

@@ -63,13 +63,15 @@ function readContact(row: TableRow, mapping: ContactMapping, settings: RosterSet
 
   const answers = [...readValues(cells, columns.mayPickUp), ...readValues(cells, columns.mustNotPickUp)];
   const errors = createErrors(rowNumber, 'invalidPickupAnswer', answers.filter((answer) => parseAnswer(answer) === null));
-  // Only the values that the import uses are validated, so a doctor's mistyped phone leaves no student out.
+  // Only the contacts that the import uses are validated, so a doctor with no name leaves no student out.
   if (access === 'allowed' || access === 'denied') {
     if (!name) errors.push({ rowNumber, cause: 'missingContactName' });
     errors.push(...validateValues(rowNumber, [name], [externalId]));
   }
-  if (access === 'allowed' && emailText && !email) errors.push(...createErrors(rowNumber, 'invalidEmail', [emailText]));
-  if (access === 'allowed' && phoneText && !phone) errors.push(...createErrors(rowNumber, 'invalidPhone', [phoneText]));
+  const warnings = [
+    ...createErrors(rowNumber, 'invalidEmail', emailText && !email ? [emailText] : []),
+    ...createErrors(rowNumber, 'invalidPhone', phoneText && !phone ? [phoneText] : []),
+  ];
 
   return {
     rowNumber,
@@ -82,6 +84,7 @@ function readContact(row: TableRow, mapping: ContactMapping, settings: RosterSet
     isPrimary: parseAnswer(primaryText) ?? [primaryText, typeText, headerRole].some(isPrimaryType),
     access,
     errors,
+    warnings: access === 'allowed' ? warnings : [],
   };
 }
 

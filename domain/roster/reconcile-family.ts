@@ -128,9 +128,8 @@ export function reconcileFamily(input: PlannedFamily, snapshot: SchoolSnapshot):
       addNotice(student, 'studentIdInUse');
     } else if (family) {
       for (const member of findDeniedMembers(student, planned, family, snapshot)) {
-        const isMaster = member.id === family.masterUserId;
-        if (!isMaster) membersToSuspend.add(member);
-        addNotice(student, isMaster ? 'masterDenied' : 'relativeSuspended');
+        membersToSuspend.add(member);
+        addNotice(student, member.id === family.masterUserId ? 'masterSuspended' : 'relativeSuspended');
       }
     } else if (planned.relatives.length > 0 && !membership.joiningStudents.includes(student)) {
       addNotice(student, 'notLinked');

@@ -36,6 +36,8 @@ export interface RosterContact extends PlannedContact {
   isPrimary: boolean;
   access: 'allowed' | 'categoryNotAllowed' | 'denied' | 'inactive';
   errors: RowError[];
+  /** An invalid e-mail or phone. The contact is imported without it. */
+  warnings: RowError[];
 }
 
 /** A student as one row states them, or as all of their rows do after merging. Any error leaves the student out. */

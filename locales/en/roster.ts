@@ -39,6 +39,9 @@ export const roster = {
     returning_one: '{{count}} withdrawn student is listed and will be enrolled again.',
     returning_other: '{{count, number}} withdrawn students are listed and will be enrolled again.',
     errors: 'Left out until fixed',
+    warnings: 'Imported without this value',
+    denied_one: 'The file says {{count}} contact may not pick up. If they have an account, it will be suspended.',
+    denied_other: 'The file says {{count, number}} contacts may not pick up. Any who have an account will be suspended.',
     omissions: 'Contacts who will not be added',
     submit_one: 'Import {{count}} student',
     submit_other: 'Import {{count, number}} students',
@@ -47,7 +50,8 @@ export const roster = {
     title: 'Columns',
     unused: 'Not used',
     unnamed: 'Column {{number}}',
-    more: 'Other student columns',
+    more: 'Family and status',
+    contacts: 'Contacts',
     contact: 'Contact {{number}}',
     addContact: 'Add contact columns',
     student: {
@@ -128,7 +132,7 @@ export const roster = {
     familyMismatch: 'Not added: the family in Bellgate differs from the one in the file',
     notLinked: 'Has no family. Check who may collect, then link one.',
     relativeSuspended: 'A relative was suspended because the file says they may not pick up',
-    masterDenied: 'The file says the master may not pick up, but they still can. Add a pickup restriction.',
+    masterSuspended: 'The master was suspended because the file says they may not pick up. Choose a new master.',
   },
   unlisted: {
     title_one: '{{count}} student is no longer listed',

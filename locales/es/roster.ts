@@ -39,6 +39,9 @@ export const roster: typeof en.roster = {
     returning_one: '{{count}} alumno dado de baja está en la lista y se inscribirá de nuevo.',
     returning_other: '{{count}} alumnos dados de baja están en la lista y se inscribirán de nuevo.',
     errors: 'Se omiten hasta corregirlas',
+    warnings: 'Se importan sin este dato',
+    denied_one: 'El archivo indica que {{count}} contacto no puede recoger. Si tiene cuenta, se suspenderá.',
+    denied_other: 'El archivo indica que {{count}} contactos no pueden recoger. Se suspenderá a quienes tengan cuenta.',
     omissions: 'Contactos que no se agregarán',
     submit_one: 'Importar {{count}} alumno',
     submit_other: 'Importar {{count}} alumnos',
@@ -47,7 +50,8 @@ export const roster: typeof en.roster = {
     title: 'Columnas',
     unused: 'Sin usar',
     unnamed: 'Columna {{number}}',
-    more: 'Otras columnas del alumno',
+    more: 'Familia y estatus',
+    contacts: 'Contactos',
     contact: 'Contacto {{number}}',
     addContact: 'Agregar columnas de contacto',
     student: {
@@ -128,7 +132,7 @@ export const roster: typeof en.roster = {
     familyMismatch: 'No se agregó: la familia en Bellgate no coincide con la del archivo',
     notLinked: 'No tiene familia. Revisa quién puede recoger y vincula una.',
     relativeSuspended: 'Se suspendió a un familiar porque el archivo indica que no puede recoger',
-    masterDenied: 'El archivo indica que el titular no puede recoger, pero aún puede. Agrega una restricción de entrega.',
+    masterSuspended: 'Se suspendió al titular porque el archivo indica que no puede recoger. Elige un nuevo titular.',
   },
   unlisted: {
     title_one: '{{count}} alumno ya no está en la lista',
