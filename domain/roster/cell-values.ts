@@ -8,17 +8,21 @@ const YES_PATTERN = /^(y|yes|s|si|t|true|verdadero|1|x|✓|allowed|authori[sz]ed
 const NO_PATTERN = /^(n|no|f|false|falso|0|never|nunca|denied|not (allowed|authori[sz]ed)|no autorizad[oa])$/;
 const INACTIVE_PATTERN = /^(tobedeleted|deleted|inactiv[eoa]|withdrawn|transferred|graduated|baja|egresad[oa])$/;
 const PHONE_EXTENSION_PATTERN = /\s*(ext\.?|x)\s*\d+$/i;
+const FULL_WIDTH_PATTERN = /[\uff01-\uff5e]/g;
+const GROUPED_DIGITS_PATTERN = /^\d{1,3}([,. ']\d{3})+$/;
 const NAME_SUFFIX_PATTERN = /^(jr|sr|ii|iii|iv|md|phd)\.?$/i;
 
-/** Collapses white space, and removes the `="007"` and `'007` wrappers that make a spreadsheet keep text. */
+/** Collapses white space, and removes what spreadsheets add to a number: `="007"`, `'007` and `7.0`. */
 export function cleanCell(cell: string): string {
   return cell
     .normalize('NFC')
+    .replace(FULL_WIDTH_PATTERN, (character) => character.normalize('NFKC'))
     .replace(/[\u200b\u200e\u200f\u202a-\u202e]/g, '')
     .replace(/\s+/g, ' ')
     .trim()
     .replace(/^=?"([^"]*)"$/, '$1')
-    .replace(/^'(?=[\d+])/, '');
+    .replace(/^'(?=[\d+])/, '')
+    .replace(/^(\d+)[.,]00?$/, '$1');
 }
 
 /** Returns the cells at `indexes` that are neither empty nor a placeholder such as "N/A". */
@@ -38,10 +42,10 @@ export function readName(cells: readonly string[], indexes?: readonly number[]):
   return isInverted ? `${givenName} ${surname}`.trim() : name;
 }
 
-/** Removes the ".0" of an id that was saved as a number. Returns null for the placeholders "0" and "NA". */
+/** Removes the thousands separators of an id that was formatted as a number. Returns null for a placeholder. */
 export function parseId(text: string): string | null {
-  const id = text.replace(/^(\d+)\.0$/, '$1');
-  return /^(0*|na)$/i.test(id) ? null : id;
+  const id = GROUPED_DIGITS_PATTERN.test(text) ? text.replace(/\D/g, '') : text;
+  return /^(0*|nan?|x|no)$/i.test(id) ? null : id;
 }
 
 /** True for "6.04821E+11": a spreadsheet rounded the id, so different ids may now be equal. */
@@ -51,7 +55,7 @@ export function isRoundedNumber(text: string | null): text is string {
 
 /** Returns null when `text` is neither a yes nor a no. */
 export function parseAnswer(text: string): boolean | null {
-  const answer = normalizeSearchText(text);
+  const answer = normalizeSearchText(text).replace(/[.!]$/, '');
   if (YES_PATTERN.test(answer)) return true;
   return NO_PATTERN.test(answer) ? false : null;
 }

@@ -1,3 +1,5 @@
+import { createRefusal, type Refusal } from '@/domain/commands/result';
+
 export const CONTACT_FIELDS = [
   'name',
   'relationship',
@@ -36,4 +38,16 @@ export interface RosterSettings {
   mapping: ColumnMapping;
   /** Whether the contacts of a category may collect, by `ContactCategory.key`. A missing key has the default. */
   categoryOverrides: ReadonlyMap<string, boolean>;
+}
+
+export function validateMapping({ layout, student, contacts }: ColumnMapping, headers: readonly string[]): Refusal | null {
+  if (!student.id?.length) return createRefusal('rosterNoIdColumn');
+  if (!student.name?.length) return createRefusal('rosterNoNameColumn');
+  if (layout === 'oneRoster' && !student.role?.length) return createRefusal('rosterNoRoleColumn');
+
+  // A contact with no name column is ignored, but a "no" must never be.
+  const [pickupIndex] = contacts
+    .filter(({ columns }) => !columns.name?.length)
+    .flatMap(({ columns: { mayPickUp = [], mustNotPickUp = [] } }) => [...mayPickUp, ...mustNotPickUp]);
+  return pickupIndex === undefined ? null : createRefusal('rosterUnassignedPickupColumn', { header: headers[pickupIndex] ?? '' });
 }

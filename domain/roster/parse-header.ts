@@ -23,7 +23,8 @@ const ATTRIBUTE_PATTERNS = [
   ['email', /^(home|work|personal)?(e?mail(address)?|correo(electronico)?)$/],
   ['phone', /^(home|work|day|cell|mobile)?((tele)?phone|cell|mobile|sms|tel|telefono|celular|movil)(number|no|celular|movil|casa)?$/],
   ['mustNotPickUp', /^(no|donot|cannot|cant|maynot|mustnot|unauthorized).*(pickup|collect|release|recoger)|(pickup|recoger)(restrict|denied|prohib)|(restric|prohib).*(pickup|recoger)/],
-  ['mayPickUp', /^(can|may|is|has|school|allow|allowed|authori[sz]ed|puede|autorizad[oa]|autorizacion|permiso)*(pickup|collect|recoger?)(allowed|authori[sz]ed|authori[sz]ation|permission|rights)?$/],
+  ['mayPickUp', /^(can|may|is|ok|allow|approved|authori|permi|puede|autoriza).*(pickup|collect|release|recoger|retirar)/],
+  ['mayPickUp', /^(has|school)?(pickup|recoger?)(ok|allowed|authori\w*|permi\w*|rights|flag|yn|yesno|sino)?$/],
 ] as const;
 
 export type HeaderAttribute = (typeof ATTRIBUTE_PATTERNS)[number][0];

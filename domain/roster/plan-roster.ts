@@ -1,7 +1,7 @@
-import { createRefusal, type Result } from '@/domain/commands/result';
+import type { Result } from '@/domain/commands/result';
 import { MAX_FAMILY_MEMBER_COUNT, MAX_FAMILY_STUDENT_COUNT } from '@/domain/family/family';
 import type { Student } from '@/domain/school/student';
-import type { RosterSettings } from './column-mapping';
+import { type RosterSettings, validateMapping } from './column-mapping';
 import type { ContactCategory } from './contact-category';
 import { groupByKeys } from './grouping';
 import { mergeEntries } from './merge-entries';
@@ -32,7 +32,7 @@ export function suggestSettings(table: RosterTable): RosterSettings {
 }
 
 function getLooseStudentKey({ externalId, name }: KnownStudent): string {
-  return `${externalId?.replace(/^0+/, '').toLowerCase()}:${normalizeName(name)}`;
+  return `${externalId?.replace(/^0+|\W/g, '').toLowerCase()}:${normalizeName(name)}`;
 }
 
 /** A spreadsheet saves "00123" as "123". A known student with the same name keeps the id that they have. */
@@ -63,10 +63,8 @@ export function planRoster(
   settings: RosterSettings,
   knownStudents: readonly KnownStudent[] = [],
 ): Result<RosterPlan> {
-  const { layout, student: columns } = settings.mapping;
-  if (!columns.id?.length) return createRefusal('rosterNoIdColumn');
-  if (!columns.name?.length) return createRefusal('rosterNoNameColumn');
-  if (layout === 'oneRoster' && !columns.role?.length) return createRefusal('rosterNoRoleColumn');
+  const refusal = validateMapping(settings.mapping, table.headers);
+  if (refusal) return refusal;
 
   const { entries: fileEntries, omittedContacts } = readEntries(table.rows, settings);
   const entries = restoreKnownIds(fileEntries, knownStudents);

@@ -89,7 +89,7 @@ function readContact(row: TableRow, mapping: ContactMapping, settings: RosterSet
 }
 
 export function readContacts(row: TableRow, settings: RosterSettings): RosterContact[] {
-  return settings.mapping.contacts.flatMap((mapping) => readContact(row, mapping, settings) ?? []);
+  return settings.mapping.contacts.filter(({ columns }) => columns.name?.length).flatMap((mapping) => readContact(row, mapping, settings) ?? []);
 }
 
 /** A student whom the file marks as withdrawn counts as not listed. */

@@ -45,11 +45,18 @@ function locateHeader(text: string): { delimiter: string; rowIndex: number } {
   return candidates[0] ?? { delimiter: ',', rowIndex: 0 };
 }
 
+/** False for an empty row, a row of totals, and a header that a paginated report repeats. */
+function isDataRow(cells: readonly string[], headers: readonly string[]): boolean {
+  const firstValue = cells.find(Boolean);
+  if (firstValue === undefined || /^(grand )?total(s|es)?\b/i.test(firstValue)) return false;
+  return headers.some((header, index) => header !== cells[index]);
+}
+
 function createRows(records: string[][], headers: readonly string[], headerIndex: number): TableRow[] {
   const rows = records
     .map((record, index) => ({ rowNumber: index + 1, cells: record.map(cleanCell) }))
     .slice(headerIndex + 1)
-    .filter(({ cells }) => cells.some(Boolean) && !headers.every((header, index) => header === cells[index]));
+    .filter(({ cells }) => isDataRow(cells, headers));
   // Some programs end every data row with a delimiter.
   const hasTrailingDelimiters = rows.every(({ cells }) => cells.length > headers.length);
   return rows.map((row) => ({

@@ -7,5 +7,6 @@ export type RosterReason =
   | 'rosterNoIdColumn'
   | 'rosterNoNameColumn'
   | 'rosterNoRoleColumn'
+  | 'rosterUnassignedPickupColumn'
   | 'rosterImportIncomplete'
   | 'rosterStudentListed';

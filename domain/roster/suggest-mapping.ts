@@ -38,11 +38,13 @@ function findGroupIndexes(columns: readonly Column[]): number[] {
   return [...findFirstIndex(columns, 'grade'), ...findFirstIndex(columns, 'group')];
 }
 
+/** A header with no subject, such as "Last name", describes the student until the student has that value. */
 function isStudentColumn({ attribute, subject }: Column, studentColumns: Column[], hasContact: boolean): boolean {
   if (STUDENT_ATTRIBUTES.includes(attribute)) return true;
   if (RELATION_ATTRIBUTES.includes(attribute)) return false;
   if (subject !== null) return subject === 'student';
-  return !hasContact || (IDENTITY_ATTRIBUTES.includes(attribute) && findNameIndexes(studentColumns).length === 0);
+  const existingIndexes = attribute === 'name' ? findIndexes(studentColumns, 'name', 'firstName') : findIndexes(studentColumns, attribute);
+  return !hasContact || (IDENTITY_ATTRIBUTES.includes(attribute) && existingIndexes.length === 0);
 }
 
 /** Returns the columns of the contact that `column` continues, or undefined when it starts another contact. */

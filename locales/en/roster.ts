@@ -159,6 +159,7 @@ export const rosterReasons: Record<RosterReason, string> = {
   rosterNoIdColumn: 'No column was found for the student ID. Name one “Student ID”, or choose it under Columns.',
   rosterNoNameColumn: 'No column was found for the student name. Name one “Student name”, or choose it under Columns.',
   rosterNoRoleColumn: 'This OneRoster file has no role column. Export users.csv from OneRoster 1.1.',
+  rosterUnassignedPickupColumn: 'It is not clear which contact the column “{{header}}” is about. Name it like “Contact 1 may pick up”, or choose it under Columns.',
   rosterImportIncomplete: 'No one was withdrawn, because part of the roster is missing. Fix its rows and import it again.',
   rosterStudentListed: 'One of these students is still on the roster or was added by hand. Import it again to refresh the list.',
 };

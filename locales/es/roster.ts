@@ -159,6 +159,7 @@ export const rosterReasons: typeof en.rosterReasons = {
   rosterNoIdColumn: 'No se encontró la columna de la matrícula. Nombra una “Matrícula” o elígela en Columnas.',
   rosterNoNameColumn: 'No se encontró la columna del nombre. Nombra una “Nombre del alumno” o elígela en Columnas.',
   rosterNoRoleColumn: 'Este archivo de OneRoster no tiene la columna role. Exporta users.csv de OneRoster 1.1.',
+  rosterUnassignedPickupColumn: 'No queda claro a qué contacto se refiere la columna “{{header}}”. Nómbrala como “Contacto 1 puede recoger” o elígela en Columnas.',
   rosterImportIncomplete: 'No se dio de baja a nadie porque falta parte de la lista. Corrige sus filas e impórtala de nuevo.',
   rosterStudentListed: 'Uno de estos alumnos sigue en la lista o se agregó a mano. Impórtala de nuevo para actualizarla.',
 };

@@ -38,3 +38,41 @@ export function generateRosterCsv(studentCount: number): string {
   });
   return ['Student ID,Student name,Group,Contact ID,Contact name,Relationship,Phone', ...rows.flat()].join('\n');
 }
+
+const HEADERS = {
+  studentId: 'Student ID',
+  student: 'Student name',
+  group: 'Group',
+  familyId: 'Family ID',
+  contactId: 'Contact ID',
+  contact: 'Contact name',
+  relationship: 'Relationship',
+  type: 'Contact type',
+  email: 'E-mail',
+  phone: 'Phone',
+  phoneType: 'Phone type',
+  mayPickUp: 'May pick up',
+};
+
+export type RosterCells = Partial<typeof HEADERS>;
+
+/** Spread a student and a contact to make a row. */
+export const ROSTER_CELLS = {
+  sofia: { studentId: 'S1', student: 'Sofía Ruiz', group: '4 B' },
+  mateo: { studentId: 'S2', student: 'Mateo Ruiz', group: '1 A' },
+  elena: { contactId: 'C1', contact: 'Elena Ruiz', relationship: 'Mother', phone: '5550100101' },
+  daniel: { contactId: 'C2', contact: 'Daniel Ruiz', relationship: 'Father', phone: '5550100102' },
+} satisfies Record<string, RosterCells>;
+
+/** Does not quote the cells, so that a test can write a malformed row. */
+export function buildRosterCsv(rows: readonly RosterCells[]): string {
+  const formatRow = (row: Record<string, string | undefined>): string => Object.keys(HEADERS).map((field) => row[field] ?? '').join(',');
+  return [HEADERS, ...rows].map(formatRow).join('\n');
+}
+
+export function listFamilyNames({ families }: RosterPlan) {
+  return families.map(({ students, relatives }) => ({
+    students: students.map(({ name }) => name),
+    relatives: relatives.map(({ name }) => name),
+  }));
+}
