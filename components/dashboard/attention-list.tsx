@@ -17,7 +17,13 @@ const ICONS: Record<AttentionItem['name'], IconName> = {
   withoutFamily: 'people-outline',
 };
 
-export function AttentionList({ records, isHiddenWhenEmpty }: { records: GateRecords; isHiddenWhenEmpty: boolean }): ReactNode {
+export function AttentionList({
+  records,
+  isHiddenWhenEmpty,
+}: {
+  records: GateRecords;
+  isHiddenWhenEmpty: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const { items, queries } = useAttentionItems(records);
   if (isHiddenWhenEmpty && items.length === 0) return null;

@@ -14,7 +14,11 @@ import { HandoverChart } from './handover-chart';
 
 export function DayCard({ records }: { records: GateRecords }): ReactNode {
   const { t } = useTranslation();
-  const { studentCounts, visitorCount, intervals, typicalWaitMinutes } = summarizeDay(records, useSchoolDay(), useNow(MINUTE_MS));
+  const { studentCounts, visitorCount, intervals, typicalWaitMinutes } = summarizeDay(
+    records,
+    useSchoolDay(),
+    useNow(MINUTE_MS),
+  );
   const hasHandovers = intervals.some(({ handoverCount }) => handoverCount > 0);
   return (
     <Card>

@@ -21,7 +21,9 @@ export function HandoverChart({ intervals }: { intervals: readonly HandoverInter
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatTime } = useFormatters();
-  const peak = intervals.reduce((highest, interval) => (interval.handoverCount > highest.handoverCount ? interval : highest));
+  const peak = intervals.reduce((highest, interval) =>
+    interval.handoverCount > highest.handoverCount ? interval : highest,
+  );
   const startsAt = Math.min(...intervals.map((interval) => interval.startsAt));
   const [startTime, endTime] = [startsAt, startsAt + intervals.length * HANDOVER_INTERVAL_MS].map(formatTime);
   const description = t('dashboard.chartDescription', {

@@ -47,7 +47,11 @@ export function ColumnRow({ table, field, title, indexes = [], onChange }: Colum
 
   return (
     <>
-      <Row title={title} subtitle={describeColumns(table, indexes) || t('roster.columns.unused')} onPress={() => setIsSheetOpen(true)} />
+      <Row
+        title={title}
+        subtitle={describeColumns(table, indexes) || t('roster.columns.unused')}
+        onPress={() => setIsSheetOpen(true)}
+      />
       {isSheetOpen && (
         <OptionSheet
           title={title}

@@ -15,7 +15,13 @@ import type { RosterImport } from '@/stores/roster/roster-import';
 import { IssueList } from './issue-list';
 import { UnlistedStudents } from './unlisted-students';
 
-export function ImportResult({ rosterImport, summary }: { rosterImport: RosterImport; summary: ImportSummary }): ReactNode {
+export function ImportResult({
+  rosterImport,
+  summary,
+}: {
+  rosterImport: RosterImport;
+  summary: ImportSummary;
+}): ReactNode {
   const { t } = useTranslation();
   const { importId, plan, comparison } = rosterImport;
   const notices = useMemo(() => addNoticeNames(summary.notices, plan), [summary, plan]);
@@ -25,9 +31,17 @@ export function ImportResult({ rosterImport, summary }: { rosterImport: RosterIm
   const footer = (
     <>
       {hasNewRelatives && (
-        <Button icon="print-outline" label={t('roster.result.printLetters')} onPress={() => router.replace('/admin/print')} />
+        <Button
+          icon="print-outline"
+          label={t('roster.result.printLetters')}
+          onPress={() => router.replace('/admin/print')}
+        />
       )}
-      <Button variant={hasNewRelatives ? 'secondary' : 'primary'} label={t('common.done')} onPress={() => router.dismissTo('/')} />
+      <Button
+        variant={hasNewRelatives ? 'secondary' : 'primary'}
+        label={t('common.done')}
+        onPress={() => router.dismissTo('/')}
+      />
     </>
   );
   return (
@@ -52,7 +66,12 @@ export function ImportResult({ rosterImport, summary }: { rosterImport: RosterIm
         {hasNewRelatives && <Text color="secondary">{t('roster.result.message')}</Text>}
       </Card>
       <UnlistedStudents importId={importId} comparison={comparison} hasSkippedRows={hasSkippedRows} />
-      <IssueList title={t('roster.result.notices')} tone="warning" issues={notices} getMessage={({ cause }) => t(`roster.notices.${cause}`)} />
+      <IssueList
+        title={t('roster.result.notices')}
+        tone="warning"
+        issues={notices}
+        getMessage={({ cause }) => t(`roster.notices.${cause}`)}
+      />
       <IssueList
         title={t('roster.preview.errors')}
         tone="danger"

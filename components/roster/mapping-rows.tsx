@@ -1,7 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
-import { type ColumnMapping, CONTACT_FIELDS, type ContactField, type StudentField } from '@/domain/roster/column-mapping';
+import {
+  type ColumnMapping,
+  CONTACT_FIELDS,
+  type ContactField,
+  type StudentField,
+} from '@/domain/roster/column-mapping';
 import type { RosterTable } from '@/domain/roster/read-table';
 import { joinDetails } from '@/utils/format';
 import { ColumnRow, describeColumns } from './column-row';
@@ -84,10 +89,16 @@ export function MappingRows({ table, mapping, onChange }: MappingProps): ReactNo
   return (
     <>
       {MAIN_FIELDS.map(renderStudentField)}
-      <SheetRow title={t('roster.columns.more')} subtitle={listHeaders(otherFields.flatMap((field) => mapping.student[field] ?? []))}>
+      <SheetRow
+        title={t('roster.columns.more')}
+        subtitle={listHeaders(otherFields.flatMap((field) => mapping.student[field] ?? []))}
+      >
         {otherFields.map(renderStudentField)}
       </SheetRow>
-      <SheetRow title={t('roster.columns.contacts')} subtitle={listHeaders(mapping.contacts.flatMap(({ columns }) => columns.name ?? []))}>
+      <SheetRow
+        title={t('roster.columns.contacts')}
+        subtitle={listHeaders(mapping.contacts.flatMap(({ columns }) => columns.name ?? []))}
+      >
         <ContactRows table={table} mapping={mapping} onChange={onChange} />
       </SheetRow>
     </>

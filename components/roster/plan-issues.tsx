@@ -10,7 +10,12 @@ export function PlanIssues({ plan }: { plan: RosterPlan }): ReactNode {
   return (
     <>
       <IssueList title={t('roster.preview.errors')} tone="danger" issues={plan.errors} getMessage={getErrorMessage} />
-      <IssueList title={t('roster.preview.warnings')} tone="warning" issues={plan.warnings} getMessage={getErrorMessage} />
+      <IssueList
+        title={t('roster.preview.warnings')}
+        tone="warning"
+        issues={plan.warnings}
+        getMessage={getErrorMessage}
+      />
       <IssueList
         title={t('roster.preview.omissions')}
         tone="muted"

@@ -18,7 +18,12 @@ export function PlanSummary({ draft: { plan, comparison } }: { draft: RosterDraf
     ['withoutFamily', comparison.studentCount - families.flatMap(({ students }) => students).length],
     ['returning', comparison.returningStudentCount],
     // Only the relatives of a known student can have an account.
-    ['denied', comparison.newStudentCount < comparison.studentCount ? plan.omittedContacts.filter(({ cause }) => cause === 'denied').length : 0],
+    [
+      'denied',
+      comparison.newStudentCount < comparison.studentCount
+        ? plan.omittedContacts.filter(({ cause }) => cause === 'denied').length
+        : 0,
+    ],
   ] as const;
 
   return (
@@ -28,7 +33,11 @@ export function PlanSummary({ draft: { plan, comparison } }: { draft: RosterDraf
           stats={[
             { label: t('roster.stats.newStudents'), value: comparison.newStudentCount, color: 'success' },
             { label: t('roster.stats.families'), value: families.length },
-            { label: t('roster.stats.toFix'), value: plan.errors.length, color: plan.errors.length > 0 ? 'danger' : 'text' },
+            {
+              label: t('roster.stats.toFix'),
+              value: plan.errors.length,
+              color: plan.errors.length > 0 ? 'danger' : 'text',
+            },
           ]}
         />
         <Row
@@ -40,7 +49,10 @@ export function PlanSummary({ draft: { plan, comparison } }: { draft: RosterDraf
           onPress={() => setIsSheetOpen(true)}
         />
       </Card>
-      {warnings.map(([name, count]) => count > 0 && <Notice key={name} tone="warning" message={t(`roster.preview.${name}`, { count })} />)}
+      {warnings.map(
+        ([name, count]) =>
+          count > 0 && <Notice key={name} tone="warning" message={t(`roster.preview.${name}`, { count })} />,
+      )}
       {isSheetOpen && (
         <Sheet title={t('roster.preview.families')} isScrollable={false} onClose={() => setIsSheetOpen(false)}>
           <PlannedFamilyList families={plan.families} />

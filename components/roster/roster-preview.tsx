@@ -39,14 +39,20 @@ export function RosterPreview({ file: { name, table }, onChangeFile, onImport }:
         icon="grid-outline"
         title={name}
         subtitle={t('roster.rowCount', { count: table.rows.length })}
-        actions={<TextButton label={t('common.change')} accessibilityLabel={t('roster.changeFile')} onPress={onChangeFile} />}
+        actions={
+          <TextButton label={t('common.change')} accessibilityLabel={t('roster.changeFile')} onPress={onChangeFile} />
+        }
       />
       <RefusalNotice refusal={refusal} />
       <LoadableView loadable={directoryStatus} skeletonRowCount={2}>
         {() => draft && <PlanSummary draft={draft} />}
       </LoadableView>
       <SectionLabel>{t('roster.columns.title')}</SectionLabel>
-      <MappingRows table={table} mapping={settings.mapping} onChange={(mapping) => setSettings({ ...settings, mapping })} />
+      <MappingRows
+        table={table}
+        mapping={settings.mapping}
+        onChange={(mapping) => setSettings({ ...settings, mapping })}
+      />
       {draft && draft.plan.categories.length > 0 && (
         <CollectorsRow
           categories={draft.plan.categories}

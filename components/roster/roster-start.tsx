@@ -26,7 +26,12 @@ export function RosterStart({ picker }: { picker: RosterFilePicker }): ReactNode
     <>
       <RefusalNotice refusal={picker.refusal} />
       <PickFailureNotice status={picker.isUnavailable ? 'unavailable' : null} />
-      <Button icon="folder-open-outline" label={t('roster.start.chooseFile')} isLoading={picker.isPicking} onPress={picker.pickFile} />
+      <Button
+        icon="folder-open-outline"
+        label={t('roster.start.chooseFile')}
+        isLoading={picker.isPicking}
+        onPress={picker.pickFile}
+      />
     </>
   );
   return (

@@ -5,7 +5,15 @@ import { Row } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
 
 /** A row that summarizes settings, and opens them in a sheet. Each change applies at once. */
-export function SheetRow({ title, subtitle, children }: { title: string; subtitle: string; children: ReactNode }): ReactNode {
+export function SheetRow({
+  title,
+  subtitle,
+  children,
+}: {
+  title: string;
+  subtitle: string;
+  children: ReactNode;
+}): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const closeSheet = (): void => setIsOpen(false);

@@ -19,7 +19,8 @@ export function UnlistedStudents({ importId, comparison, hasSkippedRows }: Unlis
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const students = comparison.studentsToWithdraw.filter(({ id }) => currentStudents.get(id)?.status === 'enrolled');
 
-  if (hasSkippedRows) return comparison.unlistedStudentCount > 0 && <Notice tone="warning" message={t('roster.unlisted.blocked')} />;
+  if (hasSkippedRows)
+    return comparison.unlistedStudentCount > 0 && <Notice tone="warning" message={t('roster.unlisted.blocked')} />;
   return (
     <>
       {students.length > 0 && (

@@ -2,7 +2,10 @@ import { MINUTE_MS } from '@/domain/time/duration';
 import { countHandoversByInterval, getTypicalWaitMinutes } from './day-summary';
 
 function countAtMinute(handoverMinutes: number[], currentMinute: number) {
-  return countHandoversByInterval(handoverMinutes.map((minute) => minute * MINUTE_MS), currentMinute * MINUTE_MS);
+  return countHandoversByInterval(
+    handoverMinutes.map((minute) => minute * MINUTE_MS),
+    currentMinute * MINUTE_MS,
+  );
 }
 
 describe('countHandoversByInterval', () => {

@@ -36,13 +36,21 @@ export function countHandoversByInterval(handoverTimes: readonly number[], now: 
 
   return Array.from({ length: INTERVAL_COUNT }, (_, index) => {
     const startsAt = windowStart + index * HANDOVER_INTERVAL_MS;
-    return { startsAt, handoverCount: starts.filter((start) => start === startsAt).length, isCurrent: startsAt === currentStart };
+    return {
+      startsAt,
+      handoverCount: starts.filter((start) => start === startsAt).length,
+      isCurrent: startsAt === currentStart,
+    };
   });
 }
 
-export function getTypicalWaitMinutes(entries: readonly Pick<CarouselEntry, 'status' | 'createdAt' | 'closedAt'>[]): number | null {
+export function getTypicalWaitMinutes(
+  entries: readonly Pick<CarouselEntry, 'status' | 'createdAt' | 'closedAt'>[],
+): number | null {
   const waitsMs = entries
-    .flatMap(({ status, createdAt, closedAt }) => (status === 'delivered' && closedAt !== null ? closedAt - createdAt : []))
+    .flatMap(({ status, createdAt, closedAt }) =>
+      status === 'delivered' && closedAt !== null ? closedAt - createdAt : [],
+    )
     .sort((first, second) => first - second);
   const medianMs = waitsMs[Math.floor(waitsMs.length / 2)];
   return medianMs === undefined ? null : Math.max(1, Math.round(medianMs / MINUTE_MS));

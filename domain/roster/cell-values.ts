@@ -38,7 +38,8 @@ export function readText(cells: readonly string[], indexes?: readonly number[]):
 export function readName(cells: readonly string[], indexes?: readonly number[]): string {
   const name = readText(cells, indexes);
   const [surname, givenName, ...otherParts] = name.split(/ ?, ?/);
-  const isInverted = indexes?.length === 1 && givenName && otherParts.length === 0 && !NAME_SUFFIX_PATTERN.test(givenName);
+  const isInverted =
+    indexes?.length === 1 && givenName && otherParts.length === 0 && !NAME_SUFFIX_PATTERN.test(givenName);
   return isInverted ? `${givenName} ${surname}`.trim() : name;
 }
 

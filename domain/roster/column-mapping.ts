@@ -40,7 +40,10 @@ export interface RosterSettings {
   categoryOverrides: ReadonlyMap<string, boolean>;
 }
 
-export function validateMapping({ layout, student, contacts }: ColumnMapping, headers: readonly string[]): Refusal | null {
+export function validateMapping(
+  { layout, student, contacts }: ColumnMapping,
+  headers: readonly string[],
+): Refusal | null {
   if (!student.id?.length) return createRefusal('rosterNoIdColumn');
   if (!student.name?.length) return createRefusal('rosterNoNameColumn');
   if (layout === 'oneRoster' && !student.role?.length) return createRefusal('rosterNoRoleColumn');
@@ -49,5 +52,7 @@ export function validateMapping({ layout, student, contacts }: ColumnMapping, he
   const [pickupIndex] = contacts
     .filter(({ columns }) => !columns.name?.length)
     .flatMap(({ columns: { mayPickUp = [], mustNotPickUp = [] } }) => [...mayPickUp, ...mustNotPickUp]);
-  return pickupIndex === undefined ? null : createRefusal('rosterUnassignedPickupColumn', { header: headers[pickupIndex] ?? '' });
+  return pickupIndex === undefined
+    ? null
+    : createRefusal('rosterUnassignedPickupColumn', { header: headers[pickupIndex] ?? '' });
 }

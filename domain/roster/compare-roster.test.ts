@@ -28,7 +28,10 @@ describe('studentsToWithdraw', () => {
     expect(listIdsToWithdraw('2,Noah Kim')).toEqual(['liam']);
   });
 
-  it.each([',Noah Kim', '001,Noah Kim', '002;Noah Kim', 'x,002,Noah Kim'])('is empty with the unidentified row %j', (row) => {
-    expect(listIdsToWithdraw(row)).toEqual([]);
-  });
+  it.each([',Noah Kim', '001,Noah Kim', '002;Noah Kim', 'x,002,Noah Kim'])(
+    'is empty with the unidentified row %j',
+    (row) => {
+      expect(listIdsToWithdraw(row)).toEqual([]);
+    },
+  );
 });

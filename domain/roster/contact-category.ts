@@ -53,5 +53,9 @@ export function createContactCategory(
   const text = isDecidedByType ? `${relationshipText} (${typeText})` : relationshipText || typeText;
 
   const key = normalizeName(text);
-  return { key, label: text.charAt(0).toUpperCase() + text.slice(1), isAllowed: overrides.get(key) ?? isAllowedByDefault };
+  return {
+    key,
+    label: text.charAt(0).toUpperCase() + text.slice(1),
+    isAllowed: overrides.get(key) ?? isAllowedByDefault,
+  };
 }

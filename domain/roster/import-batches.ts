@@ -37,9 +37,14 @@ export function mergeSummaries(summaries: readonly ImportSummary[]): ImportSumma
 }
 
 /** Adds to each notice the name of the student or relative that it is about. */
-export function addNoticeNames(notices: readonly ImportNotice[], plan: RosterPlan): (ImportNotice & { name?: string })[] {
+export function addNoticeNames(
+  notices: readonly ImportNotice[],
+  plan: RosterPlan,
+): (ImportNotice & { name?: string })[] {
   const rows = new Map(
-    plan.families.flatMap(({ students, relatives }) => students.map((student) => [student.rowNumber, { student, relatives }])),
+    plan.families.flatMap(({ students, relatives }) =>
+      students.map((student) => [student.rowNumber, { student, relatives }]),
+    ),
   );
   return notices.map((notice) => {
     const row = rows.get(notice.rowNumber);

@@ -8,7 +8,9 @@ function findValueConflicts(rows: readonly RosterEntry[], field: 'groupName' | '
   const [first] = cells;
   if (!first) return [];
   return cells
-    .filter(({ value }) => (field === 'groupName' ? getGroupKey(value) !== getGroupKey(first.value) : value !== first.value))
+    .filter(({ value }) =>
+      field === 'groupName' ? getGroupKey(value) !== getGroupKey(first.value) : value !== first.value,
+    )
     .map((cell) => ({ ...cell, cause: 'valueConflict', otherRowNumber: first.rowNumber }));
 }
 
@@ -32,7 +34,10 @@ function mergeRows(rows: readonly [RosterEntry, ...RosterEntry[]]): RosterEntry 
 }
 
 /** A contact id that names two people would merge their families. */
-function findContactIdConflicts(entry: RosterEntry, contactsById: ReadonlyMap<string | null, RosterContact[]>): RowError[] {
+function findContactIdConflicts(
+  entry: RosterEntry,
+  contactsById: ReadonlyMap<string | null, RosterContact[]>,
+): RowError[] {
   return entry.contacts.flatMap(({ rowNumber, externalId, name }) => {
     const first = contactsById.get(externalId)?.[0];
     if (externalId === null || !first || name === '' || isSimilarName(name, first.name)) return [];

@@ -21,9 +21,18 @@ const ATTRIBUTE_PATTERNS = [
   ['isPrimary', /^((is|es)?(primary|principal)|priority|prioridad)$/],
   ['phoneType', /^(phonetype|tipotelefono)$/],
   ['email', /^(home|work|personal)?(e?mail(address)?|correo(electronico)?)$/],
-  ['phone', /^(home|work|day|cell|mobile)?((tele)?phone|cell|mobile|sms|tel|telefono|celular|movil)(number|no|celular|movil|casa)?$/],
-  ['mustNotPickUp', /^(no|donot|cannot|cant|maynot|mustnot|unauthorized).*(pickup|collect|release|recoger)|(pickup|recoger)(restrict|denied|prohib)|(restric|prohib).*(pickup|recoger)/],
-  ['mayPickUp', /^(can|may|is|ok|allow|approved|authori|permi|puede|autoriza).*(pickup|collect|release|recoger|retirar)/],
+  [
+    'phone',
+    /^(home|work|day|cell|mobile)?((tele)?phone|cell|mobile|sms|tel|telefono|celular|movil)(number|no|celular|movil|casa)?$/,
+  ],
+  [
+    'mustNotPickUp',
+    /^(no|donot|cannot|cant|maynot|mustnot|unauthorized).*(pickup|collect|release|recoger)|(pickup|recoger)(restrict|denied|prohib)|(restric|prohib).*(pickup|recoger)/,
+  ],
+  [
+    'mayPickUp',
+    /^(can|may|is|ok|allow|approved|authori|permi|puede|autoriza).*(pickup|collect|release|recoger|retirar)/,
+  ],
   ['mayPickUp', /^(has|school)?(pickup|recoger?)(ok|allowed|authori\w*|permi\w*|rights|flag|yn|yesno|sino)?$/],
 ] as const;
 
@@ -32,8 +41,9 @@ export type HeaderAttribute = (typeof ATTRIBUTE_PATTERNS)[number][0];
 const STOP_WORDS = new Set('of the to for and or de del el la al con para y o a'.split(' '));
 const STUDENT_PATTERN = /students?|childs?|pupils?|alumn[oa]|estudiante/;
 const CONTACT_PATTERN = /contacto?/;
+// Also consumes a possessive "s", unless that letter starts the attribute.
 const ROLE_PATTERN =
-  /((?:step|grand)?(?:mother|father|parent(?!esco))|guardian|emergenc(?:y|ia)|doctor|physician|medico|padrefamilia|madre|padre|mama|papa|tutora?|acudiente|apoderad[oa]|abuel[oa])(?:s(?!tatus|urname|isid|ms|e))?/g;
+  /((?:step|grand)?(?:mother|father|parent(?!esco))|guardian|emergenc(?:y|ia)|doctor|physician|medico|padrefamilia|madre|padre|mama|papa|tutora?|acudiente|apoderad[oa]|abuel[oa])(?:s(?!tatus|urname|isid|ms|econd))?/g;
 const RANK_PATTERN = /primary|principal|secondary|secundario/;
 
 export interface ParsedHeader {
@@ -59,7 +69,11 @@ export function parseHeader(header: string): ParsedHeader | null {
   const roles = Array.from(text.matchAll(ROLE_PATTERN), ([, role]) => (role === 'padrefamilia' ? 'tutor' : role));
   const isContact = roles.length > 0 || CONTACT_PATTERN.test(text);
   const isStudent = STUDENT_PATTERN.test(text);
-  const remainder = text.replace(ROLE_PATTERN, '').replace(CONTACT_PATTERN, '').replace(STUDENT_PATTERN, '').replace(/\d/g, '');
+  const remainder = text
+    .replace(ROLE_PATTERN, '')
+    .replace(CONTACT_PATTERN, '')
+    .replace(STUDENT_PATTERN, '')
+    .replace(/\d/g, '');
   if (remainder === '' && !isContact && !isStudent) return null;
 
   // "Primary contact" alone is a flag. In "Primary contact phone", the rank is part of the subject.

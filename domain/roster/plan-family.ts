@@ -33,7 +33,14 @@ function toPlannedContact({ externalId, name, relationship, email, phone }: Rost
   return { externalId, name, relationship, email, phone };
 }
 
-function toPlannedStudent({ rowNumber, externalId, name, groupName, familyExternalId, contacts }: RosterEntry): PlannedStudent {
+function toPlannedStudent({
+  rowNumber,
+  externalId,
+  name,
+  groupName,
+  familyExternalId,
+  contacts,
+}: RosterEntry): PlannedStudent {
   const deniedContacts = contacts.filter(({ access }) => access === 'denied').map(toPlannedContact);
   return { rowNumber, externalId, name, groupName, familyExternalId, deniedContacts };
 }
@@ -49,7 +56,8 @@ function isListedForEverySibling(listings: readonly RosterContact[], siblings: r
   const listedSiblings = siblings.filter(({ contacts }) => contacts.some((contact) => listings.includes(contact)));
   const listedFamilyKeys = listedSiblings.flatMap(getFamilyKeys);
   return siblings.every(
-    (sibling) => listedSiblings.includes(sibling) || getFamilyKeys(sibling).some((key) => listedFamilyKeys.includes(key)),
+    (sibling) =>
+      listedSiblings.includes(sibling) || getFamilyKeys(sibling).some((key) => listedFamilyKeys.includes(key)),
   );
 }
 
@@ -62,7 +70,10 @@ function getFamilyName([student]: readonly RosterEntry[]): string {
   return student.surname || words.slice(surnameIndex).join(' ');
 }
 
-export function planFamily(siblings: readonly RosterEntry[]): { family: PlannedFamily; omittedContacts: OmittedContact[] } {
+export function planFamily(siblings: readonly RosterEntry[]): {
+  family: PlannedFamily;
+  omittedContacts: OmittedContact[];
+} {
   const students = siblings.map(toPlannedStudent);
   const contacts = siblings.flatMap((sibling) => sibling.contacts);
   const omittedContacts: OmittedContact[] = [];
@@ -93,5 +104,8 @@ export function planFamily(siblings: readonly RosterEntry[]): { family: PlannedF
   const master = chooseMaster(relatives);
   if (!master) relatives.forEach((relative) => omitContact(relative, 'noMaster'));
   const members = master ? [master, ...relatives.filter((relative) => relative !== master)] : [];
-  return { family: { name: getFamilyName(siblings), students, relatives: members.map(toPlannedContact) }, omittedContacts };
+  return {
+    family: { name: getFamilyName(siblings), students, relatives: members.map(toPlannedContact) },
+    omittedContacts,
+  };
 }

@@ -18,7 +18,9 @@ describe('the master', () => {
   it('is the first parent when no contact is primary', () => {
     const aunt = { contact: 'Rosa Gil', relationship: 'Aunt', mayPickUp: 'yes' };
 
-    expect(listRelatives({ ...sofia, ...aunt }, { ...sofia, ...daniel }, { ...sofia, ...elena })[0]).toBe('Daniel Ruiz');
+    expect(listRelatives({ ...sofia, ...aunt }, { ...sofia, ...daniel }, { ...sofia, ...elena })[0]).toBe(
+      'Daniel Ruiz',
+    );
   });
 
   it('is never a driver who may pick up', () => {
@@ -30,7 +32,8 @@ describe('the master', () => {
 
 describe('siblings', () => {
   const mother = { contact: 'Elena Ruiz', relationship: 'Mother' };
-  const countFamilies = (first, second) => planRows({ ...sofia, ...mother, ...first }, { ...mateo, ...mother, ...second }).families.length;
+  const countFamilies = (first, second) =>
+    planRows({ ...sofia, ...mother, ...first }, { ...mateo, ...mother, ...second }).families.length;
 
   it.each([
     ['a family id', { familyId: 'F1' }, { familyId: 'F1' }],
@@ -54,7 +57,12 @@ describe('siblings', () => {
 
   it('do not share a family by a secondary contact', () => {
     const marta = { contact: 'Marta Gil', relationship: 'Mother' };
-    const plan = planRows({ ...sofia, ...elena }, { ...sofia, ...daniel }, { ...mateo, ...marta }, { ...mateo, ...daniel });
+    const plan = planRows(
+      { ...sofia, ...elena },
+      { ...sofia, ...daniel },
+      { ...mateo, ...marta },
+      { ...mateo, ...daniel },
+    );
 
     expect(plan.families).toHaveLength(2);
   });

@@ -67,5 +67,7 @@ export function getStudentKey({ externalId }: PlannedStudent): string {
 export function isContactDenied(contact: PlannedContact, students: readonly PlannedStudent[]): boolean {
   return students
     .flatMap(({ deniedContacts }) => deniedContacts)
-    .some((denied) => normalizeName(denied.name) === normalizeName(contact.name) || hasSharedIdentityKey(denied, contact));
+    .some(
+      (denied) => normalizeName(denied.name) === normalizeName(contact.name) || hasSharedIdentityKey(denied, contact),
+    );
 }

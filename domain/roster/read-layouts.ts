@@ -40,7 +40,11 @@ function readOneRoster(rows: readonly TableRow[], settings: RosterSettings): Ros
     const agents = [
       ...new Set([...agentIds.flatMap((agentId) => peopleById.get(agentId) ?? []), ...(peopleByAgentId.get(id) ?? [])]),
     ].filter((agent) => !STUDENT_ROLE_PATTERN.test(agent.role));
-    const entry = readEntry(row, mapping, agents.flatMap((agent) => readContacts(agent.row, settings)));
+    const entry = readEntry(
+      row,
+      mapping,
+      agents.flatMap((agent) => readContacts(agent.row, settings)),
+    );
     if (!STUDENT_ROLE_PATTERN.test(role)) entry.errors.push({ rowNumber, cause: 'unknownRole', value: role });
     for (const agent of agents) {
       unlinkedContacts.delete(agent);

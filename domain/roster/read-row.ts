@@ -33,7 +33,11 @@ function validateValues(rowNumber: number, names: readonly string[], ids: readon
   ];
 }
 
-function getAccess({ cells }: TableRow, { columns }: ContactMapping, isCategoryAllowed: boolean): RosterContact['access'] {
+function getAccess(
+  { cells }: TableRow,
+  { columns }: ContactMapping,
+  isCategoryAllowed: boolean,
+): RosterContact['access'] {
   const permissions = readValues(cells, columns.mayPickUp).map(parseAnswer);
   const prohibitions = readValues(cells, columns.mustNotPickUp).map(parseAnswer);
   if (permissions.includes(false) || prohibitions.includes(true)) return 'denied';
@@ -53,7 +57,8 @@ function readContact(row: TableRow, mapping: ContactMapping, settings: RosterSet
 
   const relationshipText = readText(cells, columns.relationship);
   // "Neighbor" under the header "Guardian 2 relationship" is not a guardian.
-  const isHeaderOverridden = relationshipText !== '' && isParentOrGuardian({ relationship: parseRelationship(headerRole) });
+  const isHeaderOverridden =
+    relationshipText !== '' && isParentOrGuardian({ relationship: parseRelationship(headerRole) });
   const typeText = readText(cells, columns.type) || (isHeaderOverridden ? '' : headerRole);
   const category = createContactCategory(relationshipText, typeText, settings.categoryOverrides);
   const access = getAccess(row, mapping, category.isAllowed);
@@ -62,7 +67,11 @@ function readContact(row: TableRow, mapping: ContactMapping, settings: RosterSet
   const phone = phoneText ? parsePhone(phoneText) : null;
 
   const answers = [...readValues(cells, columns.mayPickUp), ...readValues(cells, columns.mustNotPickUp)];
-  const errors = createErrors(rowNumber, 'invalidPickupAnswer', answers.filter((answer) => parseAnswer(answer) === null));
+  const errors = createErrors(
+    rowNumber,
+    'invalidPickupAnswer',
+    answers.filter((answer) => parseAnswer(answer) === null),
+  );
   // Only the contacts that the import uses are validated, so a doctor with no name leaves no student out.
   if (access === 'allowed' || access === 'denied') {
     if (!name) errors.push({ rowNumber, cause: 'missingContactName' });
@@ -89,7 +98,9 @@ function readContact(row: TableRow, mapping: ContactMapping, settings: RosterSet
 }
 
 export function readContacts(row: TableRow, settings: RosterSettings): RosterContact[] {
-  return settings.mapping.contacts.filter(({ columns }) => columns.name?.length).flatMap((mapping) => readContact(row, mapping, settings) ?? []);
+  return settings.mapping.contacts
+    .filter(({ columns }) => columns.name?.length)
+    .flatMap((mapping) => readContact(row, mapping, settings) ?? []);
 }
 
 /** A student whom the file marks as withdrawn counts as not listed. */

@@ -38,7 +38,12 @@ function locateHeader(text: string): { delimiter: string; rowIndex: number } {
     Papa.parse<string[]>(start, { delimiter, preview: HEADER_SEARCH_ROW_COUNT }).data.map((cells, rowIndex) => {
       // Distinct attributes are counted, because data cells such as "Mother" and "Father" also parse as headers.
       const attributeCount = new Set(cells.flatMap((cell) => parseHeader(cell)?.attribute ?? [])).size;
-      return { delimiter, rowIndex, score: attributeCount > 1 ? attributeCount : 0, cellCount: cells.filter(Boolean).length };
+      return {
+        delimiter,
+        rowIndex,
+        score: attributeCount > 1 ? attributeCount : 0,
+        cellCount: cells.filter(Boolean).length,
+      };
     }),
   );
   candidates.sort((first, second) => second.score - first.score || second.cellCount - first.cellCount);

@@ -4,7 +4,13 @@ import { MAX_FAMILY_MEMBER_COUNT, MAX_FAMILY_STUDENT_COUNT } from '@/domain/fami
 import type { ImportNotice } from './commands';
 import { isParentOrGuardian } from './contact-category';
 import { isSimilarName } from './name-matching';
-import { getStudentKey, isContactDenied, type PlannedContact, type PlannedFamily, type PlannedStudent } from './planned-family';
+import {
+  getStudentKey,
+  isContactDenied,
+  type PlannedContact,
+  type PlannedFamily,
+  type PlannedStudent,
+} from './planned-family';
 import {
   findCandidateFamilies,
   isFamilyProtected,
@@ -34,7 +40,11 @@ function findCurrentFamily({ externalId }: PlannedStudent, snapshot: SchoolSnaps
 }
 
 /** Renaming the stored student would hand another child to that student's family. */
-function isIdOfAnotherStudent(student: PlannedStudent, { relatives }: PlannedFamily, snapshot: SchoolSnapshot): boolean {
+function isIdOfAnotherStudent(
+  student: PlannedStudent,
+  { relatives }: PlannedFamily,
+  snapshot: SchoolSnapshot,
+): boolean {
   const knownStudent = snapshot.studentsByExternalId.get(student.externalId);
   const family = findCurrentFamily(student, snapshot);
   if (!knownStudent || !family) return false;
@@ -47,14 +57,24 @@ function isAwaitingFamily(student: PlannedStudent, snapshot: SchoolSnapshot): bo
   return !knownStudent || (knownStudent.familyId === null && !snapshot.links.has(getStudentKey(student)));
 }
 
-function findDeniedMembers(student: PlannedStudent, { relatives }: PlannedFamily, family: KnownFamily, snapshot: SchoolSnapshot): User[] {
+function findDeniedMembers(
+  student: PlannedStudent,
+  { relatives }: PlannedFamily,
+  family: KnownFamily,
+  snapshot: SchoolSnapshot,
+): User[] {
   if (student.deniedContacts.length === 0) return [];
   const matches = matchMembers([...relatives, ...student.deniedContacts], family, snapshot);
   return student.deniedContacts.flatMap((contact) => matches.get(contact) ?? []);
 }
 
 /** A student joins a stored family only when the file lists each relative whom an import put there, and denies none. */
-function selectJoiningStudents(planned: PlannedFamily, family: KnownFamily, matchedMembers: User[], snapshot: SchoolSnapshot): PlannedStudent[] {
+function selectJoiningStudents(
+  planned: PlannedFamily,
+  family: KnownFamily,
+  matchedMembers: User[],
+  snapshot: SchoolSnapshot,
+): PlannedStudent[] {
   const hasUnlistedMember = family.members.some(
     (member) => family.importedUserIds.includes(member.id) && !matchedMembers.includes(member),
   );
@@ -69,7 +89,8 @@ function selectJoiningStudents(planned: PlannedFamily, family: KnownFamily, matc
 /** A new relative could collect every student of `family`, so the file must list all of them in `planned`. */
 function getRelativeCapacity(planned: PlannedFamily, family: KnownFamily): number {
   const isEveryStudentListed = family.students.every(
-    ({ status, externalId }) => status === 'withdrawn' || planned.students.some((student) => student.externalId === externalId),
+    ({ status, externalId }) =>
+      status === 'withdrawn' || planned.students.some((student) => student.externalId === externalId),
   );
   return isEveryStudentListed ? Math.max(0, MAX_FAMILY_MEMBER_COUNT - family.memberIds.length) : 0;
 }
@@ -97,13 +118,19 @@ function reconcileMembership(planned: PlannedFamily, snapshot: SchoolSnapshot): 
   }
 
   const joiningStudents = planned.students.filter((student) => isAwaitingFamily(student, snapshot));
-  const master = eligibleRelatives.find((relative) => relative === planned.relatives[0] || isParentOrGuardian(relative));
+  const master = eligibleRelatives.find(
+    (relative) => relative === planned.relatives[0] || isParentOrGuardian(relative),
+  );
   const noFamily: Membership = { knownFamily: null, matchedMembers: new Map(), joiningStudents: [], newRelatives: [] };
   if (!master || candidateFamilies.length > 0 || joiningStudents.length === 0) return noFamily;
   return { ...noFamily, joiningStudents, newRelatives: [...new Set([master, ...eligibleRelatives])] };
 }
 
-function getOmissionCause(relative: PlannedContact, planned: PlannedFamily, snapshot: SchoolSnapshot): ImportNotice['cause'] {
+function getOmissionCause(
+  relative: PlannedContact,
+  planned: PlannedFamily,
+  snapshot: SchoolSnapshot,
+): ImportNotice['cause'] {
   if (isNameRestricted(relative.name, snapshot)) return 'restrictedName';
   return isFamilyProtected(planned, snapshot) ? 'protectedFamily' : 'familyMismatch';
 }

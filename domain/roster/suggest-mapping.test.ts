@@ -82,13 +82,19 @@ describe('suggestMapping', () => {
 
   it.each(LANGUAGES)('maps every column of the %s template', (language) => {
     const template = new TextDecoder().decode(createRosterTemplate(createI18n(language).t));
-    const row = '1,Sofía,Ruiz,4 B,F1,Elena Ruiz,Madre,elena@example.com,5550100101,,Rosa Gil,Abuela,,,yes,Daniel Ruiz,Father,,,no';
+    const row =
+      '1,Sofía,Ruiz,4 B,F1,Elena Ruiz,Madre,elena@example.com,5550100101,,Rosa Gil,Abuela,,,yes,Daniel Ruiz,Father,,,no';
 
     expect(planCsv(template + row).families).toMatchObject([
       {
         name: 'Ruiz',
-        students: [{ name: 'Sofía Ruiz', groupName: '4 B', familyExternalId: 'F1', deniedContacts: [{ name: 'Daniel Ruiz' }] }],
-        relatives: [{ relationship: 'mother', email: 'elena@example.com', phone: '5550100101' }, { relationship: 'grandmother' }],
+        students: [
+          { name: 'Sofía Ruiz', groupName: '4 B', familyExternalId: 'F1', deniedContacts: [{ name: 'Daniel Ruiz' }] },
+        ],
+        relatives: [
+          { relationship: 'mother', email: 'elena@example.com', phone: '5550100101' },
+          { relationship: 'grandmother' },
+        ],
       },
     ]);
   });

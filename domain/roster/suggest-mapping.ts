@@ -43,7 +43,8 @@ function isStudentColumn({ attribute, subject }: Column, studentColumns: Column[
   if (STUDENT_ATTRIBUTES.includes(attribute)) return true;
   if (RELATION_ATTRIBUTES.includes(attribute)) return false;
   if (subject !== null) return subject === 'student';
-  const existingIndexes = attribute === 'name' ? findIndexes(studentColumns, 'name', 'firstName') : findIndexes(studentColumns, attribute);
+  const existingIndexes =
+    attribute === 'name' ? findIndexes(studentColumns, 'name', 'firstName') : findIndexes(studentColumns, attribute);
   return !hasContact || (IDENTITY_ATTRIBUTES.includes(attribute) && existingIndexes.length === 0);
 }
 

@@ -49,7 +49,9 @@ export function useAttentionItems(records: GateRecords): AttentionItems {
 
   const getStudentName = (studentId: string): string | undefined => records.students.get(studentId)?.name;
   const validations = [...records.exitValidations.values()]
-    .filter((validation) => validation.schoolDay === schoolDay && getValidationProgress(validation, now) === 'unanswered')
+    .filter(
+      (validation) => validation.schoolDay === schoolDay && getValidationProgress(validation, now) === 'unanswered',
+    )
     .sort((first, second) => first.requestedAt - second.requestedAt);
   const studentsWithoutFamily = [...records.students.values()].filter(
     ({ status, familyId }) => status === 'enrolled' && familyId === null,

@@ -25,7 +25,13 @@ export const roster = {
   rowCount_other: '{{count, number}} rows',
   row: 'Row {{rowNumber}}',
   showAll: 'Show all {{count, number}}',
-  stats: { newStudents: 'New students', families: 'Families', toFix: 'To fix', updated: 'Updated', newRelatives: 'New relatives' },
+  stats: {
+    newStudents: 'New students',
+    families: 'Families',
+    toFix: 'To fix',
+    updated: 'Updated',
+    newRelatives: 'New relatives',
+  },
   preview: {
     families: 'Check the families',
     studentCount_one: '{{count}} student',
@@ -41,7 +47,8 @@ export const roster = {
     errors: 'Left out until fixed',
     warnings: 'Imported without this value',
     denied_one: 'The file says {{count}} contact may not pick up. If they have an account, it will be suspended.',
-    denied_other: 'The file says {{count, number}} contacts may not pick up. Any who have an account will be suspended.',
+    denied_other:
+      'The file says {{count, number}} contacts may not pick up. Any who have an account will be suspended.',
     omissions: 'Contacts who will not be added',
     submit_one: 'Import {{count}} student',
     submit_other: 'Import {{count, number}} students',
@@ -138,9 +145,11 @@ export const roster = {
     title_one: '{{count}} student is no longer listed',
     title_other: '{{count, number}} students are no longer listed',
     hint: 'Review and withdraw',
-    blocked: 'Some enrolled students were not found in this file. Fix the rows that were left out and import again to review them.',
+    blocked:
+      'Some enrolled students were not found in this file. Fix the rows that were left out and import again to review them.',
     sheetTitle: 'Withdraw students',
-    message: 'They leave the gate’s lists, and their cards, tags and boarding passes stop working. Their history stays.',
+    message:
+      'They leave the gate’s lists, and their cards, tags and boarding passes stop working. Their history stays.',
     selectAll: 'Select all',
     confirm_one: 'Withdraw {{count}} student',
     confirm_other: 'Withdraw {{count, number}} students',
@@ -159,7 +168,10 @@ export const rosterReasons: Record<RosterReason, string> = {
   rosterNoIdColumn: 'No column was found for the student ID. Name one “Student ID”, or choose it under Columns.',
   rosterNoNameColumn: 'No column was found for the student name. Name one “Student name”, or choose it under Columns.',
   rosterNoRoleColumn: 'This OneRoster file has no role column. Export users.csv from OneRoster 1.1.',
-  rosterUnassignedPickupColumn: 'It is not clear which contact the column “{{header}}” is about. Name it like “Contact 1 may pick up”, or choose it under Columns.',
-  rosterImportIncomplete: 'No one was withdrawn, because part of the roster is missing. Fix its rows and import it again.',
-  rosterStudentListed: 'One of these students is still on the roster or was added by hand. Import it again to refresh the list.',
+  rosterUnassignedPickupColumn:
+    'It is not clear which contact the column “{{header}}” is about. Name it like “Contact 1 may pick up”, or choose it under Columns.',
+  rosterImportIncomplete:
+    'No one was withdrawn, because part of the roster is missing. Fix its rows and import it again.',
+  rosterStudentListed:
+    'One of these students is still on the roster or was added by hand. Import it again to refresh the list.',
 };

@@ -25,7 +25,13 @@ export const roster: typeof en.roster = {
   rowCount_other: '{{count}} filas',
   row: 'Fila {{rowNumber}}',
   showAll: 'Ver todo ({{count}})',
-  stats: { newStudents: 'Nuevos', families: 'Familias', toFix: 'Por corregir', updated: 'Actualizados', newRelatives: 'Familiares nuevos' },
+  stats: {
+    newStudents: 'Nuevos',
+    families: 'Familias',
+    toFix: 'Por corregir',
+    updated: 'Actualizados',
+    newRelatives: 'Familiares nuevos',
+  },
   preview: {
     families: 'Revisar las familias',
     studentCount_one: '{{count}} alumno',
@@ -92,14 +98,16 @@ export const roster: typeof en.roster = {
     missingStudentName: 'El alumno no tiene nombre',
     missingContactName: 'Un contacto no tiene nombre',
     valueTooLong: '“{{value}}…” es demasiado largo',
-    roundedId: 'La hoja de cálculo abrevió una clave como {{value}}. Da formato de texto a esa columna y exporta de nuevo.',
+    roundedId:
+      'La hoja de cálculo abrevió una clave como {{value}}. Da formato de texto a esa columna y exporta de nuevo.',
     invalidEmail: '“{{value}}” no es un correo electrónico',
     invalidPhone: '“{{value}}” no es un teléfono de 7 a 15 dígitos',
     invalidPickupAnswer: '“{{value}}” no indica si puede recoger. Escribe sí o no.',
     unknownRole: 'El rol “{{value}}” no es student, parent, guardian, relative ni un rol del personal',
     studentIdConflict: 'La matrícula {{value}} es de otro alumno en la fila {{otherRowNumber}}',
     contactIdConflict: 'La clave de contacto {{value}} es de otra persona en la fila {{otherRowNumber}}',
-    valueConflict: '“{{value}}” no coincide con el grupo o la clave de familia del alumno en la fila {{otherRowNumber}}',
+    valueConflict:
+      '“{{value}}” no coincide con el grupo o la clave de familia del alumno en la fila {{otherRowNumber}}',
     familyTooLarge: 'La familia tendría más de 20 alumnos o contactos. Revisa las columnas de claves.',
   },
   omissions: {
@@ -138,9 +146,11 @@ export const roster: typeof en.roster = {
     title_one: '{{count}} alumno ya no está en la lista',
     title_other: '{{count}} alumnos ya no están en la lista',
     hint: 'Revisar y dar de baja',
-    blocked: 'Algunos alumnos inscritos no aparecen en este archivo. Corrige las filas omitidas e importa de nuevo para revisarlos.',
+    blocked:
+      'Algunos alumnos inscritos no aparecen en este archivo. Corrige las filas omitidas e importa de nuevo para revisarlos.',
     sheetTitle: 'Dar de baja alumnos',
-    message: 'Salen de las listas de la puerta, y sus credenciales, tags y pases dejan de funcionar. Su historial se conserva.',
+    message:
+      'Salen de las listas de la puerta, y sus credenciales, tags y pases dejan de funcionar. Su historial se conserva.',
     selectAll: 'Seleccionar todos',
     confirm_one: 'Dar de baja a {{count}} alumno',
     confirm_other: 'Dar de baja a {{count}} alumnos',
@@ -154,12 +164,17 @@ export const rosterReasons: typeof en.rosterReasons = {
   rosterTooManyRows: 'Este archivo tiene más de 50,000 filas. Exporta una escuela a la vez.',
   rosterNotUtf8Csv:
     'Es un libro de cálculo o un archivo que no es texto UTF-8. En Excel, elige Archivo > Guardar como > CSV UTF-8. En Google Sheets o Numbers, expórtalo como CSV.',
-  rosterEmpty: 'Este archivo no tiene alumnos. Necesita una fila con los nombres de las columnas y una fila por alumno.',
-  rosterUnbalancedQuote: 'La fila {{rowNumber}} tiene unas comillas (") fuera de lugar. Quítalas y guarda el archivo de nuevo.',
+  rosterEmpty:
+    'Este archivo no tiene alumnos. Necesita una fila con los nombres de las columnas y una fila por alumno.',
+  rosterUnbalancedQuote:
+    'La fila {{rowNumber}} tiene unas comillas (") fuera de lugar. Quítalas y guarda el archivo de nuevo.',
   rosterNoIdColumn: 'No se encontró la columna de la matrícula. Nombra una “Matrícula” o elígela en Columnas.',
   rosterNoNameColumn: 'No se encontró la columna del nombre. Nombra una “Nombre del alumno” o elígela en Columnas.',
   rosterNoRoleColumn: 'Este archivo de OneRoster no tiene la columna role. Exporta users.csv de OneRoster 1.1.',
-  rosterUnassignedPickupColumn: 'No queda claro a qué contacto se refiere la columna “{{header}}”. Nómbrala como “Contacto 1 puede recoger” o elígela en Columnas.',
-  rosterImportIncomplete: 'No se dio de baja a nadie porque falta parte de la lista. Corrige sus filas e impórtala de nuevo.',
-  rosterStudentListed: 'Uno de estos alumnos sigue en la lista o se agregó a mano. Impórtala de nuevo para actualizarla.',
+  rosterUnassignedPickupColumn:
+    'No queda claro a qué contacto se refiere la columna “{{header}}”. Nómbrala como “Contacto 1 puede recoger” o elígela en Columnas.',
+  rosterImportIncomplete:
+    'No se dio de baja a nadie porque falta parte de la lista. Corrige sus filas e impórtala de nuevo.',
+  rosterStudentListed:
+    'Uno de estos alumnos sigue en la lista o se agregó a mano. Impórtala de nuevo para actualizarla.',
 };

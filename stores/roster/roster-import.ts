@@ -30,7 +30,10 @@ export function createRosterImport(
 ): RosterImport {
   const importId = generateUuid();
   // A batch keeps its requestId, so a retry after a lost response returns the original counts.
-  const pendingRequests = createImportBatches(importId, plan, comparison).map((batch) => ({ batch, requestId: generateUuid() }));
+  const pendingRequests = createImportBatches(importId, plan, comparison).map((batch) => ({
+    batch,
+    requestId: generateUuid(),
+  }));
   const store = createStore<RosterImportState>(() => ({
     status: 'stopped',
     importedStudentCount: 0,

@@ -12,7 +12,9 @@ interface PlanOptions {
 
 export function tryPlanCsv(csv: string, { knownStudents, ...settings }: PlanOptions = {}): Result<RosterPlan> {
   const table = readRosterTable(new TextEncoder().encode(csv));
-  return table.isAccepted ? planRoster(table.output, { ...suggestSettings(table.output), ...settings }, knownStudents) : table;
+  return table.isAccepted
+    ? planRoster(table.output, { ...suggestSettings(table.output), ...settings }, knownStudents)
+    : table;
 }
 
 export function planCsv(csv: string, options?: PlanOptions): RosterPlan {
@@ -22,7 +24,11 @@ export function planCsv(csv: string, options?: PlanOptions): RosterPlan {
 }
 
 /** Builds the import as the screen does. The caller sends its batches. */
-export function prepareRosterImport(client: Parameters<typeof createRosterImport>[0], csv: string, knownStudents: Student[] = []) {
+export function prepareRosterImport(
+  client: Parameters<typeof createRosterImport>[0],
+  csv: string,
+  knownStudents: Student[] = [],
+) {
   const plan = planCsv(csv, { knownStudents });
   return createRosterImport(client, plan, compareRoster(plan, knownStudents));
 }
@@ -66,7 +72,10 @@ export const ROSTER_CELLS = {
 
 /** Does not quote the cells, so that a test can write a malformed row. */
 export function buildRosterCsv(rows: readonly RosterCells[]): string {
-  const formatRow = (row: Record<string, string | undefined>): string => Object.keys(HEADERS).map((field) => row[field] ?? '').join(',');
+  const formatRow = (row: Record<string, string | undefined>): string =>
+    Object.keys(HEADERS)
+      .map((field) => row[field] ?? '')
+      .join(',');
   return [HEADERS, ...rows].map(formatRow).join('\n');
 }
 

@@ -18,5 +18,7 @@ export default function RosterScreen(): ReactNode {
 
   if (rosterImport) return <ImportProgress rosterImport={rosterImport} />;
   if (!picker.file) return <RosterStart picker={picker} />;
-  return <RosterPreview key={picker.file.id} file={picker.file} onChangeFile={picker.pickFile} onImport={startImport} />;
+  return (
+    <RosterPreview key={picker.file.id} file={picker.file} onChangeFile={picker.pickFile} onImport={startImport} />
+  );
 }

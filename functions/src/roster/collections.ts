@@ -5,7 +5,10 @@ import { DAY_MS } from '@/domain/time/duration';
 import { computeSha256 } from '@/functions/src/codes/generate-code';
 
 /** Maps a key from a roster to the users or families that it named. It outlives a deleted account, so the key is hashed. */
-export const rosterLinksCollection = defineCollection('rosterLinks', z.object({ id: idSchema, recordIds: z.array(idSchema) }));
+export const rosterLinksCollection = defineCollection(
+  'rosterLinks',
+  z.object({ id: idSchema, recordIds: z.array(idSchema) }),
+);
 
 export function getLinkId(schoolId: string, key: string): string {
   return computeSha256(`${schoolId}:${key}`);
@@ -20,7 +23,12 @@ export const rosterFamiliesCollection = defineCollection(
 /** One committed batch. A withdrawal is checked against all batches of its import. */
 export const rosterBatchesCollection = defineCollection(
   'rosterBatches',
-  z.object({ id: idSchema, batchCount: z.number(), listedStudentIds: z.array(idSchema), hasUnidentifiedRow: z.boolean() }),
+  z.object({
+    id: idSchema,
+    batchCount: z.number(),
+    listedStudentIds: z.array(idSchema),
+    hasUnidentifiedRow: z.boolean(),
+  }),
   { retentionMs: DAY_MS },
 );
 

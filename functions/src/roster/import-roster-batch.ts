@@ -13,7 +13,10 @@ import { loadSchoolSnapshot } from './load-school-snapshot';
 import { type ImportContext, type RosterLink, writeFamilyChanges } from './write-family-changes';
 
 /** Returns the id of every group by `getGroupKey`. */
-async function createMissingGroups(store: DocumentStore, students: readonly PlannedStudent[]): Promise<Map<string, string>> {
+async function createMissingGroups(
+  store: DocumentStore,
+  students: readonly PlannedStudent[],
+): Promise<Map<string, string>> {
   const groups = await store.query(groupsCollection, {});
   const groupIdsByKey = new Map(groups.map(({ id, name }) => [getGroupKey(name), id]));
   for (const { groupName } of students) {
@@ -42,8 +45,13 @@ export const importRosterBatch: CommandHandler<'importRosterBatch'> = async (con
   const importContext = { ...context, snapshot, groupIdsByKey };
 
   const families = batch.families.map((family) => ({ name: family.name, changes: reconcileFamily(family, snapshot) }));
-  const outcomes = await Promise.all(families.map(({ name, changes }) => writeFamilyChanges(importContext, name, changes)));
-  writeLinks(importContext, outcomes.flatMap(({ links }) => links));
+  const outcomes = await Promise.all(
+    families.map(({ name, changes }) => writeFamilyChanges(importContext, name, changes)),
+  );
+  writeLinks(
+    importContext,
+    outcomes.flatMap(({ links }) => links),
+  );
   for (const member of new Set(families.flatMap(({ changes }) => changes.membersToSuspend)))
     await revokeUserAccess(context, member, 'suspended');
 

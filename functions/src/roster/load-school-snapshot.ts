@@ -21,7 +21,9 @@ async function queryByValues<T extends StoredDocument>(
   values: readonly string[],
 ): Promise<T[]> {
   const batches = splitIntoBatches([...new Set(values)], MAX_IN_VALUE_COUNT);
-  return (await Promise.all(batches.map((batch) => reader.query(collection, { where: [[field, 'in', batch]] })))).flat();
+  return (
+    await Promise.all(batches.map((batch) => reader.query(collection, { where: [[field, 'in', batch]] })))
+  ).flat();
 }
 
 async function loadLinks({ store, school }: SchoolContext, keys: readonly string[]): Promise<Map<string, string[]>> {
@@ -60,10 +62,14 @@ async function loadKnownFamilies(reader: DocumentReader, familyIds: readonly str
 /** Adds the keys of users whom the office created by hand, who have no stored link. */
 function addUserLinks(links: Map<string, string[]>, users: readonly User[]): void {
   for (const user of users)
-    for (const key of getIdentityKeys({ ...user, externalId: null })) links.set(key, [...(links.get(key) ?? []), user.id]);
+    for (const key of getIdentityKeys({ ...user, externalId: null }))
+      links.set(key, [...(links.get(key) ?? []), user.id]);
 }
 
-export async function loadSchoolSnapshot(context: SchoolContext, families: readonly PlannedFamily[]): Promise<SchoolSnapshot> {
+export async function loadSchoolSnapshot(
+  context: SchoolContext,
+  families: readonly PlannedFamily[],
+): Promise<SchoolSnapshot> {
   const { store } = context;
   const plannedStudents = families.flatMap(({ students }) => students);
   const externalIds = plannedStudents.map(({ externalId }) => externalId);
@@ -80,7 +86,10 @@ export async function loadSchoolSnapshot(context: SchoolContext, families: reado
   addUserLinks(userLinks, namedUsers);
 
   const users = await store.getMany(usersCollection, [...userLinks.values()].flat());
-  const familyIds = [...[...students, ...users].flatMap(({ familyId }) => familyId ?? []), ...[...familyLinks.values()].flat()];
+  const familyIds = [
+    ...[...students, ...users].flatMap(({ familyId }) => familyId ?? []),
+    ...[...familyLinks.values()].flat(),
+  ];
   return {
     studentsByExternalId: new Map(students.map((student) => [student.externalId, student])),
     families: indexById(await loadKnownFamilies(store, familyIds)),

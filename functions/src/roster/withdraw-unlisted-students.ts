@@ -4,7 +4,10 @@ import { acceptCommand, type CommandHandler } from '@/functions/src/commands/han
 import { withdrawStudentRecord } from '@/functions/src/school/withdraw-student-record';
 import { getBatchId, rosterBatchesCollection } from './collections';
 
-export const withdrawUnlistedStudents: CommandHandler<'withdrawUnlistedStudents'> = async (context, { importId, studentIds }) => {
+export const withdrawUnlistedStudents: CommandHandler<'withdrawUnlistedStudents'> = async (
+  context,
+  { importId, studentIds },
+) => {
   const { store } = context;
   const firstBatch = await store.get(rosterBatchesCollection, getBatchId(importId, 0));
   if (!firstBatch) return createRefusal('rosterImportIncomplete');

@@ -57,7 +57,11 @@ async function createMembers(
   return members;
 }
 
-function writeStudents(context: ImportContext, changes: FamilyChanges, familyId: string): Omit<FamilyOutcome, 'createdRelativeCount' | 'notices'> {
+function writeStudents(
+  context: ImportContext,
+  changes: FamilyChanges,
+  familyId: string,
+): Omit<FamilyOutcome, 'createdRelativeCount' | 'notices'> {
   const { store, snapshot, groupIdsByKey } = context;
   const results = changes.students.map((planned) => {
     const { externalId, name, groupName } = planned;
@@ -67,13 +71,20 @@ function writeStudents(context: ImportContext, changes: FamilyChanges, familyId:
       ...(groupName !== null && { groupId: groupIdsByKey.get(getGroupKey(groupName)) ?? null }),
       ...(changes.joiningStudents.includes(planned) && { familyId }),
     };
-    const student = knownStudent ? { ...knownStudent, ...fields, name } : createStudent(context, { ...fields, externalId, name });
+    const student = knownStudent
+      ? { ...knownStudent, ...fields, name }
+      : createStudent(context, { ...fields, externalId, name });
     const isUpdated = knownStudent !== undefined && !isDeepStrictEqual(student, knownStudent);
     if (isUpdated) store.set(studentsCollection, student);
 
     const recordId = student.familyId;
     const keys = [getStudentKey(planned), ...(recordId === familyId ? getFamilyKeys(planned) : [])];
-    return { id: student.id, isCreated: !knownStudent, isUpdated, links: recordId === null ? [] : keys.map((key) => ({ key, recordId })) };
+    return {
+      id: student.id,
+      isCreated: !knownStudent,
+      isUpdated,
+      links: recordId === null ? [] : keys.map((key) => ({ key, recordId })),
+    };
   });
   return {
     studentIds: results.map(({ id }) => id),
@@ -84,7 +95,11 @@ function writeStudents(context: ImportContext, changes: FamilyChanges, familyId:
 }
 
 /** Writes only the records that differ, so that repeating an import sends nothing to the gates. */
-export async function writeFamilyChanges(context: ImportContext, familyName: string, changes: FamilyChanges): Promise<FamilyOutcome> {
+export async function writeFamilyChanges(
+  context: ImportContext,
+  familyName: string,
+  changes: FamilyChanges,
+): Promise<FamilyOutcome> {
   const { knownFamily, matchedMembers, notices } = changes;
   const familyId = knownFamily?.id ?? generateId();
   for (const member of matchedMembers) updateContactData(context, member);
@@ -97,6 +112,13 @@ export async function writeFamilyChanges(context: ImportContext, familyName: str
     context.store.set(rosterFamiliesCollection, { id: familyId, importedUserIds });
 
   const outcome = writeStudents(context, changes, familyId);
-  const memberLinks = members.flatMap(([contact, user]) => getIdentityKeys(contact).map((key) => ({ key, recordId: user.id })));
-  return { ...outcome, createdRelativeCount: createdMembers.length, notices, links: [...outcome.links, ...memberLinks] };
+  const memberLinks = members.flatMap(([contact, user]) =>
+    getIdentityKeys(contact).map((key) => ({ key, recordId: user.id })),
+  );
+  return {
+    ...outcome,
+    createdRelativeCount: createdMembers.length,
+    notices,
+    links: [...outcome.links, ...memberLinks],
+  };
 }

@@ -7,13 +7,25 @@ import { MAX_BATCH_STUDENT_COUNT } from '@/domain/roster/commands';
 import { groupsCollection } from '@/domain/school/group';
 import { studentsCollection } from '@/domain/school/student';
 import { signInAs } from '@/tests/support/test-client';
-import { buildRosterCsv, generateRosterCsv, planCsv, prepareRosterImport, ROSTER_CELLS } from '@/tests/support/test-roster';
+import {
+  buildRosterCsv,
+  generateRosterCsv,
+  planCsv,
+  prepareRosterImport,
+  ROSTER_CELLS,
+} from '@/tests/support/test-roster';
 import { createTestFamily, createTestUser, readDocuments, updateDocument } from '@/tests/support/test-school';
 import { createRosterSchool } from './roster-school';
 
 const { sofia, mateo, elena, daniel } = ROSTER_CELLS;
-const SOFIA_ROWS = [{ ...sofia, ...elena }, { ...sofia, ...daniel }];
-const MATEO_ROWS = [{ ...mateo, ...elena }, { ...mateo, ...daniel }];
+const SOFIA_ROWS = [
+  { ...sofia, ...elena },
+  { ...sofia, ...daniel },
+];
+const MATEO_ROWS = [
+  { ...mateo, ...elena },
+  { ...mateo, ...daniel },
+];
 
 let school: Awaited<ReturnType<typeof createRosterSchool>>;
 
@@ -27,12 +39,20 @@ describe('a first import', () => {
 
     const [master, relative] = [await school.readUser('Elena Ruiz'), await school.readUser('Daniel Ruiz')];
     expect(await readDocuments(school, familiesCollection)).toEqual([
-      { id: (await school.readStudent(mateo)).familyId, name: 'Ruiz', masterUserId: master.id, memberIds: [master.id, relative.id] },
+      {
+        id: (await school.readStudent(mateo)).familyId,
+        name: 'Ruiz',
+        masterUserId: master.id,
+        memberIds: [master.id, relative.id],
+      },
     ]);
   });
 
   it('creates one group for two spellings', async () => {
-    await school.importRows([{ ...sofia, group: '4 B' }, { ...mateo, group: '4-b' }]);
+    await school.importRows([
+      { ...sofia, group: '4 B' },
+      { ...mateo, group: '4-b' },
+    ]);
 
     expect(await readDocuments(school, groupsCollection)).toMatchObject([{ name: '4 B' }]);
   });
@@ -40,7 +60,13 @@ describe('a first import', () => {
   it('omits a denied contact whom the client sends as a relative', async () => {
     const [family] = planCsv(buildRosterCsv(SOFIA_ROWS)).families;
     family.students[0].deniedContacts = [family.relatives[1]];
-    const batch = { importId: randomUUID(), batchIndex: 0, batchCount: 1, skippedStudentIds: [], hasUnidentifiedRow: false };
+    const batch = {
+      importId: randomUUID(),
+      batchIndex: 0,
+      batchCount: 1,
+      skippedStudentIds: [],
+      hasUnidentifiedRow: false,
+    };
 
     await school.client.api.runCommand('importRosterBatch', { ...batch, families: [family] });
 
@@ -61,12 +87,18 @@ describe('a first import', () => {
       return createRefusal('offline');
     });
     const studentCount = MAX_BATCH_STUDENT_COUNT + 1;
-    const rosterImport = prepareRosterImport({ ...school.client, api: { runCommand } }, generateRosterCsv(studentCount));
+    const rosterImport = prepareRosterImport(
+      { ...school.client, api: { runCommand } },
+      generateRosterCsv(studentCount),
+    );
     await rosterImport.sendRemainingBatches();
 
     await rosterImport.sendRemainingBatches();
 
-    expect(rosterImport.getState()).toMatchObject({ status: 'completed', summary: { createdStudentCount: studentCount } });
+    expect(rosterImport.getState()).toMatchObject({
+      status: 'completed',
+      summary: { createdStudentCount: studentCount },
+    });
     expect(await readDocuments(school, studentsCollection)).toHaveLength(studentCount);
   });
 });
@@ -95,9 +127,14 @@ describe('a second import', () => {
   });
 
   it('keeps the master when the primary contact changes', async () => {
-    await school.importRows([{ ...sofia, ...daniel, type: 'Primary' }, { ...sofia, ...elena }]);
+    await school.importRows([
+      { ...sofia, ...daniel, type: 'Primary' },
+      { ...sofia, ...elena },
+    ]);
 
-    expect(await readDocuments(school, familiesCollection)).toMatchObject([{ masterUserId: (await school.readUser('Elena Ruiz')).id }]);
+    expect(await readDocuments(school, familiesCollection)).toMatchObject([
+      { masterUserId: (await school.readUser('Elena Ruiz')).id },
+    ]);
   });
 
   it.each([
@@ -142,9 +179,15 @@ describe('a second import', () => {
   });
 
   it("does not give a student's record to another child with the same id", async () => {
-    const { summary } = await school.importRows([{ ...sofia, student: 'Noah Kim', contact: 'Hana Kim', relationship: 'Mother' }]);
+    const { summary } = await school.importRows([
+      { ...sofia, student: 'Noah Kim', contact: 'Hana Kim', relationship: 'Mother' },
+    ]);
 
-    expect(summary).toMatchObject({ updatedStudentCount: 0, createdRelativeCount: 0, notices: [{ cause: 'studentIdInUse' }] });
+    expect(summary).toMatchObject({
+      updatedStudentCount: 0,
+      createdRelativeCount: 0,
+      notices: [{ cause: 'studentIdInUse' }],
+    });
   });
 
   it('does not return a student to the family that the office took them out of', async () => {
@@ -173,7 +216,10 @@ describe('a second import', () => {
 
 describe('ownership', () => {
   it.each(['staff', 'master'] as const)('refuses the role %s', async (role) => {
-    const rosterImport = prepareRosterImport(await signInAs(await createTestUser(school, { role })), buildRosterCsv(SOFIA_ROWS));
+    const rosterImport = prepareRosterImport(
+      await signInAs(await createTestUser(school, { role })),
+      buildRosterCsv(SOFIA_ROWS),
+    );
 
     await rosterImport.sendRemainingBatches();
 
@@ -183,7 +229,12 @@ describe('ownership', () => {
   it('does not change another school that uses the same ids', async () => {
     await school.importRows(SOFIA_ROWS);
 
-    await (await createRosterSchool()).importRows([{ ...sofia, ...elena }, { ...sofia, ...daniel, mayPickUp: 'no' }]);
+    await (
+      await createRosterSchool()
+    ).importRows([
+      { ...sofia, ...elena },
+      { ...sofia, ...daniel, mayPickUp: 'no' },
+    ]);
 
     expect(await school.listCollectors(sofia)).toEqual(['Daniel Ruiz', 'Elena Ruiz']);
   });

@@ -5,7 +5,10 @@ import { createTestStudent, saveDocument, updateDocument } from '@/tests/support
 import { createRosterSchool } from './roster-school';
 
 const { sofia, mateo, elena, daniel } = ROSTER_CELLS;
-const ROWS = [{ ...sofia, ...elena }, { ...sofia, ...daniel }];
+const ROWS = [
+  { ...sofia, ...elena },
+  { ...sofia, ...daniel },
+];
 const CHANGED_DANIEL = { ...daniel, contactId: 'C9', contact: 'Dan Ruiz', phone: '5550100999' };
 
 let school: Awaited<ReturnType<typeof createRosterSchool>>;
@@ -30,7 +33,10 @@ describe.each([
   });
 
   it('is not restored when their id, name and phone all changed', async () => {
-    await school.importRows([{ ...sofia, ...elena }, { ...sofia, ...CHANGED_DANIEL }]);
+    await school.importRows([
+      { ...sofia, ...elena },
+      { ...sofia, ...CHANGED_DANIEL },
+    ]);
 
     expect(await school.listCollectors(sofia)).toEqual(['Elena Ruiz']);
   });
@@ -47,7 +53,10 @@ describe('a person who is restricted by name', () => {
     await school.importRows([{ ...sofia, ...elena }]);
     await restrictName((await school.readStudent(sofia)).id, 'Daniel Ruiz');
 
-    await school.importRows([{ ...sofia, ...elena }, { ...sofia, ...CHANGED_DANIEL }]);
+    await school.importRows([
+      { ...sofia, ...elena },
+      { ...sofia, ...CHANGED_DANIEL },
+    ]);
 
     expect(await school.listCollectors(sofia)).toEqual(['Elena Ruiz']);
   });
@@ -55,7 +64,10 @@ describe('a person who is restricted by name', () => {
   it('is not added when the protected student has no roster id', async () => {
     await restrictName((await createTestStudent(school, { externalId: null })).id, 'DANIEL RUIZ GARCÍA');
 
-    await school.importRows([{ ...sofia, ...daniel, type: 'Primary' }, { ...sofia, ...elena }]);
+    await school.importRows([
+      { ...sofia, ...daniel, type: 'Primary' },
+      { ...sofia, ...elena },
+    ]);
 
     expect(await school.listCollectors(sofia)).toEqual(['Elena Ruiz']);
   });
@@ -68,7 +80,10 @@ describe('"may pick up: no" in a later file', () => {
   ])('suspends a %s', async (_, denied, allowed) => {
     await school.importRows(ROWS);
 
-    await school.importRows([{ ...sofia, ...allowed }, { ...sofia, ...denied, mayPickUp: 'no' }]);
+    await school.importRows([
+      { ...sofia, ...allowed },
+      { ...sofia, ...denied, mayPickUp: 'no' },
+    ]);
 
     expect(await school.listCollectors(sofia)).toEqual([allowed.contact]);
   });
@@ -76,7 +91,10 @@ describe('"may pick up: no" in a later file', () => {
   it('keeps a new sibling out of the family of the denied relative', async () => {
     await school.importRows(ROWS);
 
-    await school.importRows([{ ...mateo, ...elena }, { ...mateo, ...daniel, mayPickUp: 'no' }]);
+    await school.importRows([
+      { ...mateo, ...elena },
+      { ...mateo, ...daniel, mayPickUp: 'no' },
+    ]);
 
     expect(await school.listCollectors(mateo)).toEqual([]);
   });

@@ -10,7 +10,11 @@ export async function createRosterSchool() {
   const client = await signInAs(await createTestUser(school, { role: 'admin' }));
 
   async function importRows(rows: RosterCells[]) {
-    const rosterImport = prepareRosterImport(client, buildRosterCsv(rows), await readDocuments(school, studentsCollection));
+    const rosterImport = prepareRosterImport(
+      client,
+      buildRosterCsv(rows),
+      await readDocuments(school, studentsCollection),
+    );
     await rosterImport.sendRemainingBatches();
     const { summary, refusal } = rosterImport.getState();
     expect(refusal).toBeNull();
@@ -29,7 +33,10 @@ export async function createRosterSchool() {
   async function listCollectors(student: RosterCells) {
     const { familyId } = await readStudent(student);
     const users = await readDocuments(school, usersCollection);
-    return users.filter((user) => user.status === 'active' && isFamilyMember(user, familyId)).map(({ name }) => name).sort();
+    return users
+      .filter((user) => user.status === 'active' && isFamilyMember(user, familyId))
+      .map(({ name }) => name)
+      .sort();
   }
 
   return { id: school.id, client, importRows, readStudent, readUser, listCollectors };

@@ -15,7 +15,10 @@ beforeEach(async () => {
 });
 
 async function withdrawMateo({ importId }, client = school.client) {
-  return client.api.runCommand('withdrawUnlistedStudents', { importId, studentIds: [(await school.readStudent(mateo)).id] });
+  return client.api.runCommand('withdrawUnlistedStudents', {
+    importId,
+    studentIds: [(await school.readStudent(mateo)).id],
+  });
 }
 
 describe('withdrawUnlistedStudents', () => {
@@ -34,7 +37,10 @@ describe('withdrawUnlistedStudents', () => {
   });
 
   it('refuses while a batch of the import is missing', async () => {
-    const { importId, plan, comparison } = prepareRosterImport(school.client, generateRosterCsv(MAX_BATCH_STUDENT_COUNT + 1));
+    const { importId, plan, comparison } = prepareRosterImport(
+      school.client,
+      generateRosterCsv(MAX_BATCH_STUDENT_COUNT + 1),
+    );
     await school.client.api.runCommand('importRosterBatch', createImportBatches(importId, plan, comparison)[0]);
 
     expect(await withdrawMateo({ importId })).toMatchObject({ reason: 'rosterImportIncomplete' });
@@ -43,7 +49,9 @@ describe('withdrawUnlistedStudents', () => {
   it("refuses another school's admin", async () => {
     const otherSchool = await createRosterSchool();
 
-    expect(await withdrawMateo(await otherSchool.importRows([sofia]), otherSchool.client)).toMatchObject({ reason: 'notFound' });
+    expect(await withdrawMateo(await otherSchool.importRows([sofia]), otherSchool.client)).toMatchObject({
+      reason: 'notFound',
+    });
   });
 
   it('refuses gate staff', async () => {
