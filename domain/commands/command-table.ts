@@ -13,6 +13,7 @@ import { pickupRequestsCommands } from '@/domain/pickup-requests/commands';
 import { printingCommands } from '@/domain/printing/commands';
 import { recordsCommands } from '@/domain/records/commands';
 import { restrictionsCommands } from '@/domain/restrictions/commands';
+import { rosterCommands } from '@/domain/roster/commands';
 import { schoolCommands } from '@/domain/school/commands';
 import { studentLogCommands } from '@/domain/student-log/commands';
 import { visitsCommands } from '@/domain/visits/commands';
@@ -33,6 +34,7 @@ const definitions = {
   ...printingCommands,
   ...recordsCommands,
   ...restrictionsCommands,
+  ...rosterCommands,
   ...schoolCommands,
   ...studentLogCommands,
   ...visitsCommands,

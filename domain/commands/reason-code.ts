@@ -8,6 +8,7 @@ import type { PeopleReason } from '@/domain/people/reasons';
 import type { PickupRequestsReason } from '@/domain/pickup-requests/reasons';
 import type { PrintingReason } from '@/domain/printing/reasons';
 import type { RestrictionReason } from '@/domain/restrictions/reasons';
+import type { RosterReason } from '@/domain/roster/reasons';
 import type { SchoolReason } from '@/domain/school/reasons';
 import type { VisitReason } from '@/domain/visits/reasons';
 import type { MediaReason } from '@/domain/media/media';
@@ -36,5 +37,6 @@ export type ReasonCode =
   | PickupRequestsReason
   | PrintingReason
   | RestrictionReason
+  | RosterReason
   | SchoolReason
   | VisitReason;

@@ -23,8 +23,9 @@ import {
 
 /** What the import does for one planned family. It never changes a master or moves a student between families. */
 export interface FamilyChanges {
-  /** The stored family that the file confirms. When null, `newRelatives` found a family and the first is its master. */
+  /** The stored family that the file confirms. When null, `newRelatives` form a new family and the first is its master. */
   knownFamily: KnownFamily | null;
+  newFamilyName: string;
   /** The students to create or update. */
   students: PlannedStudent[];
   /** Those of `students` who have no family and join this one. */
@@ -97,7 +98,11 @@ function getRelativeCapacity(planned: PlannedFamily, family: KnownFamily): numbe
 
 type Membership = Pick<FamilyChanges, 'knownFamily' | 'joiningStudents' | 'matchedMembers' | 'newRelatives'>;
 
-function reconcileMembership(planned: PlannedFamily, snapshot: SchoolSnapshot): Membership {
+function reconcileMembership(
+  planned: PlannedFamily,
+  snapshot: SchoolSnapshot,
+  changedFamilyIds: ReadonlySet<string>,
+): Membership {
   const candidateFamilies = findCandidateFamilies(planned, snapshot);
   const confirmedFamilies = candidateFamilies.filter((family) => isMasterListed(planned.relatives, family));
   const knownFamily = confirmedFamilies.length === 1 ? confirmedFamilies[0] : undefined;
@@ -107,6 +112,8 @@ function reconcileMembership(planned: PlannedFamily, snapshot: SchoolSnapshot): 
 
   if (knownFamily) {
     const matchedMembers = matchMembers(planned.relatives, knownFamily, snapshot);
+    if (changedFamilyIds.has(knownFamily.id))
+      return { knownFamily, matchedMembers, joiningStudents: [], newRelatives: [] };
     return {
       knownFamily,
       matchedMembers,
@@ -135,13 +142,17 @@ function getOmissionCause(
   return isFamilyProtected(planned, snapshot) ? 'protectedFamily' : 'familyMismatch';
 }
 
-export function reconcileFamily(input: PlannedFamily, snapshot: SchoolSnapshot): FamilyChanges {
+function reconcileFamily(
+  input: PlannedFamily,
+  snapshot: SchoolSnapshot,
+  changedFamilyIds: ReadonlySet<string>,
+): FamilyChanges {
   const planned = {
     ...input,
     students: input.students.filter((student) => !isIdOfAnotherStudent(student, input, snapshot)),
     relatives: input.relatives.filter((relative) => !isContactDenied(relative, input.students)),
   };
-  const membership = reconcileMembership(planned, snapshot);
+  const membership = reconcileMembership(planned, snapshot, changedFamilyIds);
   const membersToSuspend = new Set<User>();
   const notices: ImportNotice[] = [];
 
@@ -168,5 +179,22 @@ export function reconcileFamily(input: PlannedFamily, snapshot: SchoolSnapshot):
     const isImported = membership.matchedMembers.has(relative) || membership.newRelatives.includes(relative);
     if (firstStudent && !isImported) addNotice(firstStudent, getOmissionCause(relative, planned, snapshot), relative);
   }
-  return { ...membership, students: planned.students, membersToSuspend: [...membersToSuspend], notices };
+  return {
+    ...membership,
+    newFamilyName: planned.name,
+    students: planned.students,
+    membersToSuspend: [...membersToSuspend],
+    notices,
+  };
+}
+
+export function reconcileFamilies(families: readonly PlannedFamily[], snapshot: SchoolSnapshot): FamilyChanges[] {
+  // `snapshot` lacks the additions of this batch, so only one planned family may add to each stored family.
+  const changedFamilyIds = new Set<string>();
+  return families.map((family) => {
+    const changes = reconcileFamily(family, snapshot, changedFamilyIds);
+    const hasAdditions = changes.joiningStudents.length > 0 || changes.newRelatives.length > 0;
+    if (changes.knownFamily && hasAdditions) changedFamilyIds.add(changes.knownFamily.id);
+    return changes;
+  });
 }

@@ -3,6 +3,7 @@ import { authorizations, authorizationsReasons } from './authorizations';
 import { carousel } from './carousel';
 import { common, validation, commonReasons } from './common';
 import { credential } from './credential';
+import { dashboard } from './dashboard';
 import { exitValidations, exitValidationsReasons } from './exit-validations';
 import { family, familyReasons } from './family';
 import { gate, gateReasons } from './gate';
@@ -16,6 +17,7 @@ import { pickupRequests, pickupRequestsReasons } from './pickup-requests';
 import { printing, printingReasons } from './printing';
 import { records } from './records';
 import { restrictions, restrictionsReasons } from './restrictions';
+import { roster, rosterReasons } from './roster';
 import { school, schoolReasons } from './school';
 import { studentLog } from './student-log';
 import { visits, visitsReasons } from './visits';
@@ -27,6 +29,7 @@ export const en = {
   common,
   validation,
   credential,
+  dashboard,
   exitValidations,
   family,
   gate,
@@ -39,6 +42,7 @@ export const en = {
   printing,
   records,
   restrictions,
+  roster,
   school,
   studentLog,
   visits,
@@ -54,6 +58,7 @@ export const en = {
     ...pickupRequestsReasons,
     ...printingReasons,
     ...restrictionsReasons,
+    ...rosterReasons,
     ...schoolReasons,
     ...visitsReasons,
   },

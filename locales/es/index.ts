@@ -4,6 +4,7 @@ import { authorizations, authorizationsReasons } from './authorizations';
 import { carousel } from './carousel';
 import { common, validation, commonReasons } from './common';
 import { credential } from './credential';
+import { dashboard } from './dashboard';
 import { exitValidations, exitValidationsReasons } from './exit-validations';
 import { family, familyReasons } from './family';
 import { gate, gateReasons } from './gate';
@@ -17,6 +18,7 @@ import { pickupRequests, pickupRequestsReasons } from './pickup-requests';
 import { printing, printingReasons } from './printing';
 import { records } from './records';
 import { restrictions, restrictionsReasons } from './restrictions';
+import { roster, rosterReasons } from './roster';
 import { school, schoolReasons } from './school';
 import { studentLog } from './student-log';
 import { visits, visitsReasons } from './visits';
@@ -28,6 +30,7 @@ export const es: typeof en = {
   common,
   validation,
   credential,
+  dashboard,
   exitValidations,
   family,
   gate,
@@ -40,6 +43,7 @@ export const es: typeof en = {
   printing,
   records,
   restrictions,
+  roster,
   school,
   studentLog,
   visits,
@@ -55,6 +59,7 @@ export const es: typeof en = {
     ...pickupRequestsReasons,
     ...printingReasons,
     ...restrictionsReasons,
+    ...rosterReasons,
     ...schoolReasons,
     ...visitsReasons,
   },

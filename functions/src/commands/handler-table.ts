@@ -13,6 +13,7 @@ import { pickupRequestsHandlers } from '@/functions/src/pickup-requests/handlers
 import { printingHandlers } from '@/functions/src/printing/handlers';
 import { recordsHandlers } from '@/functions/src/records/handlers';
 import { restrictionsHandlers } from '@/functions/src/restrictions/handlers';
+import { rosterHandlers } from '@/functions/src/roster/handlers';
 import { schoolHandlers } from '@/functions/src/school/handlers';
 import { studentLogHandlers } from '@/functions/src/student-log/handlers';
 import { visitsHandlers } from '@/functions/src/visits/handlers';
@@ -33,6 +34,7 @@ export const HANDLERS: { [Name in CommandName]: CommandHandler<Name> } = {
   ...printingHandlers,
   ...recordsHandlers,
   ...restrictionsHandlers,
+  ...rosterHandlers,
   ...schoolHandlers,
   ...studentLogHandlers,
   ...visitsHandlers,

@@ -2,7 +2,7 @@ import { groupByKeys } from '@/domain/roster/grouping';
 import { mergeSummaries } from '@/domain/roster/import-batches';
 import { getGroupKey } from '@/domain/roster/name-matching';
 import type { PlannedStudent } from '@/domain/roster/planned-family';
-import { reconcileFamily } from '@/domain/roster/reconcile-family';
+import { reconcileFamilies } from '@/domain/roster/reconcile-family';
 import { groupsCollection } from '@/domain/school/group';
 import { generateId } from '@/functions/src/codes/generate-code';
 import { acceptCommand, type CommandHandler } from '@/functions/src/commands/handler';
@@ -44,15 +44,13 @@ export const importRosterBatch: CommandHandler<'importRosterBatch'> = async (con
   ]);
   const importContext = { ...context, snapshot, groupIdsByKey };
 
-  const families = batch.families.map((family) => ({ name: family.name, changes: reconcileFamily(family, snapshot) }));
-  const outcomes = await Promise.all(
-    families.map(({ name, changes }) => writeFamilyChanges(importContext, name, changes)),
-  );
+  const familyChanges = reconcileFamilies(batch.families, snapshot);
+  const outcomes = await Promise.all(familyChanges.map((changes) => writeFamilyChanges(importContext, changes)));
   writeLinks(
     importContext,
     outcomes.flatMap(({ links }) => links),
   );
-  for (const member of new Set(families.flatMap(({ changes }) => changes.membersToSuspend)))
+  for (const member of new Set(familyChanges.flatMap(({ membersToSuspend }) => membersToSuspend)))
     await revokeUserAccess(context, member, 'suspended');
 
   // Includes the stored students whose id the file gives to another child.

@@ -39,19 +39,19 @@ function updateContactData({ store }: ImportContext, [contact, user]: Member): v
 
 async function createMembers(
   context: ImportContext,
-  { knownFamily, newRelatives }: FamilyChanges,
-  family: { id: string; name: string },
+  { knownFamily, newFamilyName, newRelatives }: FamilyChanges,
+  familyId: string,
 ): Promise<Member[]> {
   const members = await Promise.all(
     newRelatives.map(async (contact, index): Promise<Member> => {
       const { name, relationship, email, phone } = contact;
       const role = !knownFamily && index === 0 ? 'master' : 'relative';
-      return [contact, await createUser(context, { familyId: family.id, role, name, relationship, email, phone })];
+      return [contact, await createUser(context, { familyId, role, name, relationship, email, phone })];
     }),
   );
   const userIds = members.map(([, user]) => user.id);
   if (userIds[0]) {
-    const previous = knownFamily ?? { ...family, masterUserId: userIds[0], memberIds: [] };
+    const previous = knownFamily ?? { id: familyId, name: newFamilyName, masterUserId: userIds[0], memberIds: [] };
     context.store.set(familiesCollection, { ...previous, memberIds: [...previous.memberIds, ...userIds] });
   }
   return members;
@@ -95,15 +95,11 @@ function writeStudents(
 }
 
 /** Writes only the records that differ, so that repeating an import sends nothing to the gates. */
-export async function writeFamilyChanges(
-  context: ImportContext,
-  familyName: string,
-  changes: FamilyChanges,
-): Promise<FamilyOutcome> {
+export async function writeFamilyChanges(context: ImportContext, changes: FamilyChanges): Promise<FamilyOutcome> {
   const { knownFamily, matchedMembers, notices } = changes;
   const familyId = knownFamily?.id ?? generateId();
   for (const member of matchedMembers) updateContactData(context, member);
-  const createdMembers = await createMembers(context, changes, { id: familyId, name: familyName });
+  const createdMembers = await createMembers(context, changes, familyId);
 
   const members = [...matchedMembers, ...createdMembers];
   const previousUserIds = knownFamily?.importedUserIds ?? [];

@@ -172,6 +172,17 @@ describe('a second import', () => {
     expect(await school.listCollectors(sofia)).toEqual(['Daniel Ruiz', 'Elena Ruiz']);
   });
 
+  it("does not add one student's guardian and a half-sibling to a family at once", async () => {
+    await school.importRows([
+      { ...sofia, ...daniel, type: 'Primary' },
+      { ...sofia, ...elena },
+      { ...sofia, contact: 'Rosa Gil', relationship: 'Guardian' },
+      ...MATEO_ROWS,
+    ]);
+
+    expect(await school.listCollectors(mateo)).not.toContain('Rosa Gil');
+  });
+
   it("does not merge with a family whose master's id now names another person", async () => {
     await school.importRows([{ ...mateo, ...elena, contact: 'Hana Kim' }]);
 
