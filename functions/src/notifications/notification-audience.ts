@@ -14,6 +14,7 @@ export const notificationAudienceSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('school') }),
   z.object({ type: z.literal('groups'), groupIds: z.array(idSchema), isMastersOnly: z.boolean() }),
   z.object({ type: z.literal('users'), userIds: z.array(idSchema) }),
+  z.object({ type: z.literal('groupsAndUsers'), groupIds: z.array(idSchema), userIds: z.array(idSchema) }),
 ]);
 export type NotificationAudience = z.infer<typeof notificationAudienceSchema>;
 
@@ -49,13 +50,19 @@ async function loadAudienceUsers(reader: DocumentReader, audience: NotificationA
       );
     case 'users':
       return reader.getMany(usersCollection, audience.userIds);
+    case 'groupsAndUsers': {
+      const relatives = await loadGroupRelatives(reader, audience.groupIds);
+      // getMany returns a user who is in both lists once.
+      return reader.getMany(usersCollection, [...relatives.map(({ id }) => id), ...audience.userIds]);
+    }
   }
 }
 
-/** Omits temporary accounts, and relatives whose master has not enabled their notifications. */
+/** False for a temporary account, and for a relative whose master has not enabled their notifications. */
+export function isNotifiedOfSchoolLife(user: User): boolean {
+  return hasRole(user, COMMUNITY_ROLES) && (user.role !== 'relative' || isNotifiedOfStudents(user));
+}
+
 export async function loadRecipients(reader: DocumentReader, audience: NotificationAudience): Promise<User[]> {
-  const users = await loadAudienceUsers(reader, audience);
-  return users.filter(
-    (user) => hasRole(user, COMMUNITY_ROLES) && (user.role !== 'relative' || isNotifiedOfStudents(user)),
-  );
+  return (await loadAudienceUsers(reader, audience)).filter(isNotifiedOfSchoolLife);
 }

@@ -1,0 +1,1 @@
+export type BrigadesReason = 'brigadeWeekPast' | 'brigadeWeekFull' | 'brigadeMemberInactive';

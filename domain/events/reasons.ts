@@ -1,0 +1,2 @@
+export type EventsReason =
+  'eventCancelled' | 'eventNotToday' | 'eventDatePast' | 'eventNotInvited' | 'eventAlreadyAttended';

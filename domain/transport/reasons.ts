@@ -1,0 +1,1 @@
+export type TransportReason = 'routeInUse' | 'routeStopInUse' | 'routeNameTaken' | 'routeLimitReached';
