@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RecordLoader } from '@/components/school-life/record-loader';
+import { BoardingRoster } from '@/components/transport/boarding/boarding-roster';
+import { useIdParam } from '@/hooks/school-life/use-id-param';
+import { useRouteRoster } from '@/hooks/transport/use-route-rosters';
+
+export default function BoardingRosterScreen(): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <RecordLoader title={t('home.menu.boarding')} record={useRouteRoster(useIdParam())}>
+      {({ route, riders }) => <BoardingRoster route={route} riders={riders} />}
+    </RecordLoader>
+  );
+}

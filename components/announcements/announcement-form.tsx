@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FormScreen } from '@/components/school-life/form-screen';
+import { SwitchRow } from '@/components/ui/choice-rows';
+import { FormField, FormTextField } from '@/components/ui/form-field';
+import { navigateBack } from '@/components/ui/header';
+import { Notice } from '@/components/ui/notice';
+import type { Announcement } from '@/domain/announcements/announcement';
+import { announcementFormSchema } from '@/domain/announcements/commands';
+import { useCommand } from '@/hooks/data/use-command';
+import { useSchemaForm } from '@/hooks/ui/use-schema-form';
+import { showToast } from '@/stores/toast-store';
+
+/** A null `announcement` publishes a new one. */
+export function AnnouncementForm({ announcement }: { announcement: Announcement | null }): ReactNode {
+  const { t } = useTranslation();
+  const publishCommand = useCommand('publishAnnouncement');
+  const editCommand = useCommand('editAnnouncement');
+  const { control, handleSubmit, formState } = useSchemaForm(announcementFormSchema, {
+    title: announcement?.title ?? '',
+    body: announcement?.body ?? '',
+    isNotifiedAgain: false,
+  });
+
+  const submitForm = handleSubmit(async ({ title, body, isNotifiedAgain }) => {
+    const result = announcement
+      ? await editCommand.runCommand({ announcementId: announcement.id, title, body, isNotifiedAgain })
+      : await publishCommand.runCommand({ title, body });
+    if (!result.isAccepted) return;
+    showToast(t(announcement ? 'common.saved' : 'announcements.form.published'));
+    navigateBack();
+  });
+
+  return (
+    <FormScreen
+      title={t(announcement ? 'announcements.edit' : 'announcements.add')}
+      submitLabel={t(announcement ? 'common.save' : 'announcements.form.publish')}
+      formState={formState}
+      refusal={publishCommand.refusal ?? editCommand.refusal}
+      onSubmit={submitForm}
+    >
+      <FormTextField control={control} name="title" label={t('announcements.form.title')} />
+      <FormTextField control={control} name="body" label={t('announcements.form.body')} multiline numberOfLines={8} />
+      {announcement ? (
+        <FormField control={control} name="isNotifiedAgain">
+          {({ value, onChange }) => (
+            <SwitchRow
+              icon="notifications-outline"
+              title={t('announcements.form.notifyAgain')}
+              subtitle={t('announcements.form.notifyAgainHint')}
+              isChecked={value}
+              onChange={onChange}
+            />
+          )}
+        </FormField>
+      ) : (
+        <Notice tone="link" icon="notifications-outline" message={t('announcements.form.audience')} />
+      )}
+    </FormScreen>
+  );
+}

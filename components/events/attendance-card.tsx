@@ -1,0 +1,79 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { PersonIdentity } from '@/components/gate/card/person-identity';
+import { RefusalPanel } from '@/components/gate/card/refusal-panel';
+import { type Verdict, VerdictPanel } from '@/components/gate/card/verdict-panel';
+import { Button } from '@/components/ui/button';
+import { Notice, RefusalNotice } from '@/components/ui/notice';
+import { useGateStore } from '@/contexts/stores-context';
+import { createRefusal } from '@/domain/commands/result';
+import { isInvited } from '@/domain/events/event-access';
+import { getEventAttendanceId } from '@/domain/events/event-attendance';
+import { checkScan, type Scan } from '@/domain/gate/scan-card';
+import { getSubjectProfile } from '@/domain/gate/subject';
+import { useCommand } from '@/hooks/data/use-command';
+import { useIsOnline } from '@/hooks/data/use-is-online';
+import { useAttendeeDetails } from '@/hooks/events/use-attendee-details';
+import type { AttendedEvent } from '@/hooks/events/use-event-attendance';
+import { useFormatters } from '@/hooks/time/use-formatters';
+import { showToast } from '@/stores/toast-store';
+
+/** The verdict comes from the gate directory, so it needs no connection. Registering the attendance does. */
+export function AttendanceCard({ event, attendances, scan, onClose }: AttendedEvent & { scan: Scan; onClose(): void }): ReactNode {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
+  const records = useStore(useGateStore(), (state) => state.records);
+  const isOnline = useIsOnline();
+  const getAttendeeDetails = useAttendeeDetails();
+  const { runCommand, isPending, refusal } = useCommand('registerEventAttendance');
+  const { id, name, photoUrl } = getSubjectProfile(scan.subject);
+  // Read once, because the listener can report this card's own registration before the command returns.
+  const [earlierAttendance] = useState(() => attendances.find((attendance) => attendance.id === getEventAttendanceId(event.id, id)));
+  const [isRegistered, setIsRegistered] = useState(false);
+
+  // An effect does not run after an unmount, so a late answer cannot close the next person's card.
+  useEffect(() => {
+    if (isRegistered) onClose();
+  }, [isRegistered, onClose]);
+
+  const accessReason = checkScan(records, scan);
+  if (accessReason) return <RefusalPanel refusal={createRefusal(accessReason)} onClose={onClose} />;
+
+  function getVerdict(): Verdict {
+    if (!isInvited(event, scan.subject, [...records.students.values()])) {
+      return { tone: 'danger', title: t('events.scan.notInvited'), subtitle: t('reasons.eventNotInvited') };
+    }
+    if (earlierAttendance) {
+      const subtitle = t('events.scan.registeredAt', { time: formatTime(earlierAttendance.at) });
+      return { tone: 'warning', title: t('schoolLife.alreadyRegistered'), subtitle };
+    }
+    return { tone: 'success', title: t('events.scan.allowed'), subtitle: t('gate.card.checkPhoto') };
+  }
+
+  async function registerAttendance(): Promise<void> {
+    if (!(await runCommand({ eventId: event.id, identification: scan.identification })).isAccepted) return;
+    showToast(t('events.scan.done', { name }));
+    setIsRegistered(true);
+  }
+
+  const verdict = getVerdict();
+  const isAllowed = verdict.tone === 'success';
+  const footer =
+    isAllowed && isOnline ? (
+      <>
+        <RefusalNotice refusal={refusal} />
+        <Button icon="checkmark" label={t('events.scan.register')} isLoading={isPending} onPress={registerAttendance} />
+      </>
+    ) : (
+      <Button icon="scan-outline" label={t('events.scan.next')} onPress={onClose} />
+    );
+
+  return (
+    <VerdictPanel verdict={verdict} footer={footer} onClose={onClose}>
+      <PersonIdentity name={name} photoUrl={photoUrl} details={getAttendeeDetails(scan.subject)} />
+      {isAllowed && !isOnline && <Notice tone="warning" icon="cloud-offline-outline" message={t('events.scan.offline')} />}
+    </VerdictPanel>
+  );
+}

@@ -1,0 +1,99 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+
+import { FormScreen } from '@/components/school-life/form-screen';
+import { PeopleField } from '@/components/school-life/people-field';
+import { SwitchRow } from '@/components/ui/choice-rows';
+import { DateField, TimeField } from '@/components/ui/date-time-fields';
+import { Field } from '@/components/ui/field';
+import { FormField, FormTextField } from '@/components/ui/form-field';
+import { navigateBack } from '@/components/ui/header';
+import { Notice } from '@/components/ui/notice';
+import { SectionLabel } from '@/components/ui/section-label';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { MultiSelectField } from '@/components/ui/select-field';
+import { ROLES } from '@/domain/account/user';
+import { eventFormSchema } from '@/domain/events/commands';
+import { EVENT_KINDS, type SchoolEvent } from '@/domain/events/event';
+import { sortByName } from '@/domain/text/search';
+import { useCommand } from '@/hooks/data/use-command';
+import { useGateCollection } from '@/hooks/gate/use-gate-records';
+import { useSchoolDay } from '@/hooks/time/use-school-day';
+import { useSchemaForm } from '@/hooks/ui/use-schema-form';
+import { showToast } from '@/stores/toast-store';
+
+const NEW_EVENT_VALUES: z.input<typeof eventFormSchema> = {
+  title: '',
+  kind: 'social',
+  date: '',
+  time: '',
+  location: '',
+  description: '',
+  isOpenToEveryone: true,
+  allowedGroupIds: [],
+  allowedUserIds: [],
+};
+
+/** A null `event` creates one. */
+export function EventForm({ event }: { event: SchoolEvent | null }): ReactNode {
+  const { t } = useTranslation();
+  const schoolDay = useSchoolDay();
+  const { runCommand, refusal } = useCommand('saveEvent');
+  const { control, handleSubmit, formState } = useSchemaForm(eventFormSchema, event ?? NEW_EVENT_VALUES);
+  const isOpenToEveryone = useWatch({ control, name: 'isOpenToEveryone' });
+  const kindOptions = EVENT_KINDS.map((kind) => ({ value: kind, label: t(`events.kinds.${kind}`) }));
+  const groupOptions = sortByName([...useGateCollection('groups').values()]).map(({ id, name }) => ({ value: id, label: name }));
+
+  const submitForm = handleSubmit(async (values) => {
+    if (!(await runCommand({ ...values, eventId: event?.id ?? null })).isAccepted) return;
+    showToast(t(event ? 'common.saved' : 'events.form.created'));
+    navigateBack();
+  });
+
+  return (
+    <FormScreen
+      title={t(event ? 'events.edit' : 'events.add')}
+      submitLabel={t(event ? 'common.save' : 'events.form.create')}
+      formState={formState}
+      refusal={refusal}
+      onSubmit={submitForm}
+    >
+      <FormTextField control={control} name="title" label={t('events.form.title')} />
+      <Field label={t('events.form.kind')}>
+        <FormField control={control} name="kind">
+          {({ value, onChange }) => (
+            <SegmentedControl overflow="wrap" label={t('events.form.kind')} options={kindOptions} value={value} onChange={onChange} />
+          )}
+        </FormField>
+      </Field>
+      <FormField control={control} name="date">
+        {(field) => <DateField {...field} label={t('events.form.date')} minDay={schoolDay} />}
+      </FormField>
+      <FormField control={control} name="time">
+        {(field) => <TimeField {...field} label={t('events.form.time')} />}
+      </FormField>
+      <FormTextField control={control} name="location" label={t('events.form.location')} />
+      <FormTextField control={control} name="description" label={t('events.form.description')} multiline />
+
+      <SectionLabel>{t('events.audience.label')}</SectionLabel>
+      <FormField control={control} name="isOpenToEveryone">
+        {({ value, onChange }) => (
+          <SwitchRow icon="school-outline" title={t('events.audience.everyone')} subtitle={t('events.form.everyoneHint')} isChecked={value} onChange={onChange} />
+        )}
+      </FormField>
+      {!isOpenToEveryone && (
+        <>
+          <FormField control={control} name="allowedGroupIds">
+            {(field) => <MultiSelectField {...field} label={t('events.form.groups')} hint={t('events.form.groupsHint')} options={groupOptions} />}
+          </FormField>
+          <FormField control={control} name="allowedUserIds">
+            {(field) => <PeopleField {...field} label={t('events.form.people')} roles={ROLES} savedIds={event?.allowedUserIds} />}
+          </FormField>
+        </>
+      )}
+      <Notice tone="link" message={t(event ? 'events.form.editNotice' : 'events.form.createNotice')} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,73 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useFieldArray } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { FormScreen } from '@/components/school-life/form-screen';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { TimeField } from '@/components/ui/date-time-fields';
+import { FormField, FormTextField } from '@/components/ui/form-field';
+import { navigateBack } from '@/components/ui/header';
+import { IconButton } from '@/components/ui/icon-button';
+import { SectionLabel } from '@/components/ui/section-label';
+import { Text } from '@/components/ui/text';
+import { layout } from '@/constants/layout';
+import { routeFormSchema, type RouteFormValues } from '@/domain/transport/commands';
+import { MAX_ROUTE_STOP_COUNT, type Route } from '@/domain/transport/route';
+import { useCommand } from '@/hooks/data/use-command';
+import { useSchemaForm } from '@/hooks/ui/use-schema-form';
+import { showToast } from '@/stores/toast-store';
+
+const NEW_STOP: RouteFormValues['stops'][number] = { stopId: null, name: '', time: '' };
+
+/** A null `route` creates one. */
+export function RouteForm({ route }: { route: Route | null }): ReactNode {
+  const { t } = useTranslation();
+  const { runCommand, refusal } = useCommand('saveRoute');
+  const { control, handleSubmit, formState } = useSchemaForm(routeFormSchema, {
+    name: route?.name ?? '',
+    stops: route?.stops.map(({ id, name, time }) => ({ stopId: id, name, time })) ?? [NEW_STOP],
+  });
+  const { fields, append, remove } = useFieldArray({ control, name: 'stops' });
+
+  const submitForm = handleSubmit(async (values) => {
+    const result = await runCommand({ ...values, routeId: route?.id ?? null });
+    if (!result.isAccepted) return;
+    showToast(t('transport.form.saved'));
+    if (route) navigateBack();
+    else router.replace(`/admin/routes/${result.output.routeId}`);
+  });
+
+  return (
+    <FormScreen title={t(route ? 'transport.edit' : 'transport.add')} formState={formState} refusal={refusal} onSubmit={submitForm}>
+      <FormTextField control={control} name="name" label={t('transport.form.name')} />
+      <SectionLabel>{t('transport.stops')}</SectionLabel>
+      <Text variant="caption" color="muted">
+        {t('transport.form.stopsHint')}
+      </Text>
+      {fields.map(({ id }, index) => {
+        const number = index + 1;
+        return (
+          <Card key={id}>
+            <FormTextField control={control} name={`stops.${index}.name`} label={t('transport.form.stopName', { number })} />
+            <View style={[layout.row, styles.timeRow]}>
+              <View style={layout.fill}>
+                <FormField control={control} name={`stops.${index}.time`}>
+                  {(field) => <TimeField {...field} label={t('transport.form.stopTime')} />}
+                </FormField>
+              </View>
+              {fields.length > 1 && <IconButton icon="trash-outline" label={t('transport.form.removeStop', { number })} onPress={() => remove(index)} />}
+            </View>
+          </Card>
+        );
+      })}
+      {fields.length < MAX_ROUTE_STOP_COUNT && (
+        <Button variant="secondary" icon="add" label={t('transport.form.addStop')} onPress={() => append(NEW_STOP)} />
+      )}
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({ timeRow: { alignItems: 'flex-end' } });

@@ -1,0 +1,77 @@
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useStudentDetails } from '@/components/gate/card/use-student-details';
+import { formatStop } from '@/components/transport/format-stop';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { IconButton } from '@/components/ui/icon-button';
+import { List } from '@/components/ui/list';
+import { Photo } from '@/components/ui/photo';
+import { Row } from '@/components/ui/row';
+import { Screen } from '@/components/ui/screen';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { Text } from '@/components/ui/text';
+import { useServices } from '@/contexts/services-context';
+import { createScan, type Scan } from '@/domain/gate/scan-card';
+import { BOARDING_STATES, type BoardingState, countRiders, type Rider } from '@/domain/transport/riders';
+import { findStop } from '@/domain/transport/route';
+import type { RouteRoster } from '@/hooks/transport/use-route-rosters';
+import { BoardingCard } from './boarding-card';
+import { CancelBoardingSheet } from './cancel-boarding-sheet';
+
+/** Who has boarded and who is missing. A student with no pass at hand is identified here, by their photo. */
+export function BoardingRoster({ route, riders }: RouteRoster): ReactNode {
+  const { t } = useTranslation();
+  const { clock } = useServices();
+  const getStudentDetails = useStudentDetails();
+  const [filter, setFilter] = useState<BoardingState>('missing');
+  const [scan, setScan] = useState<Scan | null>(null);
+  const [riderToCancel, setRiderToCancel] = useState<Rider | null>(null);
+
+  const counts = countRiders(riders);
+  const filterOptions = BOARDING_STATES.map((value) => ({ value, label: `${t(`transport.boarding.states.${value}`)} ${counts[value]}` }));
+  const emptyKey = riders.length === 0 ? 'noRiders' : filter;
+
+  function renderRider(rider: Rider): ReactNode {
+    const { student, boardingPass, status, boardingState } = rider;
+    const openCard = (): void => setScan(createScan({ type: 'student', student, boardingPass }, { method: 'photo' }, clock.getTime()));
+    const cancelButton = boardingState === 'boarded' && (
+      <IconButton icon="arrow-undo-outline" label={t('transport.boarding.cancel.open', { name: student.name })} onPress={() => setRiderToCancel(rider)} />
+    );
+
+    return (
+      <Row
+        testID="rider"
+        leading={<Photo name={student.name} url={student.photoUrl} size={56} />}
+        title={student.name}
+        subtitle={getStudentDetails(rider)}
+        actions={cancelButton}
+        onPress={status.state === 'released' ? undefined : openCard}
+      >
+        <Text variant="caption" color="secondary">
+          {formatStop(findStop(route, boardingPass.stopId))}
+        </Text>
+      </Row>
+    );
+  }
+
+  return (
+    <Screen
+      title={route.name}
+      footer={<Button icon="scan-outline" label={t('transport.boarding.scan')} onPress={() => router.push(`/boarding/${route.id}/scan`)} />}
+      isScrollable={false}
+    >
+      <SegmentedControl label={t('transport.assign.students')} options={filterOptions} value={filter} onChange={setFilter} />
+      <List
+        items={riders.filter(({ boardingState }) => boardingState === filter)}
+        getKey={({ student }) => student.id}
+        renderItem={renderRider}
+        emptyState={<EmptyState icon="bus-outline" title={t(`transport.boarding.empty.${emptyKey}.title`)} message={t(`transport.boarding.empty.${emptyKey}.message`)} />}
+      />
+      {scan && <BoardingCard route={route} scan={scan} onClose={() => setScan(null)} />}
+      {riderToCancel && <CancelBoardingSheet rider={riderToCancel} onClose={() => setRiderToCancel(null)} />}
+    </Screen>
+  );
+}
