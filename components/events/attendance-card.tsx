@@ -15,7 +15,7 @@ import { checkScan, type Scan } from '@/domain/gate/scan-card';
 import { getSubjectProfile } from '@/domain/gate/subject';
 import { useCommand } from '@/hooks/data/use-command';
 import { useIsOnline } from '@/hooks/data/use-is-online';
-import { useAttendeeDetails } from '@/hooks/events/use-attendee-details';
+import { useSubjectDetails } from '@/hooks/gate/use-subject-details';
 import type { AttendedEvent } from '@/hooks/events/use-event-attendance';
 import { useFormatters } from '@/hooks/time/use-formatters';
 import { showToast } from '@/stores/toast-store';
@@ -26,7 +26,7 @@ export function AttendanceCard({ event, attendances, scan, onClose }: AttendedEv
   const { formatTime } = useFormatters();
   const records = useStore(useGateStore(), (state) => state.records);
   const isOnline = useIsOnline();
-  const getAttendeeDetails = useAttendeeDetails();
+  const getSubjectDetails = useSubjectDetails();
   const { runCommand, isPending, refusal } = useCommand('registerEventAttendance');
   const { id, name, photoUrl } = getSubjectProfile(scan.subject);
   // Read once, because the listener can report this card's own registration before the command returns.
@@ -72,7 +72,7 @@ export function AttendanceCard({ event, attendances, scan, onClose }: AttendedEv
 
   return (
     <VerdictPanel verdict={verdict} footer={footer} onClose={onClose}>
-      <PersonIdentity name={name} photoUrl={photoUrl} details={getAttendeeDetails(scan.subject)} />
+      <PersonIdentity name={name} photoUrl={photoUrl} details={getSubjectDetails(scan.subject)} />
       {isAllowed && !isOnline && <Notice tone="warning" icon="cloud-offline-outline" message={t('events.scan.offline')} />}
     </VerdictPanel>
   );

@@ -13,7 +13,7 @@ import { SearchField } from '@/components/ui/text-field';
 import { findById } from '@/domain/directory/directory';
 import type { EventAttendance } from '@/domain/events/event-attendance';
 import { getSubjectProfile, type Subject } from '@/domain/gate/subject';
-import { useAttendeeDetails } from '@/hooks/events/use-attendee-details';
+import { useSubjectDetails } from '@/hooks/gate/use-subject-details';
 import { useGateCollection } from '@/hooks/gate/use-gate-records';
 import { useFormatters } from '@/hooks/time/use-formatters';
 import { useSearch } from '@/hooks/ui/use-search';
@@ -45,7 +45,7 @@ function useAttendees(attendances: readonly EventAttendance[]): Attendee[] {
 function AttendeeRow({ attendee: { subject, at } }: { attendee: Attendee }): ReactNode {
   const { t } = useTranslation();
   const { name, photoUrl } = getSubjectProfile(subject);
-  const getAttendeeDetails = useAttendeeDetails();
+  const getSubjectDetails = useSubjectDetails();
   const { formatTime } = useFormatters();
 
   return (
@@ -53,7 +53,7 @@ function AttendeeRow({ attendee: { subject, at } }: { attendee: Attendee }): Rea
       testID="attendee"
       leading={<Photo name={name} url={photoUrl} />}
       title={name || t('events.attendees.deletedAccount')}
-      subtitle={getAttendeeDetails(subject)}
+      subtitle={getSubjectDetails(subject)}
       trailing={<StatusChip label={formatTime(at)} tone="success" />}
     />
   );

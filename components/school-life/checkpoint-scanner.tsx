@@ -1,13 +1,19 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { RefusalPanel } from '@/components/gate/card/refusal-panel';
+import { FindByNameSheet } from '@/components/gate/find-by-name-sheet';
 import { ManualCodeField } from '@/components/gate/manual-code-field';
 import { NfcReadSheet } from '@/components/gate/nfc/nfc-read-sheet';
 import { QrScanner } from '@/components/gate/qr-scanner';
 import { ScannerLayout } from '@/components/gate/scanner-layout';
-import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
+import { layout } from '@/constants/layout';
+import { SPACING } from '@/constants/theme';
+import type { Proof } from '@/domain/gate/operation';
 import type { Scan } from '@/domain/gate/scan-card';
+import type { Subject } from '@/domain/gate/subject';
 import { useNfcAvailability } from '@/hooks/gate/use-nfc-availability';
 import { useScanner } from '@/hooks/gate/use-scanner';
 
@@ -22,14 +28,22 @@ interface CheckpointScannerProps {
 /** The gate's scanner with another result card, for the door of an event or a bus. */
 export function CheckpointScanner({ title, hint, summary, renderCard }: CheckpointScannerProps): ReactNode {
   const { t } = useTranslation();
-  const { state, presentProof, resetScanner } = useScanner();
+  const { state, presentProof, presentSubject, resetScanner } = useScanner();
   const hasNfc = useNfcAvailability() !== 'unsupported';
-  const [isReadingTag, setIsReadingTag] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'nfc' | 'findByName' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
 
-  function presentTag(tagId: string): void {
-    setIsReadingTag(false);
-    void presentProof({ method: 'nfc', tagId });
+  function handleProof(proof: Proof): void {
+    closeSheet();
+    void presentProof(proof);
   }
+
+  function handleSubject(subject: Subject): void {
+    closeSheet();
+    presentSubject(subject);
+  }
+
+  const manualCodeField = <ManualCodeField onCode={(code) => handleProof({ method: 'manual', code })} />;
 
   return (
     <ScannerLayout
@@ -37,17 +51,23 @@ export function CheckpointScanner({ title, hint, summary, renderCard }: Checkpoi
         <QrScanner
           title={title}
           hint={state.status === 'resolving' ? t('gate.hints.resolving') : hint}
-          isPaused={isReadingTag || state.status !== 'idle'}
-          onCode={(qrToken) => presentProof({ method: 'qr', qrToken })}
+          isPaused={openSheet !== null || state.status !== 'idle'}
+          onCode={(qrToken) => handleProof({ method: 'qr', qrToken })}
         />
       }
     >
       {summary}
-      <ManualCodeField onCode={(code) => presentProof({ method: 'manual', code })} />
-      {hasNfc && <Button variant="secondary" icon="radio-outline" label={t('gate.nfc.readTag')} onPress={() => setIsReadingTag(true)} />}
-      {isReadingTag && <NfcReadSheet onTag={presentTag} onClose={() => setIsReadingTag(false)} />}
+      <View style={[layout.row, styles.controls]}>
+        <View style={layout.fill}>{manualCodeField}</View>
+        {hasNfc && <IconButton icon="radio-outline" label={t('gate.nfc.readTag')} onPress={() => setOpenSheet('nfc')} />}
+        <IconButton icon="search" label={t('gate.findByName.title')} onPress={() => setOpenSheet('findByName')} />
+      </View>
+      {openSheet === 'nfc' && <NfcReadSheet fallback={manualCodeField} onTag={(tagId) => handleProof({ method: 'nfc', tagId })} onClose={closeSheet} />}
+      {openSheet === 'findByName' && <FindByNameSheet onConfirm={handleSubject} onClose={closeSheet} />}
       {state.status === 'refused' && <RefusalPanel refusal={state.refusal} onClose={resetScanner} />}
       {state.status === 'identified' && renderCard(state.scan, resetScanner)}
     </ScannerLayout>
   );
 }
+
+const styles = StyleSheet.create({ controls: { gap: SPACING.tight } });

@@ -12,13 +12,12 @@ import { layout } from '@/constants/layout';
 import { useAccount } from '@/contexts/account-context';
 import { formatCode } from '@/domain/codes/code';
 import type { Student } from '@/domain/school/student';
-import { getSchoolDay } from '@/domain/time/school-time';
 import type { BoardingPass } from '@/domain/transport/boarding-pass';
 import { findStop, type Route } from '@/domain/transport/route';
 import { useIsPassExpired } from '@/hooks/transport/use-is-pass-expired';
 import { useContainerWidth } from '@/hooks/ui/use-container-width';
-import { formatCalendarDate } from '@/utils/format';
-import { formatStop } from './format-stop';
+import { formatPassValidity } from '@/utils/transport/boarding-passes';
+import { formatStop } from '@/utils/transport/format-stop';
 
 const MAX_QR_SIZE = 240;
 
@@ -26,7 +25,7 @@ export function BoardingPassCard({ student, boardingPass, route }: { student: St
   const { t, i18n } = useTranslation();
   const { width, onLayout } = useContainerWidth();
   const isExpired = useIsPassExpired(boardingPass);
-  const lastDay = getSchoolDay(boardingPass.validTo, useAccount().school.timeZone);
+  const { timeZone } = useAccount().school;
 
   return (
     <View onLayout={onLayout}>
@@ -46,7 +45,7 @@ export function BoardingPassCard({ student, boardingPass, route }: { student: St
             <View>
               <CodeText code={formatCode(boardingPass.code)} />
               <Text variant="caption" color="secondary" isCentered>
-                {t('transport.pass.validUntil', { date: formatCalendarDate(lastDay, t('common.datePattern'), i18n.language) })}
+                {formatPassValidity(boardingPass, timeZone, i18n)}
               </Text>
             </View>
           </>

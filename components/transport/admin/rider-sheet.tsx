@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmCommandSheet } from '@/components/school-life/confirm-command-sheet';
-import { formatStop } from '@/components/transport/format-stop';
+import { formatStop } from '@/utils/transport/format-stop';
 import { PrintPassesButton } from '@/components/transport/print-passes-button';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/row';

@@ -2,7 +2,7 @@ import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormScreen } from '@/components/school-life/form-screen';
-import { formatStop } from '@/components/transport/format-stop';
+import { formatStop } from '@/utils/transport/format-stop';
 import { FormField } from '@/components/ui/form-field';
 import { navigateBack } from '@/components/ui/header';
 import { Notice } from '@/components/ui/notice';

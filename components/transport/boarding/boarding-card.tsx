@@ -7,7 +7,7 @@ import { useStudentDetails } from '@/components/gate/card/use-student-details';
 import { type Verdict, VerdictPanel } from '@/components/gate/card/verdict-panel';
 import { GateActionNotice } from '@/components/gate/gate-action-notice';
 import { RestrictionAlert } from '@/components/gate/restriction-alert';
-import { formatStop } from '@/components/transport/format-stop';
+import { formatStop } from '@/utils/transport/format-stop';
 import { Button } from '@/components/ui/button';
 import { Notice, RefusalNotice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
@@ -28,7 +28,7 @@ function useBoardingVerdict(refusal: Refusal | null): Verdict {
   const { t } = useTranslation();
   if (!refusal) return { tone: 'success', title: t('transport.boarding.mayBoard'), subtitle: t('gate.card.checkPhoto') };
 
-  const subtitle = t('transport.boarding.keepAtSchool');
+  const subtitle = t('transport.boarding.doNotBoard');
   if (refusal.reason === 'wrongRoute') return { tone: 'danger', title: t('transport.boarding.wrongRoute'), subtitle };
   if (refusal.reason === 'tokenExpired') return { tone: 'danger', title: t('transport.rider.expired'), subtitle };
   return { tone: 'danger', title: t('transport.boarding.mayNotBoard'), subtitle };

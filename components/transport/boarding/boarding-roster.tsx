@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useStudentDetails } from '@/components/gate/card/use-student-details';
-import { formatStop } from '@/components/transport/format-stop';
+import { formatStop } from '@/utils/transport/format-stop';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';

@@ -1,0 +1,6 @@
+export const schoolLife = {
+  missing: 'No longer available',
+  goBack: 'Go back',
+  editNamed: 'Edit {{name}}',
+  alreadyRegistered: 'Already registered',
+};
