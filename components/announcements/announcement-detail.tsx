@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ConfirmCommandSheet } from '@/components/school-life/confirm-command-sheet';
+import { ConfirmCommandButton } from '@/components/school/confirm-command';
 import { HeroCard, HeroDetail } from '@/components/school-life/hero-card';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -16,21 +16,11 @@ import { useFormatters } from '@/hooks/time/use-formatters';
 
 function AdminActions({ announcement: { id, title } }: { announcement: Announcement }): ReactNode {
   const { t } = useTranslation();
-  const [isWithdrawing, setIsWithdrawing] = useState(false);
 
   return (
     <>
       <Button icon="create-outline" label={t('announcements.edit')} onPress={() => router.push(`/admin/announcements/${id}`)} />
-      <Button variant="danger" label={t('announcements.withdrawAction')} onPress={() => setIsWithdrawing(true)} />
-      {isWithdrawing && (
-        <ConfirmCommandSheet
-          commandName="withdrawAnnouncement"
-          input={{ announcementId: id }}
-          text={t('announcements.withdraw', { returnObjects: true, title })}
-          onAccepted={navigateBack}
-          onClose={() => setIsWithdrawing(false)}
-        />
-      )}
+      <ConfirmCommandButton command="withdrawAnnouncement" input={{ announcementId: id }} text={t('announcements.withdraw', { returnObjects: true, title })} onAccepted={navigateBack} />
     </>
   );
 }

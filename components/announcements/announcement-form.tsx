@@ -8,29 +8,21 @@ import { navigateBack } from '@/components/ui/header';
 import { Notice } from '@/components/ui/notice';
 import type { Announcement } from '@/domain/announcements/announcement';
 import { announcementFormSchema } from '@/domain/announcements/commands';
-import { useCommand } from '@/hooks/data/use-command';
+import { useSaveCommand } from '@/hooks/school/use-save-command';
 import { useSchemaForm } from '@/hooks/ui/use-schema-form';
-import { showToast } from '@/stores/toast-store';
 
 /** A null `announcement` publishes a new one. */
 export function AnnouncementForm({ announcement }: { announcement: Announcement | null }): ReactNode {
   const { t } = useTranslation();
-  const publishCommand = useCommand('publishAnnouncement');
-  const editCommand = useCommand('editAnnouncement');
+  const publishCommand = useSaveCommand('publishAnnouncement', navigateBack, t('announcements.form.published'));
+  const editCommand = useSaveCommand('editAnnouncement', navigateBack);
   const { control, handleSubmit, formState } = useSchemaForm(announcementFormSchema, {
     title: announcement?.title ?? '',
     body: announcement?.body ?? '',
     isNotifiedAgain: false,
   });
 
-  const submitForm = handleSubmit(async ({ title, body, isNotifiedAgain }) => {
-    const result = announcement
-      ? await editCommand.runCommand({ announcementId: announcement.id, title, body, isNotifiedAgain })
-      : await publishCommand.runCommand({ title, body });
-    if (!result.isAccepted) return;
-    showToast(t(announcement ? 'common.saved' : 'announcements.form.published'));
-    navigateBack();
-  });
+  const submitForm = handleSubmit((values) => announcement ? editCommand.runCommand({ ...values, announcementId: announcement.id }) : publishCommand.runCommand(values));
 
   return (
     <FormScreen

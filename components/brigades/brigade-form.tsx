@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DeleteRecordButton } from '@/components/school-life/delete-record-button';
+import { ConfirmCommandButton } from '@/components/school/confirm-command';
 import { FormScreen } from '@/components/school-life/form-screen';
 import { PeopleField } from '@/components/school-life/people-field';
 import { FormField, FormTextField } from '@/components/ui/form-field';
@@ -13,9 +13,8 @@ import { brigadeFormSchema } from '@/domain/brigades/commands';
 import { addWeeks } from '@/domain/brigades/iso-week';
 import { useCurrentWeek } from '@/hooks/brigades/use-brigades';
 import { useWeekText } from '@/hooks/brigades/use-week-text';
-import { useCommand } from '@/hooks/data/use-command';
+import { useSaveCommand } from '@/hooks/school/use-save-command';
 import { useSchemaForm } from '@/hooks/ui/use-schema-form';
-import { showToast } from '@/stores/toast-store';
 
 const SELECTABLE_WEEK_COUNT = 53;
 
@@ -24,7 +23,7 @@ export function BrigadeForm({ brigade, initialWeek }: { brigade: Brigade | null;
   const { t } = useTranslation();
   const currentWeek = useCurrentWeek();
   const getWeekText = useWeekText();
-  const { runCommand, refusal } = useCommand('saveBrigade');
+  const { runCommand, refusal } = useSaveCommand('saveBrigade', navigateBack, t('brigades.form.saved'));
   const { control, handleSubmit, formState } = useSchemaForm(
     brigadeFormSchema,
     brigade ?? { week: initialWeek, task: '', instructions: '', userIds: [] },
@@ -36,18 +35,14 @@ export function BrigadeForm({ brigade, initialWeek }: { brigade: Brigade | null;
     return { value: week, label: dateRange, description: name };
   });
 
-  const submitForm = handleSubmit(async (values) => {
-    if (!(await runCommand({ ...values, brigadeId: brigade?.id ?? null })).isAccepted) return;
-    showToast(t('brigades.form.saved', { dateRange: getWeekText(values.week).dateRange }));
-    navigateBack();
-  });
+  const submitForm = handleSubmit((values) => runCommand({ ...values, brigadeId: brigade?.id ?? null }));
 
   const deleteButton = brigade && (
-    <DeleteRecordButton commandName="deleteBrigade" input={{ brigadeId: brigade.id }} text={t('brigades.delete', { returnObjects: true, task: brigade.task })} />
+    <ConfirmCommandButton command="deleteBrigade" input={{ brigadeId: brigade.id }} text={t('brigades.delete', { returnObjects: true, task: brigade.task })} onAccepted={navigateBack} />
   );
 
   return (
-    <FormScreen title={t(brigade ? 'brigades.edit' : 'brigades.add')} action={deleteButton} formState={formState} refusal={refusal} onSubmit={submitForm}>
+    <FormScreen title={t(brigade ? 'brigades.edit' : 'brigades.add')} formState={formState} refusal={refusal} onSubmit={submitForm}>
       <FormTextField control={control} name="task" label={t('brigades.form.task')} hint={t('brigades.form.taskHint')} />
       <FormField control={control} name="week">
         {(field) => <SelectField {...field} label={t('brigades.form.week')} options={weekOptions} />}
@@ -58,6 +53,7 @@ export function BrigadeForm({ brigade, initialWeek }: { brigade: Brigade | null;
         )}
       </FormField>
       <FormTextField control={control} name="instructions" label={t('brigades.form.instructions')} multiline />
+{deleteButton}
     </FormScreen>
   );
 }

@@ -4,19 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { ReasonSheet } from '@/components/ui/reason-sheet';
 import type { SchoolEvent } from '@/domain/events/event';
-import { useCommand } from '@/hooks/data/use-command';
-import { showToast } from '@/stores/toast-store';
+import { useSaveCommand } from '@/hooks/school/use-save-command';
 
 export function CancelEventButton({ event }: { event: SchoolEvent }): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const { runCommand, isPending, refusal } = useCommand('cancelSchoolEvent');
-
-  async function cancelEvent(reason: string): Promise<void> {
-    if (!(await runCommand({ eventId: event.id, reason })).isAccepted) return;
-    showToast(t('events.cancel.done'));
-    setIsOpen(false);
-  }
+  const { runCommand, isPending, refusal } = useSaveCommand('cancelSchoolEvent', () => setIsOpen(false), t('events.cancel.done'));
 
   return (
     <>
@@ -29,7 +22,7 @@ export function CancelEventButton({ event }: { event: SchoolEvent }): ReactNode 
           confirmLabel={t('events.cancel.confirm')}
           isPending={isPending}
           refusal={refusal}
-          onConfirm={cancelEvent}
+          onConfirm={(reason) => runCommand({ eventId: event.id, reason })}
           onClose={() => setIsOpen(false)}
         />
       )}

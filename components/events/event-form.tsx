@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
+import { useGroupOptions } from '@/components/school/use-record-options';
 import { FormScreen } from '@/components/school-life/form-screen';
 import { PeopleField } from '@/components/school-life/people-field';
 import { SwitchRow } from '@/components/ui/choice-rows';
@@ -17,12 +18,9 @@ import { MultiSelectField } from '@/components/ui/select-field';
 import { ROLES } from '@/domain/account/user';
 import { eventFormSchema } from '@/domain/events/commands';
 import { EVENT_KINDS, type SchoolEvent } from '@/domain/events/event';
-import { sortByName } from '@/domain/text/search';
-import { useCommand } from '@/hooks/data/use-command';
-import { useGateCollection } from '@/hooks/gate/use-gate-records';
+import { useSaveCommand } from '@/hooks/school/use-save-command';
 import { useSchoolDay } from '@/hooks/time/use-school-day';
 import { useSchemaForm } from '@/hooks/ui/use-schema-form';
-import { showToast } from '@/stores/toast-store';
 
 const NEW_EVENT_VALUES: z.input<typeof eventFormSchema> = {
   title: '',
@@ -40,17 +38,13 @@ const NEW_EVENT_VALUES: z.input<typeof eventFormSchema> = {
 export function EventForm({ event }: { event: SchoolEvent | null }): ReactNode {
   const { t } = useTranslation();
   const schoolDay = useSchoolDay();
-  const { runCommand, refusal } = useCommand('saveEvent');
+  const { runCommand, refusal } = useSaveCommand('saveEvent', navigateBack, t(event ? 'common.saved' : 'events.form.created'));
   const { control, handleSubmit, formState } = useSchemaForm(eventFormSchema, event ?? NEW_EVENT_VALUES);
   const isOpenToEveryone = useWatch({ control, name: 'isOpenToEveryone' });
   const kindOptions = EVENT_KINDS.map((kind) => ({ value: kind, label: t(`events.kinds.${kind}`) }));
-  const groupOptions = sortByName([...useGateCollection('groups').values()]).map(({ id, name }) => ({ value: id, label: name }));
+  const groupOptions = useGroupOptions();
 
-  const submitForm = handleSubmit(async (values) => {
-    if (!(await runCommand({ ...values, eventId: event?.id ?? null })).isAccepted) return;
-    showToast(t(event ? 'common.saved' : 'events.form.created'));
-    navigateBack();
-  });
+  const submitForm = handleSubmit((values) => runCommand({ ...values, eventId: event?.id ?? null }));
 
   return (
     <FormScreen

@@ -1,14 +1,12 @@
 import { type ReactNode, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { FieldProps } from '@/components/ui/field';
 import { LoadableView } from '@/components/ui/loadable-view';
 import { MultiSelectField } from '@/components/ui/select-field';
-import { hasRole, type Role } from '@/domain/account/user';
-import { findById } from '@/domain/directory/directory';
+import { hasRole, type Role, type User } from '@/domain/account/user';
 import { sortByName } from '@/domain/text/search';
 import { useDirectoryStatus, useGateCollection } from '@/hooks/gate/use-gate-records';
-import { joinDetails } from '@/utils/format';
+import { useSubjectDetails } from '@/hooks/gate/use-subject-details';
 
 interface PeopleFieldProps extends FieldProps {
   roles: readonly Role[];
@@ -20,24 +18,16 @@ interface PeopleFieldProps extends FieldProps {
 
 /** Selects active users from the gate directory. */
 export function PeopleField({ roles, savedIds, ...field }: PeopleFieldProps): ReactNode {
-  const { t } = useTranslation();
   const users = useGateCollection('users');
-  const families = useGateCollection('families');
   const directoryStatus = useDirectoryStatus();
+  const getSubjectDetails = useSubjectDetails();
 
-  const options = useMemo(() => {
-    const people = [...users.values()].filter(
-      (user) => (user.status === 'active' && hasRole(user, roles)) || (user.status !== 'deleted' && savedIds?.includes(user.id)),
-    );
-    return sortByName(people).map(({ id, name, role, relationship, familyId }) => {
-      const family = findById(families, familyId);
-      const description = joinDetails(
-        relationship ? t(`common.relationships.${relationship}`) : t(`common.roles.${role}`),
-        family && t('common.familyName', { name: family.name }),
-      );
-      return { value: id, label: name, description };
-    });
-  }, [users, families, roles, savedIds, t]);
+  const people = useMemo(() => {
+    const isEligible = (user: User): boolean => user.status === 'active' && hasRole(user, roles);
+    const isSaved = (user: User): boolean => user.status !== 'deleted' && savedIds?.includes(user.id) === true;
+    return sortByName([...users.values()].filter((user) => isEligible(user) || isSaved(user)));
+  }, [users, roles, savedIds]);
+  const options = people.map((user) => ({ value: user.id, label: user.name, description: getSubjectDetails({ type: 'user', user }) }));
 
   return (
     <LoadableView loadable={directoryStatus} skeletonRowCount={1}>

@@ -15,11 +15,10 @@ export const announcements = {
     publish: 'Publish',
     published: 'Announcement published',
   },
-  withdrawAction: 'Withdraw',
   withdraw: {
     title: 'Withdraw this announcement?',
     message: '“{{title}}” and its notifications are deleted for everyone. Some people may have read it already.',
-    confirm: 'Withdraw announcement',
+    action: 'Withdraw announcement',
     done: 'Announcement withdrawn',
   },
 };

@@ -30,12 +30,12 @@ export const brigades = {
     people: 'People',
     peopleHint: 'The whole school sees their names',
     instructions: 'Instructions (optional)',
-    saved: 'Brigade saved for {{dateRange}}',
+    saved: 'Brigade saved',
   },
   delete: {
     title: 'Delete this brigade?',
     message: '“{{task}}” is removed from its week, and its members are told.',
-    confirm: 'Delete brigade',
+    action: 'Delete brigade',
     done: 'Brigade deleted',
   },
 };

@@ -24,7 +24,7 @@ export const help = {
   delete: {
     title: 'Remove this video?',
     message: '“{{title}}” disappears from Help for everyone.',
-    confirm: 'Remove video',
+    action: 'Remove video',
     done: 'Video removed',
   },
 };

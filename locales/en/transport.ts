@@ -42,7 +42,7 @@ export const transport = {
   delete: {
     title: 'Delete this route?',
     message: '“{{name}}” and its stops are deleted. It must have no students.',
-    confirm: 'Delete route',
+    action: 'Delete route',
     done: 'Route deleted',
   },
   assign: {
@@ -52,8 +52,7 @@ export const transport = {
     studentsHint: 'A student who has another stop or route is moved to this one',
     notice: 'These students can then go home on this bus with no further approval. Their families are notified.',
     confirm: 'Assign to this stop',
-    done_one: '{{count}} student assigned',
-    done_other: '{{count}} students assigned',
+    done: 'Stop assigned',
   },
   rider: {
     changeStop: 'Change stop',
@@ -65,13 +64,13 @@ export const transport = {
   reissueBoardingPass: {
     title: 'Reissue this pass?',
     message: 'Every printed copy of the pass of {{name}} stops working. The family gets a new one that lasts a year.',
-    confirm: 'Reissue pass',
+    action: 'Reissue pass',
     done: 'Pass reissued',
   },
   removeBoardingPass: {
     title: 'Remove from the route?',
     message: '{{name}} can no longer board, and their pass stops working. The family is told.',
-    confirm: 'Remove student',
+    action: 'Remove student',
     done: '{{name}} was removed from the route',
   },
   boarding: {

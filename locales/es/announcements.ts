@@ -17,11 +17,10 @@ export const announcements: typeof en.announcements = {
     publish: 'Publicar',
     published: 'Aviso publicado',
   },
-  withdrawAction: 'Retirar',
   withdraw: {
     title: '¿Retirar este aviso?',
     message: '“{{title}}” y sus notificaciones se borran para todos. Puede que algunas personas ya lo hayan leído.',
-    confirm: 'Retirar aviso',
+    action: 'Retirar aviso',
     done: 'Aviso retirado',
   },
 };

@@ -30,12 +30,12 @@ export const brigades: typeof en.brigades = {
     people: 'Personas',
     peopleHint: 'Toda la escuela ve sus nombres',
     instructions: 'Indicaciones (opcional)',
-    saved: 'Brigada guardada: {{dateRange}}',
+    saved: 'Brigada guardada',
   },
   delete: {
     title: '¿Eliminar esta brigada?',
     message: '“{{task}}” se quita de su semana y se avisa a sus integrantes.',
-    confirm: 'Eliminar brigada',
+    action: 'Eliminar brigada',
     done: 'Brigada eliminada',
   },
 };

@@ -4,8 +4,8 @@ export const guides: typeof en.guides = {
   pickup: {
     title: 'Recoge a tus alumnos',
     steps: [
-      'Al llegar a la escuela, toca “«Request pickup»” en Inicio.',
-      'Elige a quién recoges y toca “«I’m here»”.',
+      'Al llegar a la escuela, toca “Solicitar entrega” en Inicio.',
+      'Elige a quién recoges y toca “Ya llegué”.',
       'El personal revisa tu foto. Después, Inicio te dice a qué isla ir.',
       'Si no tienes señal, muestra tu credencial en la puerta.',
     ],
@@ -13,25 +13,25 @@ export const guides: typeof en.guides = {
   authorization: {
     title: 'Autoriza a alguien por una vez',
     steps: [
-      'Abre Familia y toca “«Temporary authorization»”.',
+      'Abre Familia y toca “Autorización temporal”.',
       'Elige a los alumnos, agrega el nombre y la foto de la persona e indica la vigencia.',
-      'Toca “«Create code»” y compártelo. La persona muestra el QR o dice el código, sin app.',
-      'Si cambian los planes, ábrelo en Códigos y toca “«Revoke code»”.',
+      'Toca “Crear código” y compártelo. La persona muestra el QR o dice el código, sin app.',
+      'Si cambian los planes, ábrelo en Códigos y toca “Revocar código”.',
     ],
   },
   invitation: {
     title: 'Agrega a un familiar',
     steps: [
-      'Abre Familia, toca “«Invite»” y envíale la clave. Sirve una vez, durante 24 horas.',
+      'Abre Familia, toca “Invitar” y envíale la clave. Sirve una vez, durante 24 horas.',
       'Tu familiar abre Bellgate, toca “«I have an invitation key»” y agrega su foto.',
-      'Revisa su foto en Familia y toca “«Confirm»”. Hasta entonces no puede recoger a nadie.',
+      'Revisa su foto en Familia y toca “Confirmar”. Hasta entonces no puede recoger a nadie.',
     ],
   },
   exitValidation: {
     title: 'Responde una solicitud de salida',
     steps: [
       'Si tu alumno necesita tu permiso para salir sin un adulto, la puerta te envía una notificación.',
-      'Ábrela y toca “«Approve this exit»” o “«Deny»”. El permiso vale para una salida ese día.',
+      'Ábrela y toca “Aprobar esta salida” o “Rechazar”. El permiso vale para una salida ese día.',
       'Tu alumno se queda en la escuela hasta que respondas. También pueden llamarte.',
     ],
   },
@@ -39,13 +39,13 @@ export const guides: typeof en.guides = {
     title: 'Acepta o firma un documento',
     steps: [
       'Abre Documentos, elige uno pendiente y léelo.',
-      'Toca “«Send me the code»” y escribe los 6 dígitos que llegan a tus notificaciones.',
-      'Firma con el dedo si te lo pide y acepta. Se guarda en «Attended».',
+      'Toca “Enviarme el código” y escribe los 6 dígitos que llegan a tus notificaciones.',
+      'Firma con el dedo si te lo pide y acepta. Se guarda en Atendidos.',
     ],
   },
   justification: {
     title: 'Justifica una falta',
-    steps: ['Abre Asistencia y elige el aviso.', 'Agrega una foto o un PDF de hasta 10 MB.', 'Toca “«Send justification»”.'],
+    steps: ['Abre Asistencia y elige el aviso.', 'Agrega una foto o un PDF de hasta 10 MB.', 'Toca “Enviar justificante”.'],
   },
   busPass: {
     title: 'Usa el transporte escolar',
@@ -83,16 +83,16 @@ export const guides: typeof en.guides = {
   handover: {
     title: 'Entrega a un alumno',
     steps: [
-      'En Escanear, lee el QR o el NFC del adulto, escribe su código o toca “«Find by name»”.',
+      'En Escanear, lee el QR o el NFC del adulto, escribe su código o toca “Buscar por nombre”.',
       'Compara la foto con la persona. Ámbar indica que no es familiar. En rojo, no entregues a nadie.',
-      'Toca “«Add to carousel»”, o “«Exit»” si los alumnos ya están contigo.',
-      'En Carrusel, toca “«Deliver»” cuando el alumno llegue con el adulto.',
+      'Toca “Agregar al carrusel”, o “Salida” si los alumnos ya están contigo.',
+      'En Carrusel, toca “Entregar” cuando el alumno llegue con el adulto.',
     ],
   },
   loneExit: {
     title: 'Un alumno sale sin un adulto',
     steps: [
-      'Busca al alumno en Alumnos y toca “«Exit»”.',
+      'Busca al alumno en Alumnos y toca “Salida”.',
       'Si necesita validación, se le pregunta a la familia. Mantén al alumno contigo.',
       'Registra la salida cuando la aprueben. Si no responden, llama a la familia.',
     ],
@@ -101,7 +101,7 @@ export const guides: typeof en.guides = {
     title: 'Trabaja sin señal',
     steps: [
       'Sigue escaneando. Las entradas, las entregas a familiares y el abordaje funcionan sin conexión.',
-      'Las personas ajenas a la familia, las salidas con validación y “«Add to carousel»” requieren conexión.',
+      'Las personas ajenas a la familia, las salidas con validación y “Agregar al carrusel” requieren conexión.',
       'Los registros se envían al volver la señal. Abre Sincronizar para ver si se rechazó alguno.',
     ],
   },
@@ -124,19 +124,19 @@ export const guides: typeof en.guides = {
   viewer: {
     title: 'Lee el visor',
     steps: [
-      'Toca “«Open the viewer»” en Inicio. Cada isla muestra a sus alumnos en orden.',
+      'Toca “Abrir el visor” en Inicio. Cada isla muestra a sus alumnos en orden.',
       'Un aviso ámbar te alerta cuando recoge alguien que no es de la familia.',
-      'Si “«Live»” cambia a “«Reconnecting»”, el orden puede estar desactualizado. Pregunta en la puerta.',
+      'Si “En vivo” cambia a “Reconectando”, el orden puede estar desactualizado. Pregunta en la puerta.',
     ],
   },
   flag: {
     title: 'Reporta una entrega sospechosa',
-    steps: ['Toca al alumno en el visor.', 'Elige un motivo y toca “«Flag for the gate»”.', 'El personal debe revisar tu alerta antes de entregar al alumno.'],
+    steps: ['Toca al alumno en el visor.', 'Elige un motivo y toca “Avisar a la puerta”.', 'El personal debe revisar tu alerta antes de entregar al alumno.'],
   },
   temporaryAccess: {
     title: 'Entra y sal del plantel',
     steps: [
-      'Toca “«Open my credential»” en Inicio y muéstrala en la puerta.',
+      'Toca “Abrir mi credencial” en Inicio y muéstrala en la puerta.',
       'Muéstrala de nuevo al salir, para que la escuela sepa quién está en el plantel.',
       'Inicio indica cuándo termina tu acceso. La escuela puede extenderlo.',
     ],

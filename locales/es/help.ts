@@ -24,7 +24,7 @@ export const help: typeof en.help = {
   delete: {
     title: '¿Quitar este video?',
     message: '“{{title}}” desaparece de Ayuda para todos.',
-    confirm: 'Quitar video',
+    action: 'Quitar video',
     done: 'Se quitó el video',
   },
 };

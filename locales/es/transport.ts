@@ -42,7 +42,7 @@ export const transport: typeof en.transport = {
   delete: {
     title: '¿Eliminar esta ruta?',
     message: 'Se eliminan “{{name}}” y sus paradas. No debe tener alumnos.',
-    confirm: 'Eliminar ruta',
+    action: 'Eliminar ruta',
     done: 'Ruta eliminada',
   },
   assign: {
@@ -52,8 +52,7 @@ export const transport: typeof en.transport = {
     studentsHint: 'Si un alumno tiene otra parada o ruta, se cambia a esta',
     notice: 'Estos alumnos podrán irse en este autobús sin otra autorización. Se notifica a sus familias.',
     confirm: 'Asignar a esta parada',
-    done_one: '{{count}} alumno asignado',
-    done_other: '{{count}} alumnos asignados',
+    done: 'Parada asignada',
   },
   rider: {
     changeStop: 'Cambiar de parada',
@@ -65,13 +64,13 @@ export const transport: typeof en.transport = {
   reissueBoardingPass: {
     title: '¿Reponer este pase?',
     message: 'Las copias impresas del pase de {{name}} dejan de servir. La familia recibe uno nuevo que dura un año.',
-    confirm: 'Reponer pase',
+    action: 'Reponer pase',
     done: 'Pase repuesto',
   },
   removeBoardingPass: {
     title: '¿Quitar de la ruta?',
     message: '{{name}} ya no podrá abordar y su pase deja de servir. Se avisa a la familia.',
-    confirm: 'Quitar alumno',
+    action: 'Quitar alumno',
     done: 'Se quitó a {{name}} de la ruta',
   },
   boarding: {

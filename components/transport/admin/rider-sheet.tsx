@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmCommandSheet } from '@/components/school-life/confirm-command-sheet';
+import { ConfirmCommandSheet } from '@/components/school/confirm-command';
 import { formatStop } from '@/utils/transport/format-stop';
 import { PrintPassesButton } from '@/components/transport/print-passes-button';
 import { Button } from '@/components/ui/button';
@@ -26,7 +26,7 @@ export function RiderSheet({ route, rider, onClose }: { route: Route; rider: Rid
   if (commandName) {
     return (
       <ConfirmCommandSheet
-        commandName={commandName}
+        command={commandName}
         input={{ studentId: student.id }}
         text={t(`transport.${commandName}`, { returnObjects: true, name: student.name })}
         onClose={() => setCommandName(null)}

@@ -3,7 +3,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DeleteRecordButton } from '@/components/school-life/delete-record-button';
 import { PrintPassesButton } from '@/components/transport/print-passes-button';
 import { Button } from '@/components/ui/button';
 import { StatusChip } from '@/components/ui/chip';
@@ -81,7 +80,6 @@ export function RouteDetail({ route, riders }: RouteRoster): ReactNode {
   return (
     <Screen
       title={route.name}
-      action={<DeleteRecordButton commandName="deleteRoute" input={{ routeId: route.id }} text={t('transport.delete', { returnObjects: true, name: route.name })} />}
       footer={<Button icon="person-add-outline" label={t('transport.assign.title')} onPress={() => router.push(`/admin/routes/${route.id}/assign`)} />}
       isScrollable={false}
     >

@@ -4,6 +4,7 @@ import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ConfirmCommandButton } from '@/components/school/confirm-command';
 import { FormScreen } from '@/components/school-life/form-screen';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -16,29 +17,22 @@ import { Text } from '@/components/ui/text';
 import { layout } from '@/constants/layout';
 import { routeFormSchema, type RouteFormValues } from '@/domain/transport/commands';
 import { MAX_ROUTE_STOP_COUNT, type Route } from '@/domain/transport/route';
-import { useCommand } from '@/hooks/data/use-command';
+import { useSaveCommand } from '@/hooks/school/use-save-command';
 import { useSchemaForm } from '@/hooks/ui/use-schema-form';
-import { showToast } from '@/stores/toast-store';
 
 const NEW_STOP: RouteFormValues['stops'][number] = { stopId: null, name: '', time: '' };
 
 /** A null `route` creates one. */
 export function RouteForm({ route }: { route: Route | null }): ReactNode {
   const { t } = useTranslation();
-  const { runCommand, refusal } = useCommand('saveRoute');
+  const { runCommand, refusal } = useSaveCommand('saveRoute', ({ routeId }) => (route ? navigateBack() : router.replace(`/admin/routes/${routeId}`)), t('transport.form.saved'));
   const { control, handleSubmit, formState } = useSchemaForm(routeFormSchema, {
     name: route?.name ?? '',
     stops: route?.stops.map(({ id, name, time }) => ({ stopId: id, name, time })) ?? [NEW_STOP],
   });
   const { fields, append, remove } = useFieldArray({ control, name: 'stops' });
 
-  const submitForm = handleSubmit(async (values) => {
-    const result = await runCommand({ ...values, routeId: route?.id ?? null });
-    if (!result.isAccepted) return;
-    showToast(t('transport.form.saved'));
-    if (route) navigateBack();
-    else router.replace(`/admin/routes/${result.output.routeId}`);
-  });
+  const submitForm = handleSubmit((values) => runCommand({ ...values, routeId: route?.id ?? null }));
 
   return (
     <FormScreen title={t(route ? 'transport.edit' : 'transport.add')} formState={formState} refusal={refusal} onSubmit={submitForm}>
@@ -66,6 +60,7 @@ export function RouteForm({ route }: { route: Route | null }): ReactNode {
       {fields.length < MAX_ROUTE_STOP_COUNT && (
         <Button variant="secondary" icon="add" label={t('transport.form.addStop')} onPress={() => append(NEW_STOP)} />
       )}
+{route && <ConfirmCommandButton command="deleteRoute" input={{ routeId: route.id }} text={t('transport.delete', { returnObjects: true, name: route.name })} onAccepted={() => router.dismissTo('/admin/routes')} />}
     </FormScreen>
   );
 }

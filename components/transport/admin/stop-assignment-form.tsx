@@ -13,10 +13,9 @@ import { findById } from '@/domain/directory/directory';
 import { sortByName } from '@/domain/text/search';
 import { stopAssignmentFormSchema } from '@/domain/transport/commands';
 import type { Route } from '@/domain/transport/route';
-import { useCommand } from '@/hooks/data/use-command';
+import { useSaveCommand } from '@/hooks/school/use-save-command';
 import { useGateCollection } from '@/hooks/gate/use-gate-records';
 import { useSchemaForm } from '@/hooks/ui/use-schema-form';
-import { showToast } from '@/stores/toast-store';
 import { joinDetails } from '@/utils/format';
 
 /** Every enrolled student, with their group and current route. */
@@ -39,16 +38,12 @@ function useStudentOptions(): Option<string>[] {
 
 export function StopAssignmentForm({ route, initialStudentIds }: { route: Route; initialStudentIds: string[] }): ReactNode {
   const { t } = useTranslation();
-  const { runCommand, refusal } = useCommand('assignRouteStop');
+  const { runCommand, refusal } = useSaveCommand('assignRouteStop', navigateBack, t('transport.assign.done'));
   const { control, handleSubmit, formState } = useSchemaForm(stopAssignmentFormSchema, { stopId: '', studentIds: initialStudentIds });
   const studentOptions = useStudentOptions();
   const stopOptions = route.stops.map((stop) => ({ value: stop.id, label: formatStop(stop) }));
 
-  const submitForm = handleSubmit(async (values) => {
-    if (!(await runCommand({ ...values, routeId: route.id })).isAccepted) return;
-    showToast(t('transport.assign.done', { count: values.studentIds.length }));
-    navigateBack();
-  });
+  const submitForm = handleSubmit((values) => runCommand({ ...values, routeId: route.id }));
 
   return (
     <FormScreen title={t('transport.assign.title')} submitLabel={t('transport.assign.confirm')} formState={formState} refusal={refusal} onSubmit={submitForm}>

@@ -1,0 +1,32 @@
+import { expect, pressButton, test } from '@/tests/support/browser';
+import { fillField } from '@/tests/support/form-controls';
+import { createTestCampus, createTestUser } from '@/tests/support/test-school';
+
+const VIDEO_URL = 'https://example.com/videos/pickup';
+
+test('Help has guides before any video, and opens the video that an admin adds', async ({ openDevice }) => {
+  const { school, master } = await createTestCampus();
+  const parent = await openDevice(master);
+  await parent.goto('/help');
+  await expect(parent.getByText('No videos yet')).toBeVisible();
+  await pressButton(parent, 'Add a relative');
+  await expect(parent.getByRole('dialog')).toContainText('It works once, for 24 hours.');
+  await pressButton(parent, 'Close');
+
+  const admin = await openDevice(await createTestUser(school, { role: 'admin' }));
+  await admin.goto('/help');
+  await pressButton(admin, 'Add a video');
+  await fillField(admin, 'Title', 'Our pickup line');
+  await fillField(admin, 'Link to the video', VIDEO_URL);
+  await pressButton(admin, 'Save');
+
+  // Cancels the navigation and records its URL, so that the test makes no request to that host.
+  await parent.evaluate(() => {
+    window.navigation.addEventListener('navigate', (event) => {
+      event.preventDefault();
+      sessionStorage.openedUrl = event.destination.url;
+    });
+  });
+  await parent.getByRole('link', { name: 'Our pickup line' }).click();
+  await expect.poll(() => parent.evaluate(() => sessionStorage.openedUrl)).toBe(VIDEO_URL);
+});
