@@ -14,7 +14,9 @@ import { hasRole } from '@/domain/account/user';
 export default function HelpScreen(): ReactNode {
   const { t } = useTranslation();
   const { user } = useAccount();
-  const addButton = user.role === 'admin' && <Button icon="add" label={t('help.add')} onPress={() => router.push('/admin/tutorials/new')} />;
+  const addButton = user.role === 'admin' && (
+    <Button icon="add" label={t('help.add')} onPress={() => router.push('/admin/tutorials/new')} />
+  );
 
   return (
     <Screen title={t('home.menu.help')} footer={addButton}>

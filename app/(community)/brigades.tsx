@@ -25,7 +25,9 @@ export default function BrigadesScreen(): ReactNode {
   const currentWeekButton = week !== currentWeek && (
     <IconButton icon="today-outline" label={t('brigades.weeks.showCurrent')} onPress={() => setWeek(currentWeek)} />
   );
-  const addButton = isEditable && <Button icon="add" label={t('brigades.add')} onPress={() => router.push(`/admin/brigades/new?week=${week}`)} />;
+  const addButton = isEditable && (
+    <Button icon="add" label={t('brigades.add')} onPress={() => router.push(`/admin/brigades/new?week=${week}`)} />
+  );
 
   return (
     <Screen title={t('home.menu.brigades')} action={currentWeekButton} footer={addButton}>

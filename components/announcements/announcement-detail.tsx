@@ -19,8 +19,17 @@ function AdminActions({ announcement: { id, title } }: { announcement: Announcem
 
   return (
     <>
-      <Button icon="create-outline" label={t('announcements.edit')} onPress={() => router.push(`/admin/announcements/${id}`)} />
-      <ConfirmCommandButton command="withdrawAnnouncement" input={{ announcementId: id }} text={t('announcements.withdraw', { returnObjects: true, title })} onAccepted={navigateBack} />
+      <Button
+        icon="create-outline"
+        label={t('announcements.edit')}
+        onPress={() => router.push(`/admin/announcements/${id}`)}
+      />
+      <ConfirmCommandButton
+        command="withdrawAnnouncement"
+        input={{ announcementId: id }}
+        text={t('announcements.withdraw', { returnObjects: true, title })}
+        onAccepted={navigateBack}
+      />
     </>
   );
 }
@@ -32,13 +41,18 @@ export function AnnouncementDetail({ announcement }: { announcement: Announcemen
   const { title, body, publishedAt, editedAt } = announcement;
 
   return (
-    <Screen title={t('announcements.detailTitle')} footer={user.role === 'admin' && <AdminActions announcement={announcement} />}>
+    <Screen
+      title={t('announcements.detailTitle')}
+      footer={user.role === 'admin' && <AdminActions announcement={announcement} />}
+    >
       <HeroCard icon="megaphone-outline" caption={school.name}>
         <Text role="heading" variant="heading">
           {title}
         </Text>
         <HeroDetail icon="time-outline" text={formatDateTime(publishedAt)} />
-        {editedAt !== null && <HeroDetail icon="create-outline" text={t('announcements.editedAt', { time: formatDateTime(editedAt) })} />}
+        {editedAt !== null && (
+          <HeroDetail icon="create-outline" text={t('announcements.editedAt', { time: formatDateTime(editedAt) })} />
+        )}
       </HeroCard>
       <Card>
         <Text selectable style={styles.body}>

@@ -22,7 +22,11 @@ export function AnnouncementForm({ announcement }: { announcement: Announcement 
     isNotifiedAgain: false,
   });
 
-  const submitForm = handleSubmit((values) => announcement ? editCommand.runCommand({ ...values, announcementId: announcement.id }) : publishCommand.runCommand(values));
+  const submitForm = handleSubmit((values) =>
+    announcement
+      ? editCommand.runCommand({ ...values, announcementId: announcement.id })
+      : publishCommand.runCommand(values),
+  );
 
   return (
     <FormScreen

@@ -30,7 +30,11 @@ export function AnnouncementRow({ announcement }: { announcement: ListedAnnounce
           <Text variant="caption" color="muted" style={layout.fill}>
             {time}
           </Text>
-          {isUnread ? <StatusChip label={t('announcements.unread')} tone="link" /> : <Icon name="chevron-forward" color="muted" />}
+          {isUnread ? (
+            <StatusChip label={t('announcements.unread')} tone="link" />
+          ) : (
+            <Icon name="chevron-forward" color="muted" />
+          )}
         </View>
         <Text variant="header">{title}</Text>
         <Text color="secondary" numberOfLines={2}>

@@ -29,7 +29,11 @@ export function BrigadeCard({ brigade, isEditable }: { brigade: Brigade; isEdita
           </Text>
         </View>
         {isEditable && (
-          <IconButton icon="create-outline" label={t('schoolLife.editNamed', { name: task })} onPress={() => router.push(`/admin/brigades/${brigade.id}`)} />
+          <IconButton
+            icon="create-outline"
+            label={t('schoolLife.editNamed', { name: task })}
+            onPress={() => router.push(`/admin/brigades/${brigade.id}`)}
+          />
         )}
       </View>
       {instructions !== '' && <Text color="secondary">{instructions}</Text>}

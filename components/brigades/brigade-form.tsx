@@ -38,22 +38,38 @@ export function BrigadeForm({ brigade, initialWeek }: { brigade: Brigade | null;
   const submitForm = handleSubmit((values) => runCommand({ ...values, brigadeId: brigade?.id ?? null }));
 
   const deleteButton = brigade && (
-    <ConfirmCommandButton command="deleteBrigade" input={{ brigadeId: brigade.id }} text={t('brigades.delete', { returnObjects: true, task: brigade.task })} onAccepted={navigateBack} />
+    <ConfirmCommandButton
+      command="deleteBrigade"
+      input={{ brigadeId: brigade.id }}
+      text={t('brigades.delete', { returnObjects: true, task: brigade.task })}
+      onAccepted={navigateBack}
+    />
   );
 
   return (
-    <FormScreen title={t(brigade ? 'brigades.edit' : 'brigades.add')} formState={formState} refusal={refusal} onSubmit={submitForm}>
+    <FormScreen
+      title={t(brigade ? 'brigades.edit' : 'brigades.add')}
+      formState={formState}
+      refusal={refusal}
+      onSubmit={submitForm}
+    >
       <FormTextField control={control} name="task" label={t('brigades.form.task')} hint={t('brigades.form.taskHint')} />
       <FormField control={control} name="week">
         {(field) => <SelectField {...field} label={t('brigades.form.week')} options={weekOptions} />}
       </FormField>
       <FormField control={control} name="userIds">
         {(field) => (
-          <PeopleField {...field} label={t('brigades.form.people')} hint={t('brigades.form.peopleHint')} roles={COMMUNITY_ROLES} savedIds={brigade?.userIds} />
+          <PeopleField
+            {...field}
+            label={t('brigades.form.people')}
+            hint={t('brigades.form.peopleHint')}
+            roles={COMMUNITY_ROLES}
+            savedIds={brigade?.userIds}
+          />
         )}
       </FormField>
       <FormTextField control={control} name="instructions" label={t('brigades.form.instructions')} multiline />
-{deleteButton}
+      {deleteButton}
     </FormScreen>
   );
 }

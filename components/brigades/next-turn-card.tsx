@@ -22,12 +22,17 @@ export function NextTurnCard({ onSelectWeek }: { onSelectWeek(week: string): voi
   const { task, week } = nextBrigade.data;
   const { name, dateRange } = getWeekText(week);
   return (
-    <Touchable label={joinDetails(t('brigades.nextTurn.title'), task, name, dateRange)} accessibilityHint={t('brigades.nextTurn.open')} onPress={() => onSelectWeek(week)}>
-<HeroCard icon="shield-checkmark-outline" caption={t('brigades.nextTurn.title')}>
-      <Text testID="next-turn" variant="heading">
-        {task}
-      </Text>
-      <HeroDetail icon="calendar-outline" text={joinDetails(name, dateRange)} />
-</HeroCard></Touchable>
+    <Touchable
+      label={joinDetails(t('brigades.nextTurn.title'), task, name, dateRange)}
+      accessibilityHint={t('brigades.nextTurn.open')}
+      onPress={() => onSelectWeek(week)}
+    >
+      <HeroCard icon="shield-checkmark-outline" caption={t('brigades.nextTurn.title')}>
+        <Text testID="next-turn" variant="heading">
+          {task}
+        </Text>
+        <HeroDetail icon="calendar-outline" text={joinDetails(name, dateRange)} />
+      </HeroCard>
+    </Touchable>
   );
 }

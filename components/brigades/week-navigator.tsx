@@ -15,7 +15,11 @@ export function WeekNavigator({ week, onChange }: { week: string; onChange(week:
 
   return (
     <View style={layout.row}>
-      <IconButton icon="chevron-back" label={t('brigades.weeks.showPrevious')} onPress={() => onChange(addWeeks(week, -1))} />
+      <IconButton
+        icon="chevron-back"
+        label={t('brigades.weeks.showPrevious')}
+        onPress={() => onChange(addWeeks(week, -1))}
+      />
       <View aria-live="polite" style={layout.fill}>
         <Text role="heading" variant="header" isCentered>
           {name}
@@ -24,7 +28,11 @@ export function WeekNavigator({ week, onChange }: { week: string; onChange(week:
           {dateRange}
         </Text>
       </View>
-      <IconButton icon="chevron-forward" label={t('brigades.weeks.showNext')} onPress={() => onChange(addWeeks(week, 1))} />
+      <IconButton
+        icon="chevron-forward"
+        label={t('brigades.weeks.showNext')}
+        onPress={() => onChange(addWeeks(week, 1))}
+      />
     </View>
   );
 }

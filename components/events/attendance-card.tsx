@@ -21,7 +21,12 @@ import { useFormatters } from '@/hooks/time/use-formatters';
 import { showToast } from '@/stores/toast-store';
 
 /** The verdict comes from the gate directory, so it needs no connection. Registering the attendance does. */
-export function AttendanceCard({ event, attendances, scan, onClose }: AttendedEvent & { scan: Scan; onClose(): void }): ReactNode {
+export function AttendanceCard({
+  event,
+  attendances,
+  scan,
+  onClose,
+}: AttendedEvent & { scan: Scan; onClose(): void }): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const records = useStore(useGateStore(), (state) => state.records);
@@ -30,7 +35,9 @@ export function AttendanceCard({ event, attendances, scan, onClose }: AttendedEv
   const { runCommand, isPending, refusal } = useCommand('registerEventAttendance');
   const { id, name, photoUrl } = getSubjectProfile(scan.subject);
   // Read once, because the listener can report this card's own registration before the command returns.
-  const [earlierAttendance] = useState(() => attendances.find((attendance) => attendance.id === getEventAttendanceId(event.id, id)));
+  const [earlierAttendance] = useState(() =>
+    attendances.find((attendance) => attendance.id === getEventAttendanceId(event.id, id)),
+  );
   const [isRegistered, setIsRegistered] = useState(false);
 
   // An effect does not run after an unmount, so a late answer cannot close the next person's card.
@@ -73,7 +80,9 @@ export function AttendanceCard({ event, attendances, scan, onClose }: AttendedEv
   return (
     <VerdictPanel verdict={verdict} footer={footer} onClose={onClose}>
       <PersonIdentity name={name} photoUrl={photoUrl} details={getSubjectDetails(scan.subject)} />
-      {isAllowed && !isOnline && <Notice tone="warning" icon="cloud-offline-outline" message={t('events.scan.offline')} />}
+      {isAllowed && !isOnline && (
+        <Notice tone="warning" icon="cloud-offline-outline" message={t('events.scan.offline')} />
+      )}
     </VerdictPanel>
   );
 }

@@ -27,7 +27,9 @@ export function AttendanceScanner({ event, attendances }: AttendedEvent): ReactN
       title={event.title}
       hint={t('events.scan.hint')}
       summary={countRow}
-      renderCard={(scan, onClose) => <AttendanceCard event={event} attendances={attendances} scan={scan} onClose={onClose} />}
+      renderCard={(scan, onClose) => (
+        <AttendanceCard event={event} attendances={attendances} scan={scan} onClose={onClose} />
+      )}
     />
   );
 }

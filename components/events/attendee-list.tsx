@@ -63,7 +63,8 @@ export function AttendeeList({ attendances }: { attendances: readonly EventAtten
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const matches = useSearch(useAttendees(attendances), getAttendeeName, query);
-  if (attendances.length === 0) return <EmptyState icon="people-outline" {...t('events.attendees.empty', { returnObjects: true })} />;
+  if (attendances.length === 0)
+    return <EmptyState icon="people-outline" {...t('events.attendees.empty', { returnObjects: true })} />;
 
   const studentCount = attendances.filter(({ studentId }) => studentId !== null).length;
   return (
@@ -78,7 +79,12 @@ export function AttendeeList({ attendances }: { attendances: readonly EventAtten
         />
       </Card>
       <SearchField label={t('common.search')} value={query} onChange={setQuery} />
-      <List items={matches} getKey={({ id }) => id} renderItem={(attendee) => <AttendeeRow attendee={attendee} />} emptyState={<NoMatches />} />
+      <List
+        items={matches}
+        getKey={({ id }) => id}
+        renderItem={(attendee) => <AttendeeRow attendee={attendee} />}
+        emptyState={<NoMatches />}
+      />
     </>
   );
 }

@@ -28,7 +28,9 @@ export function AudienceRow({ event }: { event: SchoolEvent }): ReactNode {
 
   return (
     <LoadableView loadable={groups} skeletonRowCount={1}>
-      {(schoolGroups) => <Row icon="people-outline" title={t('events.audience.label')} subtitle={describeAudience(schoolGroups)} />}
+      {(schoolGroups) => (
+        <Row icon="people-outline" title={t('events.audience.label')} subtitle={describeAudience(schoolGroups)} />
+      )}
     </LoadableView>
   );
 }

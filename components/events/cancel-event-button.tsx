@@ -9,7 +9,11 @@ import { useSaveCommand } from '@/hooks/school/use-save-command';
 export function CancelEventButton({ event }: { event: SchoolEvent }): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const { runCommand, isPending, refusal } = useSaveCommand('cancelSchoolEvent', () => setIsOpen(false), t('events.cancel.done'));
+  const { runCommand, isPending, refusal } = useSaveCommand(
+    'cancelSchoolEvent',
+    () => setIsOpen(false),
+    t('events.cancel.done'),
+  );
 
   return (
     <>

@@ -31,12 +31,22 @@ export function EventDetail({ event, status }: { event: SchoolEvent; status: Inv
   const isEditable = user.role === 'admin' && status !== 'cancelled';
 
   const editButton = isEditable && (
-    <IconButton icon="create-outline" label={t('events.edit')} onPress={() => router.push(`/admin/events/${event.id}`)} />
+    <IconButton
+      icon="create-outline"
+      label={t('events.edit')}
+      onPress={() => router.push(`/admin/events/${event.id}`)}
+    />
   );
   const entranceButton = isGateStaff ? (
-    <Button icon="scan-outline" label={t('events.scan.open')} onPress={() => router.push(`/event-attendance/${event.id}/scan`)} />
+    <Button
+      icon="scan-outline"
+      label={t('events.scan.open')}
+      onPress={() => router.push(`/event-attendance/${event.id}/scan`)}
+    />
   ) : (
-    status !== 'notInvited' && <Button icon="qr-code-outline" label={t('home.showCredential')} onPress={() => router.dismissTo('/credential')} />
+    status !== 'notInvited' && (
+      <Button icon="qr-code-outline" label={t('home.showCredential')} onPress={() => router.dismissTo('/credential')} />
+    )
   );
 
   return (

@@ -38,7 +38,11 @@ const NEW_EVENT_VALUES: z.input<typeof eventFormSchema> = {
 export function EventForm({ event }: { event: SchoolEvent | null }): ReactNode {
   const { t } = useTranslation();
   const schoolDay = useSchoolDay();
-  const { runCommand, refusal } = useSaveCommand('saveEvent', navigateBack, t(event ? 'common.saved' : 'events.form.created'));
+  const { runCommand, refusal } = useSaveCommand(
+    'saveEvent',
+    navigateBack,
+    t(event ? 'common.saved' : 'events.form.created'),
+  );
   const { control, handleSubmit, formState } = useSchemaForm(eventFormSchema, event ?? NEW_EVENT_VALUES);
   const isOpenToEveryone = useWatch({ control, name: 'isOpenToEveryone' });
   const kindOptions = EVENT_KINDS.map((kind) => ({ value: kind, label: t(`events.kinds.${kind}`) }));
@@ -58,7 +62,13 @@ export function EventForm({ event }: { event: SchoolEvent | null }): ReactNode {
       <Field label={t('events.form.kind')}>
         <FormField control={control} name="kind">
           {({ value, onChange }) => (
-            <SegmentedControl overflow="wrap" label={t('events.form.kind')} options={kindOptions} value={value} onChange={onChange} />
+            <SegmentedControl
+              overflow="wrap"
+              label={t('events.form.kind')}
+              options={kindOptions}
+              value={value}
+              onChange={onChange}
+            />
           )}
         </FormField>
       </Field>
@@ -74,16 +84,31 @@ export function EventForm({ event }: { event: SchoolEvent | null }): ReactNode {
       <SectionLabel>{t('events.audience.label')}</SectionLabel>
       <FormField control={control} name="isOpenToEveryone">
         {({ value, onChange }) => (
-          <SwitchRow icon="school-outline" title={t('events.audience.everyone')} subtitle={t('events.form.everyoneHint')} isChecked={value} onChange={onChange} />
+          <SwitchRow
+            icon="school-outline"
+            title={t('events.audience.everyone')}
+            subtitle={t('events.form.everyoneHint')}
+            isChecked={value}
+            onChange={onChange}
+          />
         )}
       </FormField>
       {!isOpenToEveryone && (
         <>
           <FormField control={control} name="allowedGroupIds">
-            {(field) => <MultiSelectField {...field} label={t('events.form.groups')} hint={t('events.form.groupsHint')} options={groupOptions} />}
+            {(field) => (
+              <MultiSelectField
+                {...field}
+                label={t('events.form.groups')}
+                hint={t('events.form.groupsHint')}
+                options={groupOptions}
+              />
+            )}
           </FormField>
           <FormField control={control} name="allowedUserIds">
-            {(field) => <PeopleField {...field} label={t('events.form.people')} roles={ROLES} savedIds={event?.allowedUserIds} />}
+            {(field) => (
+              <PeopleField {...field} label={t('events.form.people')} roles={ROLES} savedIds={event?.allowedUserIds} />
+            )}
           </FormField>
         </>
       )}

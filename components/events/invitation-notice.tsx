@@ -15,8 +15,10 @@ export function InvitationNotice({ event, status }: { event: SchoolEvent; status
   const attendance = useOwnAttendance(event.id);
   const isPast = event.date < useSchoolDay();
 
-  if (status === 'cancelled') return <Notice tone="danger" message={t('events.notices.cancelled', { reason: event.cancelReason })} />;
-  if (attendance) return <Notice tone="success" message={t('events.notices.attended', { time: formatTime(attendance.at) })} />;
+  if (status === 'cancelled')
+    return <Notice tone="danger" message={t('events.notices.cancelled', { reason: event.cancelReason })} />;
+  if (attendance)
+    return <Notice tone="success" message={t('events.notices.attended', { time: formatTime(attendance.at) })} />;
   if (isPast) return <Notice tone="muted" message={t('events.notices.past')} />;
   if (status === 'notInvited') return <Notice tone="muted" message={t('events.notices.notInvited')} />;
   return <Notice tone="success" message={t('events.notices.invited')} />;

@@ -41,7 +41,11 @@ export function GuideRow({ guide: { name, icon, href } }: { guide: Guide }): Rea
     <>
       <Row icon={icon} title={title} onPress={() => setIsOpen(true)} />
       {isOpen && (
-        <Sheet title={title} onClose={() => setIsOpen(false)} footer={<Button icon="arrow-forward" label={t('help.openScreen')} onPress={openScreen} />}>
+        <Sheet
+          title={title}
+          onClose={() => setIsOpen(false)}
+          footer={<Button icon="arrow-forward" label={t('help.openScreen')} onPress={openScreen} />}
+        >
           <Card style={styles.steps}>
             {steps.map((text, index) => (
               <GuideStep key={text} number={index + 1} text={text} />

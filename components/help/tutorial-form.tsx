@@ -16,23 +16,51 @@ import { useSchemaForm } from '@/hooks/ui/use-schema-form';
 export function TutorialForm({ tutorial }: { tutorial: Tutorial | null }): ReactNode {
   const { t } = useTranslation();
   const { runCommand, refusal } = useSaveCommand('saveTutorial', navigateBack, t('help.form.saved'));
-  const { control, handleSubmit, formState } = useSchemaForm(tutorialFormSchema, tutorial ?? { title: '', url: '', roles: [] });
+  const { control, handleSubmit, formState } = useSchemaForm(
+    tutorialFormSchema,
+    tutorial ?? { title: '', url: '', roles: [] },
+  );
   const roleOptions = ROLES.map((role) => ({ value: role, label: t(`common.roles.${role}`) }));
 
   const submitForm = handleSubmit((values) => runCommand({ ...values, tutorialId: tutorial?.id ?? null }));
 
   const deleteButton = tutorial && (
-    <ConfirmCommandButton command="deleteTutorial" input={{ tutorialId: tutorial.id }} text={t('help.delete', { returnObjects: true, title: tutorial.title })} onAccepted={navigateBack} />
+    <ConfirmCommandButton
+      command="deleteTutorial"
+      input={{ tutorialId: tutorial.id }}
+      text={t('help.delete', { returnObjects: true, title: tutorial.title })}
+      onAccepted={navigateBack}
+    />
   );
 
   return (
-    <FormScreen title={t(tutorial ? 'help.edit' : 'help.add')} formState={formState} refusal={refusal} onSubmit={submitForm}>
+    <FormScreen
+      title={t(tutorial ? 'help.edit' : 'help.add')}
+      formState={formState}
+      refusal={refusal}
+      onSubmit={submitForm}
+    >
       <FormTextField control={control} name="title" label={t('help.form.title')} />
-      <FormTextField control={control} name="url" label={t('help.form.url')} hint={t('help.form.urlHint')} keyboardType="url" autoCapitalize="none" autoCorrect={false} />
+      <FormTextField
+        control={control}
+        name="url"
+        label={t('help.form.url')}
+        hint={t('help.form.urlHint')}
+        keyboardType="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
       <FormField control={control} name="roles">
-        {(field) => <MultiSelectField {...field} label={t('help.form.roles')} placeholder={t('help.form.everyone')} options={roleOptions} />}
+        {(field) => (
+          <MultiSelectField
+            {...field}
+            label={t('help.form.roles')}
+            placeholder={t('help.form.everyone')}
+            options={roleOptions}
+          />
+        )}
       </FormField>
-{deleteButton}
+      {deleteButton}
     </FormScreen>
   );
 }

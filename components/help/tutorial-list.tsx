@@ -13,11 +13,21 @@ import type { Tutorial } from '@/domain/help/tutorial';
 import { useTutorials } from '@/hooks/help/use-tutorials';
 import { showToast } from '@/stores/toast-store';
 
-function TutorialRow({ tutorial: { id, title, url, roles }, isEditable }: { tutorial: Tutorial; isEditable: boolean }): ReactNode {
+function TutorialRow({
+  tutorial: { id, title, url, roles },
+  isEditable,
+}: {
+  tutorial: Tutorial;
+  isEditable: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const roleNames = roles.map((role) => t(`common.roles.${role}`)).join(', ') || t('help.form.everyone');
   const editButton = isEditable && (
-    <IconButton icon="create-outline" label={t('schoolLife.editNamed', { name: title })} onPress={() => router.push(`/admin/tutorials/${id}`)} />
+    <IconButton
+      icon="create-outline"
+      label={t('schoolLife.editNamed', { name: title })}
+      onPress={() => router.push(`/admin/tutorials/${id}`)}
+    />
   );
 
   return (
@@ -50,7 +60,13 @@ export function TutorialList(): ReactNode {
     );
   }
   if (tutorials.data.length === 0) {
-    return <Row icon="videocam-outline" title={t('help.empty.title')} subtitle={t(isAdmin ? 'help.empty.admin' : 'help.empty.message')} />;
+    return (
+      <Row
+        icon="videocam-outline"
+        title={t('help.empty.title')}
+        subtitle={t(isAdmin ? 'help.empty.admin' : 'help.empty.message')}
+      />
+    );
   }
   return tutorials.data.map((tutorial) => <TutorialRow key={tutorial.id} tutorial={tutorial} isEditable={isAdmin} />);
 }

@@ -59,10 +59,18 @@ export function CheckpointScanner({ title, hint, summary, renderCard }: Checkpoi
       {summary}
       <View style={[layout.row, styles.controls]}>
         <View style={layout.fill}>{manualCodeField}</View>
-        {hasNfc && <IconButton icon="radio-outline" label={t('gate.nfc.readTag')} onPress={() => setOpenSheet('nfc')} />}
+        {hasNfc && (
+          <IconButton icon="radio-outline" label={t('gate.nfc.readTag')} onPress={() => setOpenSheet('nfc')} />
+        )}
         <IconButton icon="search" label={t('gate.findByName.title')} onPress={() => setOpenSheet('findByName')} />
       </View>
-      {openSheet === 'nfc' && <NfcReadSheet fallback={manualCodeField} onTag={(tagId) => handleProof({ method: 'nfc', tagId })} onClose={closeSheet} />}
+      {openSheet === 'nfc' && (
+        <NfcReadSheet
+          fallback={manualCodeField}
+          onTag={(tagId) => handleProof({ method: 'nfc', tagId })}
+          onClose={closeSheet}
+        />
+      )}
       {openSheet === 'findByName' && <FindByNameSheet onConfirm={handleSubject} onClose={closeSheet} />}
       {state.status === 'refused' && <RefusalPanel refusal={state.refusal} onClose={resetScanner} />}
       {state.status === 'identified' && renderCard(state.scan, resetScanner)}

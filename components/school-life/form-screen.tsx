@@ -18,7 +18,15 @@ interface FormScreenProps {
   children: ReactNode;
 }
 
-export function FormScreen({ title, action, submitLabel, formState: { isDirty, isSubmitting }, refusal, onSubmit, children }: FormScreenProps): ReactNode {
+export function FormScreen({
+  title,
+  action,
+  submitLabel,
+  formState: { isDirty, isSubmitting },
+  refusal,
+  onSubmit,
+  children,
+}: FormScreenProps): ReactNode {
   const { t } = useTranslation();
   const footer = (
     <>

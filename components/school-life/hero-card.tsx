@@ -10,7 +10,15 @@ import { RADIUS, SPACING } from '@/constants/theme';
 export const HERO_CARD_PADDING = 20;
 
 /** A navy card with a gold caption, for the most important fact of a screen. */
-export function HeroCard({ icon, caption, children }: { icon: IconName; caption: string; children: ReactNode }): ReactNode {
+export function HeroCard({
+  icon,
+  caption,
+  children,
+}: {
+  icon: IconName;
+  caption: string;
+  children: ReactNode;
+}): ReactNode {
   return (
     <HeroSurface style={styles.card}>
       <View style={[layout.row, styles.caption]}>

@@ -27,7 +27,11 @@ export function PeopleField({ roles, savedIds, ...field }: PeopleFieldProps): Re
     const isSaved = (user: User): boolean => user.status !== 'deleted' && savedIds?.includes(user.id) === true;
     return sortByName([...users.values()].filter((user) => isEligible(user) || isSaved(user)));
   }, [users, roles, savedIds]);
-  const options = people.map((user) => ({ value: user.id, label: user.name, description: getSubjectDetails({ type: 'user', user }) }));
+  const options = people.map((user) => ({
+    value: user.id,
+    label: user.name,
+    description: getSubjectDetails({ type: 'user', user }),
+  }));
 
   return (
     <LoadableView loadable={directoryStatus} skeletonRowCount={1}>

@@ -21,7 +21,15 @@ import { formatStop } from '@/utils/transport/format-stop';
 
 const MAX_QR_SIZE = 240;
 
-export function BoardingPassCard({ student, boardingPass, route }: { student: Student; boardingPass: BoardingPass; route: Route }): ReactNode {
+export function BoardingPassCard({
+  student,
+  boardingPass,
+  route,
+}: {
+  student: Student;
+  boardingPass: BoardingPass;
+  route: Route;
+}): ReactNode {
   const { t, i18n } = useTranslation();
   const { width, onLayout } = useContainerWidth();
   const isExpired = useIsPassExpired(boardingPass);
@@ -41,7 +49,11 @@ export function BoardingPassCard({ student, boardingPass, route }: { student: St
           <Notice tone="danger" message={t('transport.pass.expired')} />
         ) : (
           <>
-            <QrCode value={boardingPass.qrToken} label={t('transport.pass.qr')} size={Math.min(MAX_QR_SIZE, width - 2 * HERO_CARD_PADDING)} />
+            <QrCode
+              value={boardingPass.qrToken}
+              label={t('transport.pass.qr')}
+              size={Math.min(MAX_QR_SIZE, width - 2 * HERO_CARD_PADDING)}
+            />
             <View>
               <CodeText code={formatCode(boardingPass.code)} />
               <Text variant="caption" color="secondary" isCentered>

@@ -32,5 +32,13 @@ export function PrintPassesButton({ route, riders, ...buttonProps }: PrintPasses
     setIsPrinting(false);
   }
 
-  return <Button {...buttonProps} icon="print-outline" isLoading={isPrinting} isDisabled={validHolders.length === 0} onPress={printPasses} />;
+  return (
+    <Button
+      {...buttonProps}
+      icon="print-outline"
+      isLoading={isPrinting}
+      isDisabled={validHolders.length === 0}
+      onPress={printPasses}
+    />
+  );
 }

@@ -5,7 +5,15 @@ import { Row } from '@/components/ui/row';
 import type { Route } from '@/domain/transport/route';
 import { joinDetails } from '@/utils/format';
 
-export function RouteRow({ route, riderCount, onPress }: { route: Route; riderCount?: number; onPress(): void }): ReactNode {
+export function RouteRow({
+  route,
+  riderCount,
+  onPress,
+}: {
+  route: Route;
+  riderCount?: number;
+  onPress(): void;
+}): ReactNode {
   const { t } = useTranslation();
   const { name, stops } = route;
   const firstAndLastTimes = [...new Set([stops[0]?.time, stops.at(-1)?.time])];

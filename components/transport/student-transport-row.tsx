@@ -56,7 +56,11 @@ export function StudentTransportRow({ student, status }: StudentProps): ReactNod
         assignment ? (
           <AssignmentCard student={student} status={status} {...assignment} />
         ) : (
-          <Row leading={<Photo name={student.name} url={student.photoUrl} />} title={student.name} subtitle={t('transport.noRoute')} />
+          <Row
+            leading={<Photo name={student.name} url={student.photoUrl} />}
+            title={student.name}
+            subtitle={t('transport.noRoute')}
+          />
         )
       }
     </LoadableView>

@@ -1,13 +1,23 @@
+import { seedAnnouncements } from './features/announcements';
+import { seedBrigades } from './features/brigades';
+import { seedEvents } from './features/events';
 import { seedGate } from './features/gate';
+import { seedHelp } from './features/help';
 import { seedNotifications } from './features/notifications';
 import { seedRestrictions } from './features/restrictions';
+import { seedTransport } from './features/transport';
 import { seedVisits } from './features/visits';
 import type { SeedContext } from './seed-context';
 
 /** Each runs after the people and the gate day exist, and depends on no other entry. */
 export const FEATURE_SEEDERS: ((context: SeedContext) => void | Promise<void>)[] = [
+  seedAnnouncements,
+  seedBrigades,
+  seedEvents,
   seedGate,
+  seedHelp,
   seedNotifications,
   seedRestrictions,
+  seedTransport,
   seedVisits,
 ];

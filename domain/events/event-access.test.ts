@@ -1,7 +1,14 @@
 import { buildStudent, buildUser } from '@/dev/seed/builders';
 import { checkAttendanceOpen, isInvited } from './event-access';
 
-const EVENT = { date: '2027-03-05', time: '20:00', isOpenToEveryone: false, allowedGroupIds: ['4b'], allowedUserIds: ['guest'], cancelReason: null };
+const EVENT = {
+  date: '2027-03-05',
+  time: '20:00',
+  isOpenToEveryone: false,
+  allowedGroupIds: ['4b'],
+  allowedUserIds: ['guest'],
+  cancelReason: null,
+};
 const OPEN_EVENT = { ...EVENT, isOpenToEveryone: true, allowedGroupIds: [], allowedUserIds: [] };
 const STUDENT = buildStudent({ id: 'sofia', familyId: 'ruiz', groupId: '4b' });
 

@@ -14,7 +14,11 @@ function hasUniqueStopIds(stops: readonly z.infer<typeof stopFormSchema>[]): boo
 
 export const routeFormSchema = z.object({
   name: nameSchema,
-  stops: z.array(stopFormSchema).min(1, 'chooseOne').max(MAX_ROUTE_STOP_COUNT, 'tooMany').refine(hasUniqueStopIds, 'invalid'),
+  stops: z
+    .array(stopFormSchema)
+    .min(1, 'chooseOne')
+    .max(MAX_ROUTE_STOP_COUNT, 'tooMany')
+    .refine(hasUniqueStopIds, 'invalid'),
 });
 export type RouteFormValues = z.infer<typeof routeFormSchema>;
 

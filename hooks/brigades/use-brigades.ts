@@ -11,7 +11,11 @@ export function useCurrentWeek(): string {
 }
 
 export function useWeekBrigades(week: string): Loadable<Brigade[]> {
-  return useQuery(brigadesCollection, { where: [['week', '==', week]], orderBy: [['task', 'asc']], limit: MAX_WEEKLY_BRIGADE_COUNT });
+  return useQuery(brigadesCollection, {
+    where: [['week', '==', week]],
+    orderBy: [['task', 'asc']],
+    limit: MAX_WEEKLY_BRIGADE_COUNT,
+  });
 }
 
 /** The signed-in user's first brigade from the current week on. */

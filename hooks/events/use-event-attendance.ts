@@ -24,7 +24,11 @@ export function useEventAttendances(eventId: string | null): Loadable<EventAtten
 
 /** Ready once the gate directory, which has the attendees' names, is ready too. */
 export function useAttendedEvent(eventId: string | null): Loadable<AttendedEvent | null> {
-  const sources = combineLoadables(useDocument(eventsCollection, eventId), useEventAttendances(eventId), useDirectoryStatus());
+  const sources = combineLoadables(
+    useDocument(eventsCollection, eventId),
+    useEventAttendances(eventId),
+    useDirectoryStatus(),
+  );
   return mapLoadable(sources, ([event, attendances]) => event && { event, attendances });
 }
 

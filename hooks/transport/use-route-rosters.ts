@@ -16,7 +16,10 @@ export interface RouteRoster {
 export function useRouteRosters(): Loadable<RouteRoster[]> {
   const schoolDay = useSchoolDay();
   return mapLoadable(useLoadableGateRecords(), (records) =>
-    sortByName([...records.routes.values()]).map((route) => ({ route, riders: listRiders(records, route.id, schoolDay) })),
+    sortByName([...records.routes.values()]).map((route) => ({
+      route,
+      riders: listRiders(records, route.id, schoolDay),
+    })),
   );
 }
 

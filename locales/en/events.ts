@@ -7,9 +7,17 @@ export const events = {
   about: 'About',
   periods: { upcoming: 'Upcoming', past: 'Past' },
   kinds: { social: 'Social', cultural: 'Cultural', sports: 'Sports', other: 'Other' },
-  statuses: { cancelled: 'Cancelled', everyone: 'Open to all', invited: 'You are invited', notInvited: 'By invitation' },
+  statuses: {
+    cancelled: 'Cancelled',
+    everyone: 'Open to all',
+    invited: 'You are invited',
+    notInvited: 'By invitation',
+  },
   empty: {
-    upcoming: { title: 'No upcoming events', message: 'Fairs, games and meetings appear here when the school plans them.' },
+    upcoming: {
+      title: 'No upcoming events',
+      message: 'Fairs, games and meetings appear here when the school plans them.',
+    },
     past: { title: 'No past events', message: 'An event moves here the day after it happens.' },
   },
   audience: {
@@ -45,7 +53,8 @@ export const events = {
   cancel: {
     open: 'Cancel this event',
     title: 'Cancel this event?',
-    message: 'Those invited to “{{title}}” are told why, and no more attendance can be registered. This cannot be undone.',
+    message:
+      'Those invited to “{{title}}” are told why, and no more attendance can be registered. This cannot be undone.',
     weather: 'Bad weather',
     postponed: 'Postponed',
     confirm: 'Cancel event',

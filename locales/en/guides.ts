@@ -43,7 +43,11 @@ export const guides = {
   },
   justification: {
     title: 'Justify an absence',
-    steps: ['Open Attendance and choose the notice.', 'Add a photo or PDF of up to 10 MB.', 'Tap “Send justification”.'],
+    steps: [
+      'Open Attendance and choose the notice.',
+      'Add a photo or PDF of up to 10 MB.',
+      'Tap “Send justification”.',
+    ],
   },
   busPass: {
     title: 'Use the school bus',
@@ -129,7 +133,11 @@ export const guides = {
   },
   flag: {
     title: 'Flag a pickup that looks wrong',
-    steps: ['Tap the student on the viewer.', 'Choose a reason and tap “Flag for the gate”.', 'Gate staff must check your flag before they can deliver the student.'],
+    steps: [
+      'Tap the student on the viewer.',
+      'Choose a reason and tap “Flag for the gate”.',
+      'Gate staff must check your flag before they can deliver the student.',
+    ],
   },
   temporaryAccess: {
     title: 'Come in and leave',

@@ -92,7 +92,10 @@ export const transport = {
       noRiders: { title: 'No students on this route', message: 'An admin assigns them under Routes.' },
       missing: { title: 'No one is missing', message: 'No student of this route is still registered at school.' },
       boarded: { title: 'No one on board yet', message: 'Scan a pass, or tap a student under Missing.' },
-      notRiding: { title: 'Everyone rides today', message: 'Students with no entry today, or who left another way, appear here.' },
+      notRiding: {
+        title: 'Everyone rides today',
+        message: 'Students with no entry today, or who left another way, appear here.',
+      },
     },
     cancel: {
       open: 'Cancel the boarding of {{name}}',

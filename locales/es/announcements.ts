@@ -7,7 +7,10 @@ export const announcements: typeof en.announcements = {
   unread: 'Nuevo',
   editedAt: 'Editado: {{time}}',
   missing: 'La escuela retiró este aviso.',
-  empty: { title: 'Aún no hay avisos', message: 'Aquí verás las noticias de la escuela, de la más reciente a la más antigua.' },
+  empty: {
+    title: 'Aún no hay avisos',
+    message: 'Aquí verás las noticias de la escuela, de la más reciente a la más antigua.',
+  },
   form: {
     title: 'Título',
     body: 'Mensaje',

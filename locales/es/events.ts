@@ -7,9 +7,17 @@ export const events: typeof en.events = {
   about: 'Detalles',
   periods: { upcoming: 'Próximos', past: 'Anteriores' },
   kinds: { social: 'Social', cultural: 'Cultural', sports: 'Deportivo', other: 'Otro' },
-  statuses: { cancelled: 'Cancelado', everyone: 'Para todos', invited: 'Tienes invitación', notInvited: 'Solo invitados' },
+  statuses: {
+    cancelled: 'Cancelado',
+    everyone: 'Para todos',
+    invited: 'Tienes invitación',
+    notInvited: 'Solo invitados',
+  },
   empty: {
-    upcoming: { title: 'No hay eventos próximos', message: 'Aquí verás las ferias, los partidos y las juntas que programe la escuela.' },
+    upcoming: {
+      title: 'No hay eventos próximos',
+      message: 'Aquí verás las ferias, los partidos y las juntas que programe la escuela.',
+    },
     past: { title: 'No hay eventos anteriores', message: 'Cada evento pasa aquí al día siguiente de realizarse.' },
   },
   audience: {
@@ -45,7 +53,8 @@ export const events: typeof en.events = {
   cancel: {
     open: 'Cancelar este evento',
     title: '¿Cancelar este evento?',
-    message: 'Los invitados a “{{title}}” reciben el motivo y ya no se puede registrar asistencia. No se puede deshacer.',
+    message:
+      'Los invitados a “{{title}}” reciben el motivo y ya no se puede registrar asistencia. No se puede deshacer.',
     weather: 'Mal clima',
     postponed: 'Se pospone',
     confirm: 'Cancelar evento',
@@ -59,7 +68,10 @@ export const events: typeof en.events = {
     adults: 'Adultos',
     students: 'Alumnos',
     deletedAccount: 'Cuenta eliminada',
-    empty: { title: 'Sin asistentes', message: 'Cada persona aparece aquí cuando el personal la registra en la entrada.' },
+    empty: {
+      title: 'Sin asistentes',
+      message: 'Cada persona aparece aquí cuando el personal la registra en la entrada.',
+    },
   },
   scan: {
     open: 'Escanear asistencia',

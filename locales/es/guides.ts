@@ -23,7 +23,7 @@ export const guides: typeof en.guides = {
     title: 'Agrega a un familiar',
     steps: [
       'Abre Familia, toca “Invitar” y envíale la clave. Sirve una vez, durante 24 horas.',
-      'Tu familiar abre Bellgate, toca “«I have an invitation key»” y agrega su foto.',
+      'Tu familiar abre Bellgate, toca “Tengo una clave de invitación” y agrega su foto.',
       'Revisa su foto en Familia y toca “Confirmar”. Hasta entonces no puede recoger a nadie.',
     ],
   },
@@ -45,7 +45,11 @@ export const guides: typeof en.guides = {
   },
   justification: {
     title: 'Justifica una falta',
-    steps: ['Abre Asistencia y elige el aviso.', 'Agrega una foto o un PDF de hasta 10 MB.', 'Toca “Enviar justificante”.'],
+    steps: [
+      'Abre Asistencia y elige el aviso.',
+      'Agrega una foto o un PDF de hasta 10 MB.',
+      'Toca “Enviar justificante”.',
+    ],
   },
   busPass: {
     title: 'Usa el transporte escolar',
@@ -131,7 +135,11 @@ export const guides: typeof en.guides = {
   },
   flag: {
     title: 'Reporta una entrega sospechosa',
-    steps: ['Toca al alumno en el visor.', 'Elige un motivo y toca “Avisar a la puerta”.', 'El personal debe revisar tu alerta antes de entregar al alumno.'],
+    steps: [
+      'Toca al alumno en el visor.',
+      'Elige un motivo y toca “Avisar a la puerta”.',
+      'El personal debe revisar tu alerta antes de entregar al alumno.',
+    ],
   },
   temporaryAccess: {
     title: 'Entra y sal del plantel',
@@ -155,7 +163,7 @@ export const guides: typeof en.guides = {
     steps: [
       'En Ajustes, bloquea Bellgate con tu huella o tu rostro.',
       'Guarda tu código de registro en un lugar seguro.',
-      'Si pierdes tu contraseña o tu teléfono, toca “«Forgot your password?»” y escribe ese código y tu correo. Se cierra la sesión en los demás teléfonos.',
+      'Si pierdes tu contraseña o tu teléfono, toca “¿Olvidaste tu contraseña?” y escribe ese código y tu correo. Se cierra la sesión en los demás teléfonos.',
     ],
   },
 };

@@ -92,7 +92,10 @@ export const transport: typeof en.transport = {
       noRiders: { title: 'Esta ruta no tiene alumnos', message: 'La administración los asigna en Rutas.' },
       missing: { title: 'No falta nadie', message: 'Ningún alumno de esta ruta sigue registrado en la escuela.' },
       boarded: { title: 'Aún no sube nadie', message: 'Escanea un pase o toca a un alumno en Faltan.' },
-      notRiding: { title: 'Hoy viajan todos', message: 'Aquí aparecen los alumnos sin entrada hoy o que salieron de otra forma.' },
+      notRiding: {
+        title: 'Hoy viajan todos',
+        message: 'Aquí aparecen los alumnos sin entrada hoy o que salieron de otra forma.',
+      },
     },
     cancel: {
       open: 'Cancelar el abordaje de {{name}}',

@@ -2,7 +2,9 @@ import { expect, pressButton, test } from '@/tests/support/browser';
 import { fillField } from '@/tests/support/form-controls';
 import { createTestCampus, createTestUser } from '@/tests/support/test-school';
 
-test('an announcement is unread until a family opens it, follows an edit and can be withdrawn', async ({ openDevice }) => {
+test('an announcement is unread until a family opens it, follows an edit and can be withdrawn', async ({
+  openDevice,
+}) => {
   const { school, master } = await createTestCampus();
   const admin = await openDevice(await createTestUser(school, { role: 'admin' }));
   const parent = await openDevice(master);

@@ -1,7 +1,15 @@
 import { seedEmulators } from '@/dev/seed/seed-emulators';
 import { schoolsCollection } from '@/domain/school/school';
 import { getSchoolDay } from '@/domain/time/school-time';
-import { DEMO_SCHOOL, expect, getLocalNotificationTitles, presentCredential, pressButton, pressLocalNotification, test } from '@/tests/support/browser';
+import {
+  DEMO_SCHOOL,
+  expect,
+  getLocalNotificationTitles,
+  presentCredential,
+  pressButton,
+  pressLocalNotification,
+  test,
+} from '@/tests/support/browser';
 import { checkOptions, chooseDate, chooseTime, fillField } from '@/tests/support/form-controls';
 import { readDocument } from '@/tests/support/test-school';
 

@@ -1,8 +1,9 @@
+import { LOOPBACK_HOST, PORTS } from '@/dev/settings';
 import { expect, pressButton, test } from '@/tests/support/browser';
 import { fillField } from '@/tests/support/form-controls';
 import { createTestCampus, createTestUser } from '@/tests/support/test-school';
 
-const VIDEO_URL = 'https://example.com/videos/pickup';
+const VIDEO_URL = `https://${LOOPBACK_HOST}:${PORTS.web}/videos/pickup`;
 
 test('Help has guides before any video, and opens the video that an admin adds', async ({ openDevice }) => {
   const { school, master } = await createTestCampus();
@@ -20,7 +21,7 @@ test('Help has guides before any video, and opens the video that an admin adds',
   await fillField(admin, 'Link to the video', VIDEO_URL);
   await pressButton(admin, 'Save');
 
-  // Cancels the navigation and records its URL, so that the test makes no request to that host.
+  // Records the navigation and cancels it, because nothing serves VIDEO_URL.
   await parent.evaluate(() => {
     window.navigation.addEventListener('navigate', (event) => {
       event.preventDefault();

@@ -1,5 +1,12 @@
 import { seedEmulators } from '@/dev/seed/seed-emulators';
-import { expect, getLocalNotificationTitles, presentCredential, pressButton, setOffline, test } from '@/tests/support/browser';
+import {
+  expect,
+  getLocalNotificationTitles,
+  presentCredential,
+  pressButton,
+  setOffline,
+  test,
+} from '@/tests/support/browser';
 import { checkOptions, chooseOption, chooseTime, fillField } from '@/tests/support/form-controls';
 
 test.beforeAll(seedEmulators);

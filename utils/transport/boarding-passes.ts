@@ -59,6 +59,8 @@ function renderPass({ student, boardingPass }: PassHolder, { route, school, i18n
 }
 
 export function renderBoardingPasses(holders: readonly PassHolder[], options: PassOptions): string {
-  const pages = splitIntoBatches(holders, PASSES_PER_PAGE).map((pageHolders) => pageHolders.map((holder) => renderPass(holder, options)).join(''));
+  const pages = splitIntoBatches(holders, PASSES_PER_PAGE).map((pageHolders) =>
+    pageHolders.map((holder) => renderPass(holder, options)).join(''),
+  );
   return renderHtmlDocument(options.i18n.t('transport.pass.title'), PASS_STYLES, pages);
 }

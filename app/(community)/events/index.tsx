@@ -36,7 +36,13 @@ export default function EventsScreen(): ReactNode {
             getKey={({ id }) => id}
             renderItem={(event) => <EventRow event={event} status={getInvitationStatus(event)} />}
             onEndReached={loadNextPage}
-            emptyState={<EmptyState icon="ticket-outline" title={t(`events.empty.${period}.title`)} message={t(`events.empty.${period}.message`)} />}
+            emptyState={
+              <EmptyState
+                icon="ticket-outline"
+                title={t(`events.empty.${period}.title`)}
+                message={t(`events.empty.${period}.message`)}
+              />
+            }
           />
         )}
       </LoadableView>

@@ -16,7 +16,10 @@ import { combineLoadables, getLoadedData, mapLoadable } from '@/utils/loadable';
 export default function BoardingPassScreen(): ReactNode {
   const { t } = useTranslation();
   const studentId = useIdParam();
-  const ownStudent = mapLoadable(useFamilyStudents(), (students) => students.find(({ id }) => id === studentId) ?? null);
+  const ownStudent = mapLoadable(
+    useFamilyStudents(),
+    (students) => students.find(({ id }) => id === studentId) ?? null,
+  );
   const record = mapLoadable(
     combineLoadables(ownStudent, useRouteAssignment(getLoadedData(ownStudent)?.id ?? null)),
     ([student, assignment]) => student && assignment && { student, ...assignment },
@@ -27,7 +30,9 @@ export default function BoardingPassScreen(): ReactNode {
       {({ student, boardingPass, route }) => (
         <Screen
           title={t('transport.pass.title')}
-          footer={<PrintPassesButton label={t('transport.pass.print')} route={route} riders={[{ student, boardingPass }]} />}
+          footer={
+            <PrintPassesButton label={t('transport.pass.print')} route={route} riders={[{ student, boardingPass }]} />
+          }
         >
           <BoardingPassCard student={student} boardingPass={boardingPass} route={route} />
           <Text variant="caption" color="muted" isCentered>

@@ -31,7 +31,9 @@ export default function TransportScreen(): ReactNode {
           ) : (
             <>
               <SectionLabel>{t('transport.ownStudents')}</SectionLabel>
-              {students.length === 0 && <Row icon="school-outline" title={t('home.noStudents.title')} subtitle={t('home.noStudents.message')} />}
+              {students.length === 0 && (
+                <Row icon="school-outline" title={t('home.noStudents.title')} subtitle={t('home.noStudents.message')} />
+              )}
               {students.map(({ student, status }) => (
                 <StudentTransportRow key={student.id} student={student} status={status} />
               ))}

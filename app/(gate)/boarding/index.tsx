@@ -21,8 +21,12 @@ export default function BoardingRoutesScreen(): ReactNode {
             items={rosters}
             header={rosters.length > 0 ? <SectionLabel>{t('transport.boarding.chooseRoute')}</SectionLabel> : undefined}
             getKey={({ route }) => route.id}
-            renderItem={(roster) => <BoardingProgressRow {...roster} onPress={() => router.push(`/boarding/${roster.route.id}`)} />}
-            emptyState={<EmptyState icon="bus-outline" title={t('transport.empty.title')} message={t('transport.empty.staff')} />}
+            renderItem={(roster) => (
+              <BoardingProgressRow {...roster} onPress={() => router.push(`/boarding/${roster.route.id}`)} />
+            )}
+            emptyState={
+              <EmptyState icon="bus-outline" title={t('transport.empty.title')} message={t('transport.empty.staff')} />
+            }
           />
         )}
       </LoadableView>

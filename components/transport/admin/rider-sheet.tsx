@@ -37,12 +37,21 @@ export function RiderSheet({ route, rider, onClose }: { route: Route; rider: Rid
   const footer = (
     <>
       <PrintPassesButton label={t('transport.pass.print')} route={route} riders={[rider]} />
-      <Button variant="danger" label={t('transport.rider.remove')} onPress={() => setCommandName('removeBoardingPass')} />
+      <Button
+        variant="danger"
+        label={t('transport.rider.remove')}
+        onPress={() => setCommandName('removeBoardingPass')}
+      />
     </>
   );
   return (
     <Sheet title={student.name} onClose={onClose} footer={footer}>
-      <Row icon="location-outline" title={t('transport.rider.changeStop')} subtitle={formatStop(findStop(route, boardingPass.stopId))} onPress={openAssignmentForm} />
+      <Row
+        icon="location-outline"
+        title={t('transport.rider.changeStop')}
+        subtitle={formatStop(findStop(route, boardingPass.stopId))}
+        onPress={openAssignmentForm}
+      />
       <Row
         icon="refresh-outline"
         title={t('transport.rider.reissue')}

@@ -26,7 +26,10 @@ type ListItem = { type: 'stop'; stop: RouteStop; riderCount: number } | { type: 
 function listItems({ route, riders }: RouteRoster): ListItem[] {
   return route.stops.flatMap((stop): ListItem[] => {
     const stopRiders = riders.filter(({ boardingPass }) => boardingPass.stopId === stop.id);
-    return [{ type: 'stop', stop, riderCount: stopRiders.length }, ...stopRiders.map((rider): ListItem => ({ type: 'rider', rider }))];
+    return [
+      { type: 'stop', stop, riderCount: stopRiders.length },
+      ...stopRiders.map((rider): ListItem => ({ type: 'rider', rider })),
+    ];
   });
 }
 
@@ -72,15 +75,35 @@ export function RouteDetail({ route, riders }: RouteRoster): ReactNode {
 
   const header = (
     <View style={layout.wrap}>
-      <Button variant="secondary" icon="create-outline" label={t('transport.edit')} onPress={() => router.push(`/admin/routes/${route.id}/edit`)} style={styles.action} />
-      {riders.length > 0 && <PrintPassesButton variant="secondary" label={t('transport.printAll')} route={route} riders={riders} style={styles.action} />}
+      <Button
+        variant="secondary"
+        icon="create-outline"
+        label={t('transport.edit')}
+        onPress={() => router.push(`/admin/routes/${route.id}/edit`)}
+        style={styles.action}
+      />
+      {riders.length > 0 && (
+        <PrintPassesButton
+          variant="secondary"
+          label={t('transport.printAll')}
+          route={route}
+          riders={riders}
+          style={styles.action}
+        />
+      )}
     </View>
   );
 
   return (
     <Screen
       title={route.name}
-      footer={<Button icon="person-add-outline" label={t('transport.assign.title')} onPress={() => router.push(`/admin/routes/${route.id}/assign`)} />}
+      footer={
+        <Button
+          icon="person-add-outline"
+          label={t('transport.assign.title')}
+          onPress={() => router.push(`/admin/routes/${route.id}/assign`)}
+        />
+      }
       isScrollable={false}
     >
       <List

@@ -25,7 +25,11 @@ const NEW_STOP: RouteFormValues['stops'][number] = { stopId: null, name: '', tim
 /** A null `route` creates one. */
 export function RouteForm({ route }: { route: Route | null }): ReactNode {
   const { t } = useTranslation();
-  const { runCommand, refusal } = useSaveCommand('saveRoute', ({ routeId }) => (route ? navigateBack() : router.replace(`/admin/routes/${routeId}`)), t('transport.form.saved'));
+  const { runCommand, refusal } = useSaveCommand(
+    'saveRoute',
+    ({ routeId }) => (route ? navigateBack() : router.replace(`/admin/routes/${routeId}`)),
+    t('transport.form.saved'),
+  );
   const { control, handleSubmit, formState } = useSchemaForm(routeFormSchema, {
     name: route?.name ?? '',
     stops: route?.stops.map(({ id, name, time }) => ({ stopId: id, name, time })) ?? [NEW_STOP],
@@ -35,7 +39,12 @@ export function RouteForm({ route }: { route: Route | null }): ReactNode {
   const submitForm = handleSubmit((values) => runCommand({ ...values, routeId: route?.id ?? null }));
 
   return (
-    <FormScreen title={t(route ? 'transport.edit' : 'transport.add')} formState={formState} refusal={refusal} onSubmit={submitForm}>
+    <FormScreen
+      title={t(route ? 'transport.edit' : 'transport.add')}
+      formState={formState}
+      refusal={refusal}
+      onSubmit={submitForm}
+    >
       <FormTextField control={control} name="name" label={t('transport.form.name')} />
       <SectionLabel>{t('transport.stops')}</SectionLabel>
       <Text variant="caption" color="muted">
@@ -45,14 +54,24 @@ export function RouteForm({ route }: { route: Route | null }): ReactNode {
         const number = index + 1;
         return (
           <Card key={id}>
-            <FormTextField control={control} name={`stops.${index}.name`} label={t('transport.form.stopName', { number })} />
+            <FormTextField
+              control={control}
+              name={`stops.${index}.name`}
+              label={t('transport.form.stopName', { number })}
+            />
             <View style={[layout.row, styles.timeRow]}>
               <View style={layout.fill}>
                 <FormField control={control} name={`stops.${index}.time`}>
                   {(field) => <TimeField {...field} label={t('transport.form.stopTime')} />}
                 </FormField>
               </View>
-              {fields.length > 1 && <IconButton icon="trash-outline" label={t('transport.form.removeStop', { number })} onPress={() => remove(index)} />}
+              {fields.length > 1 && (
+                <IconButton
+                  icon="trash-outline"
+                  label={t('transport.form.removeStop', { number })}
+                  onPress={() => remove(index)}
+                />
+              )}
             </View>
           </Card>
         );
@@ -60,7 +79,14 @@ export function RouteForm({ route }: { route: Route | null }): ReactNode {
       {fields.length < MAX_ROUTE_STOP_COUNT && (
         <Button variant="secondary" icon="add" label={t('transport.form.addStop')} onPress={() => append(NEW_STOP)} />
       )}
-{route && <ConfirmCommandButton command="deleteRoute" input={{ routeId: route.id }} text={t('transport.delete', { returnObjects: true, name: route.name })} onAccepted={() => router.dismissTo('/admin/routes')} />}
+      {route && (
+        <ConfirmCommandButton
+          command="deleteRoute"
+          input={{ routeId: route.id }}
+          text={t('transport.delete', { returnObjects: true, name: route.name })}
+          onAccepted={() => router.dismissTo('/admin/routes')}
+        />
+      )}
     </FormScreen>
   );
 }

@@ -30,29 +30,54 @@ function useStudentOptions(): Option<string>[] {
       sortByName([...students.values()].filter(({ status }) => status === 'enrolled')).map(({ id, name, groupId }) => ({
         value: id,
         label: name,
-        description: joinDetails(findById(groups, groupId)?.name, findById(routes, boardingPasses.get(id)?.routeId)?.name),
+        description: joinDetails(
+          findById(groups, groupId)?.name,
+          findById(routes, boardingPasses.get(id)?.routeId)?.name,
+        ),
       })),
     [students, groups, routes, boardingPasses],
   );
 }
 
-export function StopAssignmentForm({ route, initialStudentIds }: { route: Route; initialStudentIds: string[] }): ReactNode {
+export function StopAssignmentForm({
+  route,
+  initialStudentIds,
+}: {
+  route: Route;
+  initialStudentIds: string[];
+}): ReactNode {
   const { t } = useTranslation();
   const { runCommand, refusal } = useSaveCommand('assignRouteStop', navigateBack, t('transport.assign.done'));
-  const { control, handleSubmit, formState } = useSchemaForm(stopAssignmentFormSchema, { stopId: '', studentIds: initialStudentIds });
+  const { control, handleSubmit, formState } = useSchemaForm(stopAssignmentFormSchema, {
+    stopId: '',
+    studentIds: initialStudentIds,
+  });
   const studentOptions = useStudentOptions();
   const stopOptions = route.stops.map((stop) => ({ value: stop.id, label: formatStop(stop) }));
 
   const submitForm = handleSubmit((values) => runCommand({ ...values, routeId: route.id }));
 
   return (
-    <FormScreen title={t('transport.assign.title')} submitLabel={t('transport.assign.confirm')} formState={formState} refusal={refusal} onSubmit={submitForm}>
+    <FormScreen
+      title={t('transport.assign.title')}
+      submitLabel={t('transport.assign.confirm')}
+      formState={formState}
+      refusal={refusal}
+      onSubmit={submitForm}
+    >
       <Row icon="bus-outline" title={route.name} />
       <FormField control={control} name="stopId">
         {(field) => <SelectField {...field} label={t('transport.assign.stop')} options={stopOptions} />}
       </FormField>
       <FormField control={control} name="studentIds">
-        {(field) => <MultiSelectField {...field} label={t('transport.assign.students')} hint={t('transport.assign.studentsHint')} options={studentOptions} />}
+        {(field) => (
+          <MultiSelectField
+            {...field}
+            label={t('transport.assign.students')}
+            hint={t('transport.assign.studentsHint')}
+            options={studentOptions}
+          />
+        )}
       </FormField>
       <Notice tone="warning" message={t('transport.assign.notice')} />
     </FormScreen>

@@ -26,7 +26,8 @@ interface CardProps {
 
 function useBoardingVerdict(refusal: Refusal | null): Verdict {
   const { t } = useTranslation();
-  if (!refusal) return { tone: 'success', title: t('transport.boarding.mayBoard'), subtitle: t('gate.card.checkPhoto') };
+  if (!refusal)
+    return { tone: 'success', title: t('transport.boarding.mayBoard'), subtitle: t('gate.card.checkPhoto') };
 
   const subtitle = t('transport.boarding.doNotBoard');
   if (refusal.reason === 'wrongRoute') return { tone: 'danger', title: t('transport.boarding.wrongRoute'), subtitle };
@@ -34,7 +35,12 @@ function useBoardingVerdict(refusal: Refusal | null): Verdict {
   return { tone: 'danger', title: t('transport.boarding.mayNotBoard'), subtitle };
 }
 
-function StudentBoardingCard({ route, student, identification, onClose }: CardProps & { student: Student; identification: Identification }): ReactNode {
+function StudentBoardingCard({
+  route,
+  student,
+  identification,
+  onClose,
+}: CardProps & { student: Student; identification: Identification }): ReactNode {
   const { t } = useTranslation();
   const getStudentDetails = useStudentDetails();
   const { state, pendingType, submitAction } = useGateAction();
@@ -45,7 +51,11 @@ function StudentBoardingCard({ route, student, identification, onClose }: CardPr
   const refusal = isPending ? null : check.refusal;
   const isOnBoard = !isPending && check.isOnBoard;
   const verdict = useBoardingVerdict(refusal);
-  const onBoardVerdict: Verdict = { tone: 'warning', title: t('schoolLife.alreadyRegistered'), subtitle: t('transport.boarding.alreadyOnBoard') };
+  const onBoardVerdict: Verdict = {
+    tone: 'warning',
+    title: t('schoolLife.alreadyRegistered'),
+    subtitle: t('transport.boarding.alreadyOnBoard'),
+  };
 
   async function boardStudent(): Promise<void> {
     const action = { type: 'board', identification, routeId: route.id, acknowledgedIds } as const;
@@ -63,17 +73,38 @@ function StudentBoardingCard({ route, student, identification, onClose }: CardPr
 
   return (
     <VerdictPanel verdict={isOnBoard ? onBoardVerdict : verdict} footer={footer} onClose={onClose}>
-      <PersonIdentity name={student.name} photoUrl={student.photoUrl} details={getStudentDetails({ student, status: check.status })} />
-      {refusal?.reason === 'tokenExpired' ? <Notice tone="danger" message={t('transport.pass.expired')} /> : !isOnBoard && <RefusalNotice refusal={refusal} />}
-      {!refusal && check.status.state === 'queued' && <Notice tone="warning" message={t('transport.boarding.queued')} />}
-      {!refusal && <RestrictionAlert people={check.peopleToAcknowledge} acknowledgedIds={acknowledgedIds} onChange={setAcknowledgedIds} />}
-      <Row icon="bus-outline" title={check.assignedRoute?.name ?? t('transport.boarding.noPass')} subtitle={formatStop(check.assignedStop)} />
+      <PersonIdentity
+        name={student.name}
+        photoUrl={student.photoUrl}
+        details={getStudentDetails({ student, status: check.status })}
+      />
+      {refusal?.reason === 'tokenExpired' ? (
+        <Notice tone="danger" message={t('transport.pass.expired')} />
+      ) : (
+        !isOnBoard && <RefusalNotice refusal={refusal} />
+      )}
+      {!refusal && check.status.state === 'queued' && (
+        <Notice tone="warning" message={t('transport.boarding.queued')} />
+      )}
+      {!refusal && (
+        <RestrictionAlert
+          people={check.peopleToAcknowledge}
+          acknowledgedIds={acknowledgedIds}
+          onChange={setAcknowledgedIds}
+        />
+      )}
+      <Row
+        icon="bus-outline"
+        title={check.assignedRoute?.name ?? t('transport.boarding.noPass')}
+        subtitle={formatStop(check.assignedStop)}
+      />
     </VerdictPanel>
   );
 }
 
 /** Whether the scanned student may board `route`, and the action that releases them to it. */
 export function BoardingCard({ scan: { subject, identification }, ...props }: CardProps & { scan: Scan }): ReactNode {
-  if (subject.type !== 'student') return <RefusalPanel refusal={createRefusal('studentCardRequired')} onClose={props.onClose} />;
+  if (subject.type !== 'student')
+    return <RefusalPanel refusal={createRefusal('studentCardRequired')} onClose={props.onClose} />;
   return <StudentBoardingCard {...props} student={subject.student} identification={identification} />;
 }

@@ -31,14 +31,22 @@ export function BoardingRoster({ route, riders }: RouteRoster): ReactNode {
   const [riderToCancel, setRiderToCancel] = useState<Rider | null>(null);
 
   const counts = countRiders(riders);
-  const filterOptions = BOARDING_STATES.map((value) => ({ value, label: `${t(`transport.boarding.states.${value}`)} ${counts[value]}` }));
+  const filterOptions = BOARDING_STATES.map((value) => ({
+    value,
+    label: `${t(`transport.boarding.states.${value}`)} ${counts[value]}`,
+  }));
   const emptyKey = riders.length === 0 ? 'noRiders' : filter;
 
   function renderRider(rider: Rider): ReactNode {
     const { student, boardingPass, status, boardingState } = rider;
-    const openCard = (): void => setScan(createScan({ type: 'student', student, boardingPass }, { method: 'photo' }, clock.getTime()));
+    const openCard = (): void =>
+      setScan(createScan({ type: 'student', student, boardingPass }, { method: 'photo' }, clock.getTime()));
     const cancelButton = boardingState === 'boarded' && (
-      <IconButton icon="arrow-undo-outline" label={t('transport.boarding.cancel.open', { name: student.name })} onPress={() => setRiderToCancel(rider)} />
+      <IconButton
+        icon="arrow-undo-outline"
+        label={t('transport.boarding.cancel.open', { name: student.name })}
+        onPress={() => setRiderToCancel(rider)}
+      />
     );
 
     return (
@@ -60,15 +68,32 @@ export function BoardingRoster({ route, riders }: RouteRoster): ReactNode {
   return (
     <Screen
       title={route.name}
-      footer={<Button icon="scan-outline" label={t('transport.boarding.scan')} onPress={() => router.push(`/boarding/${route.id}/scan`)} />}
+      footer={
+        <Button
+          icon="scan-outline"
+          label={t('transport.boarding.scan')}
+          onPress={() => router.push(`/boarding/${route.id}/scan`)}
+        />
+      }
       isScrollable={false}
     >
-      <SegmentedControl label={t('transport.assign.students')} options={filterOptions} value={filter} onChange={setFilter} />
+      <SegmentedControl
+        label={t('transport.assign.students')}
+        options={filterOptions}
+        value={filter}
+        onChange={setFilter}
+      />
       <List
         items={riders.filter(({ boardingState }) => boardingState === filter)}
         getKey={({ student }) => student.id}
         renderItem={renderRider}
-        emptyState={<EmptyState icon="bus-outline" title={t(`transport.boarding.empty.${emptyKey}.title`)} message={t(`transport.boarding.empty.${emptyKey}.message`)} />}
+        emptyState={
+          <EmptyState
+            icon="bus-outline"
+            title={t(`transport.boarding.empty.${emptyKey}.title`)}
+            message={t(`transport.boarding.empty.${emptyKey}.message`)}
+          />
+        }
       />
       {scan && <BoardingCard route={route} scan={scan} onClose={() => setScan(null)} />}
       {riderToCancel && <CancelBoardingSheet rider={riderToCancel} onClose={() => setRiderToCancel(null)} />}

@@ -5,7 +5,13 @@ import { ReasonSheet } from '@/components/ui/reason-sheet';
 import type { Rider } from '@/domain/transport/riders';
 import { useGateAction } from '@/hooks/gate/use-gate-action';
 
-export function CancelBoardingSheet({ rider: { student, status }, onClose }: { rider: Rider; onClose(): void }): ReactNode {
+export function CancelBoardingSheet({
+  rider: { student, status },
+  onClose,
+}: {
+  rider: Rider;
+  onClose(): void;
+}): ReactNode {
   const { t } = useTranslation();
   const { state, pendingType, submitAction } = useGateAction();
   const boarding = status.transitions.at(-1);
@@ -13,7 +19,12 @@ export function CancelBoardingSheet({ rider: { student, status }, onClose }: { r
 
   async function cancelBoarding(reason: string): Promise<void> {
     if (!boarding) return;
-    const action = { type: 'cancelEvent', studentId: student.id, accessEventId: boarding.accessEventId, reason } as const;
+    const action = {
+      type: 'cancelEvent',
+      studentId: student.id,
+      accessEventId: boarding.accessEventId,
+      reason,
+    } as const;
     if (await submitAction(action, t('transport.boarding.cancel.done', { name }))) onClose();
   }
 

@@ -21,7 +21,12 @@ export function seedBrigades(context: SeedContext): void {
     TASKS.forEach((fields, taskIndex) => {
       const members = volunteers.splice(0, MEMBER_COUNT);
       if (weekOffset === 1 && taskIndex === 0) members.push(...masters.filter(({ id }) => id === 'elena'));
-      context.set(brigadesCollection, { id: `${week}-${taskIndex}`, week, ...fields, ...createMemberFields(sortByName(members)) });
+      context.set(brigadesCollection, {
+        id: `${week}-${taskIndex}`,
+        week,
+        ...fields,
+        ...createMemberFields(sortByName(members)),
+      });
     });
   }
 }

@@ -16,7 +16,8 @@ const EVENT_PLANS: EventPlan[] = [
     dayOffset: 0,
     time: '13:45',
     location: 'Main hall',
-    description: 'Every grade shows a project. Come in through the main gate, and vote for your favorite before you leave.',
+    description:
+      'Every grade shows a project. Come in through the main gate, and vote for your favorite before you leave.',
     attendeeCount: 18,
   },
   {
@@ -69,7 +70,14 @@ export function seedEvents(context: SeedContext): void {
 
   for (const { dayOffset, attendeeCount = 0, ...fields } of EVENT_PLANS) {
     const date = addDays(context.schoolDay, dayOffset);
-    context.set(eventsCollection, { date, isOpenToEveryone: true, allowedGroupIds: [], allowedUserIds: [], cancelReason: null, ...fields });
+    context.set(eventsCollection, {
+      date,
+      isOpenToEveryone: true,
+      allowedGroupIds: [],
+      allowedUserIds: [],
+      cancelReason: null,
+      ...fields,
+    });
 
     const startsAt = getTimestamp(date, fields.time, context.school.timeZone);
     masters.slice(0, attendeeCount).forEach(({ id: userId }, index) =>

@@ -9,6 +9,10 @@ const TUTORIALS: Pick<Tutorial, 'id' | 'title' | 'roles'>[] = [
 
 export function seedHelp(context: SeedContext): void {
   TUTORIALS.forEach((tutorial, index) =>
-    context.set(tutorialsCollection, { ...tutorial, url: `https://example.com/videos/${tutorial.id}`, createdAt: context.school.createdAt + index }),
+    context.set(tutorialsCollection, {
+      ...tutorial,
+      url: `https://example.com/videos/${tutorial.id}`,
+      createdAt: context.school.createdAt + index,
+    }),
   );
 }

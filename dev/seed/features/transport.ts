@@ -35,7 +35,12 @@ const ROUTES: Route[] = [
 
 function addPass(context: SeedContext, studentId: string, routeId: string, stopId: string, code: string): void {
   context.set(reservedCodesCollection, { id: code });
-  context.set(boardingPassesCollection, { id: studentId, routeId, stopId, ...signPassCredential(devTokenSigner, code, context.school.createdAt) });
+  context.set(boardingPassesCollection, {
+    id: studentId,
+    routeId,
+    stopId,
+    ...signPassCredential(devTokenSigner, code, context.school.createdAt),
+  });
 }
 
 export function seedTransport(context: SeedContext): void {
@@ -45,7 +50,9 @@ export function seedTransport(context: SeedContext): void {
 
   const random = createRandom('transport');
   const letters = Array.from(CODE_ALPHABET.replace(/\d/g, ''));
-  const riders = context.list(studentsCollection).filter(({ id, status }, index) => id.startsWith('student-') && status === 'enrolled' && index % 6 === 0);
+  const riders = context
+    .list(studentsCollection)
+    .filter(({ id, status }, index) => id.startsWith('student-') && status === 'enrolled' && index % 6 === 0);
   for (const { id } of riders) {
     const route = random.pickItem(ROUTES);
     const code = Array.from({ length: CODE_LENGTH }, () => random.pickItem(letters)).join('');

@@ -17,8 +17,14 @@ export function createEventNotification(
   return {
     subject: { type: 'event', id },
     text: {
-      en: { title: `${en}: ${title}`, body: cancelReason ?? `${formatMonthAndDay(date, 'en')} at ${time} · ${location}` },
-      es: { title: `${es}: ${title}`, body: cancelReason ?? `${formatMonthAndDay(date, 'es')} a las ${time} · ${location}` },
+      en: {
+        title: `${en}: ${title}`,
+        body: cancelReason ?? `${formatMonthAndDay(date, 'en')} at ${time} · ${location}`,
+      },
+      es: {
+        title: `${es}: ${title}`,
+        body: cancelReason ?? `${formatMonthAndDay(date, 'es')} a las ${time} · ${location}`,
+      },
     },
   };
 }

@@ -17,7 +17,10 @@ import { acceptCommand, type CommandHandler } from '@/functions/src/commands/han
 import { type DocumentReader, openReader } from '@/functions/src/database/document-reader';
 
 /** Returns null for a pickup code or a visit, whose holders cannot be invited. */
-async function loadAttendee(reader: DocumentReader, { subjectType, subjectId }: Identification): Promise<Subject | null> {
+async function loadAttendee(
+  reader: DocumentReader,
+  { subjectType, subjectId }: Identification,
+): Promise<Subject | null> {
   if (subjectType === 'user') {
     const user = await reader.get(usersCollection, subjectId);
     return user && { type: 'user', user };
@@ -42,7 +45,11 @@ async function loadFamilyStudents({ services, school }: SchoolContext, subject: 
   });
 }
 
-function checkIdentification({ services, now }: SchoolContext, subject: Subject, identification: Identification): GateReason | null {
+function checkIdentification(
+  { services, now }: SchoolContext,
+  subject: Subject,
+  identification: Identification,
+): GateReason | null {
   // Clamped, so that a scannedAt in the future cannot validate a token of a later period.
   const scannedAt = Math.min(identification.scannedAt, now);
   if (now - scannedAt >= SCAN_VALIDITY_MS) return 'scanExpired';
@@ -50,7 +57,10 @@ function checkIdentification({ services, now }: SchoolContext, subject: Subject,
   return checkProof(subject, identification.proof, qrPublicKey, scannedAt) ?? checkSubject(subject, scannedAt);
 }
 
-export const registerEventAttendance: CommandHandler<'registerEventAttendance'> = async (context, { eventId, identification }) => {
+export const registerEventAttendance: CommandHandler<'registerEventAttendance'> = async (
+  context,
+  { eventId, identification },
+) => {
   const { store, caller, school, now, schoolDay, requestId } = context;
   const attendanceId = getEventAttendanceId(eventId, identification.subjectId);
   const [event, subject, attendance] = await Promise.all([
@@ -61,7 +71,8 @@ export const registerEventAttendance: CommandHandler<'registerEventAttendance'> 
   if (!event) return createRefusal('notFound');
   if (!subject) return createRefusal('codeUnknown');
 
-  const reason = checkAttendanceOpen(event, now, school.timeZone) ?? checkIdentification(context, subject, identification);
+  const reason =
+    checkAttendanceOpen(event, now, school.timeZone) ?? checkIdentification(context, subject, identification);
   if (reason) return createRefusal(reason);
   if (!isInvited(event, subject, await loadFamilyStudents(context, subject))) return createRefusal('eventNotInvited');
   if (attendance) return createRefusal('eventAlreadyAttended', { at: attendance.at });

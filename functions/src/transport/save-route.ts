@@ -10,7 +10,12 @@ import { loadRoutePasses } from './load-route-passes';
 import { TRANSPORT_MESSAGES } from './messages';
 import { notifyRiderFamily } from './notify-rider-family';
 
-async function notifyIfStopChanged(context: SchoolContext, previous: Route, route: Route, pass: BoardingPass): Promise<void> {
+async function notifyIfStopChanged(
+  context: SchoolContext,
+  previous: Route,
+  route: Route,
+  pass: BoardingPass,
+): Promise<void> {
   const previousStop = findStop(previous, pass.stopId);
   const stop = findStop(route, pass.stopId);
   if (!stop || (stop.name === previousStop?.name && stop.time === previousStop.time)) return;
@@ -24,7 +29,8 @@ export const saveRoute: CommandHandler<'saveRoute'> = async (context, { routeId,
   const routes = await store.query(routesCollection, { limit: MAX_ROUTE_COUNT });
   const previous = routes.find(({ id }) => id === routeId);
   if (routeId !== null && !previous) return createRefusal('notFound');
-  if (!previous && routes.length === MAX_ROUTE_COUNT) return createRefusal('routeLimitReached', { limit: MAX_ROUTE_COUNT });
+  if (!previous && routes.length === MAX_ROUTE_COUNT)
+    return createRefusal('routeLimitReached', { limit: MAX_ROUTE_COUNT });
   if (routes.some((other) => other.id !== routeId && normalizeSearchText(other.name) === normalizeSearchText(name))) {
     return createRefusal('routeNameTaken');
   }

@@ -1,6 +1,12 @@
 import { usersCollection } from '@/domain/account/user';
 import { announcementsCollection } from '@/domain/announcements/announcement';
-import { createAdminCampus, readNotificationTitles, runCommandAs, runCommandAsOtherAdmin, runNotificationJobs } from '@/tests/support/school-life';
+import {
+  createAdminCampus,
+  readNotificationTitles,
+  runCommandAs,
+  runCommandAsOtherAdmin,
+  runNotificationJobs,
+} from '@/tests/support/school-life';
 import { getOutput } from '@/tests/support/test-client';
 import { createTestUser, readDocument, updateDocument } from '@/tests/support/test-school';
 
@@ -29,11 +35,17 @@ describe('publishAnnouncement', () => {
     const supplier = await createTestUser(campus.school, { role: 'temporary' });
     await updateDocument(campus.school, usersCollection, campus.relative.id, { notifyEnabled: false });
     await runWithJobs('publishAnnouncement', TEXT);
-    expect(await Promise.all([campus.admin, supplier, campus.relative].map(readNotificationTitles))).toEqual([[], [], []]);
+    expect(await Promise.all([campus.admin, supplier, campus.relative].map(readNotificationTitles))).toEqual([
+      [],
+      [],
+      [],
+    ]);
   });
 
   it('refuses a blank body', async () => {
-    expect(await campus.runCommand('publishAnnouncement', { ...TEXT, body: ' ' })).toMatchObject({ reason: 'invalidInput' });
+    expect(await campus.runCommand('publishAnnouncement', { ...TEXT, body: ' ' })).toMatchObject({
+      reason: 'invalidInput',
+    });
   });
 });
 
@@ -47,7 +59,10 @@ describe('with a published announcement', () => {
 
   it('an edit replaces the text and records its time', async () => {
     await campus.runCommand('editAnnouncement', edit);
-    expect(await readDocument(campus.school, announcementsCollection, edit.announcementId)).toMatchObject({ body: 'Corrected.', editedAt: expect.any(Number) });
+    expect(await readDocument(campus.school, announcementsCollection, edit.announcementId)).toMatchObject({
+      body: 'Corrected.',
+      editedAt: expect.any(Number),
+    });
   });
 
   it.each([

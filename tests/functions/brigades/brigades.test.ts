@@ -4,7 +4,12 @@ import { addWeeks, getIsoWeek } from '@/domain/brigades/iso-week';
 import { getSchoolDay } from '@/domain/time/school-time';
 import { removeUserFromBrigades } from '@/functions/src/brigades/remove-user-from-brigades';
 import { runTransaction } from '@/functions/src/database/document-store';
-import { createAdminCampus, readNotificationTitles, runCommandAs, runCommandAsOtherAdmin } from '@/tests/support/school-life';
+import {
+  createAdminCampus,
+  readNotificationTitles,
+  runCommandAs,
+  runCommandAsOtherAdmin,
+} from '@/tests/support/school-life';
 import { getOutput } from '@/tests/support/test-client';
 import { createTestSchool, createTestUser, readDocuments } from '@/tests/support/test-school';
 
@@ -63,8 +68,12 @@ describe('deleteBrigade', () => {
 
 describe('removeUserFromBrigades', () => {
   it('removes the id and the name of that user only', async () => {
-    await runTransaction(backend.firestore, campus.school.id, (store) => removeUserFromBrigades({ store }, campus.relative.id));
-    expect(await readDocuments(campus.school, brigadesCollection)).toMatchObject([{ userIds: [campus.master.id], members: [{ name: 'Elena Ruiz' }] }]);
+    await runTransaction(backend.firestore, campus.school.id, (store) =>
+      removeUserFromBrigades({ store }, campus.relative.id),
+    );
+    expect(await readDocuments(campus.school, brigadesCollection)).toMatchObject([
+      { userIds: [campus.master.id], members: [{ name: 'Elena Ruiz' }] },
+    ]);
   });
 });
 

@@ -6,7 +6,13 @@ import { studentsCollection } from '@/domain/school/student';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time/duration';
 import { addDays, getSchoolDay } from '@/domain/time/school-time';
 import { identifyStudent, identifyUser } from '@/tests/support/gate-actions';
-import { createAdminCampus, readNotificationTitles, runCommandAs, runCommandAsOtherAdmin, runNotificationJobs } from '@/tests/support/school-life';
+import {
+  createAdminCampus,
+  readNotificationTitles,
+  runCommandAs,
+  runCommandAsOtherAdmin,
+  runNotificationJobs,
+} from '@/tests/support/school-life';
 import { getOutput } from '@/tests/support/test-client';
 import { createTestFamily, readDocuments, saveDocument, updateDocument } from '@/tests/support/test-school';
 
@@ -106,7 +112,9 @@ describe('registerEventAttendance', () => {
   });
 
   it('accepts one of two concurrent scans of the same person', async () => {
-    const results = await Promise.all([campus.master, campus.master].map((user) => registerAttendance(identifyUser(user))));
+    const results = await Promise.all(
+      [campus.master, campus.master].map((user) => registerAttendance(identifyUser(user))),
+    );
     expect(results.filter(({ isAccepted }) => !isAccepted)).toMatchObject([{ reason: 'eventAlreadyAttended' }]);
   });
 
@@ -121,7 +129,9 @@ describe('registerEventAttendance', () => {
   });
 
   it('refuses the token of another person', async () => {
-    expect(await registerAttendance({ ...identifyUser(campus.staff), subjectId: campus.master.id })).toMatchObject({ reason: 'codeUnknown' });
+    expect(await registerAttendance({ ...identifyUser(campus.staff), subjectId: campus.master.id })).toMatchObject({
+      reason: 'codeUnknown',
+    });
   });
 
   it.each([
@@ -138,7 +148,12 @@ describe('registerEventAttendance', () => {
 });
 
 describe.each(['saveEvent', 'cancelSchoolEvent', 'registerEventAttendance'])('%s', (name) => {
-  const buildInput = () => ({ ...event, eventId: event.id, reason: 'Rain', identification: identifyUser(campus.master) });
+  const buildInput = () => ({
+    ...event,
+    eventId: event.id,
+    reason: 'Rain',
+    identification: identifyUser(campus.master),
+  });
 
   it('refuses a master', async () => {
     expect(await runCommandAs(campus.master, name, buildInput())).toMatchObject({ reason: 'forbidden' });

@@ -18,9 +18,12 @@ describe('saveTutorial', () => {
     expect(await readDocuments(campus.school, tutorialsCollection)).toMatchObject([{ title: 'Pickup line' }]);
   });
 
-  it.each(['http://example.com', 'tel:2025550100', 'https://', 'https://example.com@example.org', 'example.com'])('refuses the url "%s"', async (url) => {
-    expect(await campus.runCommand('saveTutorial', { ...input, url })).toMatchObject({ reason: 'invalidInput' });
-  });
+  it.each(['http://example.com', 'tel:2025550100', 'https://', 'https://example.com@example.org', 'example.com'])(
+    'refuses the url "%s"',
+    async (url) => {
+      expect(await campus.runCommand('saveTutorial', { ...input, url })).toMatchObject({ reason: 'invalidInput' });
+    },
+  );
 });
 
 describe.each(['saveTutorial', 'deleteTutorial'])('%s', (name) => {

@@ -30,7 +30,10 @@ it('costs the command no read and one extra write, whatever the size of the scho
 
   await publishAnnouncement({ store: writeOnlyStore, caller: campus.admin, now: Date.now() }, ANNOUNCEMENT);
 
-  expect(writeOnlyStore.set.mock.calls.map(([collection]) => collection.name)).toEqual(['notificationJobs', 'announcements']);
+  expect(writeOnlyStore.set.mock.calls.map(([collection]) => collection.name)).toEqual([
+    'notificationJobs',
+    'announcements',
+  ]);
 });
 
 it('notifies each recipient once in an audience of several batches', async () => {
@@ -68,7 +71,9 @@ describe('a retry', () => {
 
   it('writes the rows that an interrupted run did not', async () => {
     const notification = await publishAndAwaitTrigger();
-    await runTransaction(backend.firestore, campus.school.id, async (store) => store.delete(notificationsCollection, notification.id));
+    await runTransaction(backend.firestore, campus.school.id, async (store) =>
+      store.delete(notificationsCollection, notification.id),
+    );
 
     await runNotificationJobs(campus.school);
 

@@ -3,7 +3,12 @@ import { studentsCollection } from '@/domain/school/student';
 import { boardingPassesCollection } from '@/domain/transport/boarding-pass';
 import { routesCollection } from '@/domain/transport/route';
 import { buildExit, identifyUser } from '@/tests/support/gate-actions';
-import { createAdminCampus, readNotificationTitles, runCommandAs, runCommandAsOtherAdmin } from '@/tests/support/school-life';
+import {
+  createAdminCampus,
+  readNotificationTitles,
+  runCommandAs,
+  runCommandAsOtherAdmin,
+} from '@/tests/support/school-life';
 import { getOutput } from '@/tests/support/test-client';
 import { createTestGate } from '@/tests/support/test-gate';
 import { readDocument, saveDocument, updateDocument } from '@/tests/support/test-school';
@@ -32,7 +37,12 @@ async function sendGateAction(action) {
 }
 
 function boardWithPass(fields = {}) {
-  const identification = { subjectType: 'student', subjectId: pass.id, proof: { method: 'qr', qrToken: pass.qrToken }, scannedAt: Date.now() };
+  const identification = {
+    subjectType: 'student',
+    subjectId: pass.id,
+    proof: { method: 'qr', qrToken: pass.qrToken },
+    scannedAt: Date.now(),
+  };
   return sendGateAction({ type: 'board', identification, routeId, acknowledgedIds: [], ...fields });
 }
 
@@ -51,7 +61,10 @@ describe('saveRoute', () => {
   });
 
   it('refuses to remove a stop that has a student', async () => {
-    expect(await saveRoute({ stops: [MARKET] })).toMatchObject({ reason: 'routeStopInUse', details: { name: 'Oak Park' } });
+    expect(await saveRoute({ stops: [MARKET] })).toMatchObject({
+      reason: 'routeStopInUse',
+      details: { name: 'Oak Park' },
+    });
   });
 
   it('notifies the family when the time of their stop changes', async () => {
@@ -71,7 +84,10 @@ describe('saveRoute', () => {
 
 describe('deleteRoute', () => {
   it('refuses a route that has a student', async () => {
-    expect(await campus.runCommand('deleteRoute', { routeId })).toMatchObject({ reason: 'routeInUse', details: { studentCount: 1 } });
+    expect(await campus.runCommand('deleteRoute', { routeId })).toMatchObject({
+      reason: 'routeInUse',
+      details: { studentCount: 1 },
+    });
   });
 
   it('deletes a route after its last pass is removed', async () => {
@@ -123,24 +139,45 @@ describe('boarding', () => {
 
   it('prevents a later handover', async () => {
     await boardWithPass();
-    expect(await sendGateAction(buildExit(identifyUser(campus.master), [campus.student]))).toMatchObject({ isAccepted: false, details: { receiverName: 'North' } });
+    expect(await sendGateAction(buildExit(identifyUser(campus.master), [campus.student]))).toMatchObject({
+      isAccepted: false,
+      details: { receiverName: 'North' },
+    });
   });
 
   it('requires the acknowledgement of a restricted person', async () => {
-    const person = { id: 'person', userId: null, name: 'Victor Hale', photoUrl: null, note: '', createdBy: campus.admin.id, createdAt: 0 };
+    const person = {
+      id: 'person',
+      userId: null,
+      name: 'Victor Hale',
+      photoUrl: null,
+      note: '',
+      createdBy: campus.admin.id,
+      createdAt: 0,
+    };
     await saveDocument(campus.school, pickupRestrictionsCollection, { id: pass.id, people: [person] });
     expect(await boardWithPass()).toMatchObject({ reason: 'acknowledgementRequired' });
   });
 });
 
-describe.each(['saveRoute', 'deleteRoute', 'assignRouteStop', 'reissueBoardingPass', 'removeBoardingPass'])('%s', (name) => {
-  const buildInput = () => ({ routeId, name: 'North', stops: [PARK], stopId: 'park', studentId: pass.id, studentIds: [pass.id] });
+describe.each(['saveRoute', 'deleteRoute', 'assignRouteStop', 'reissueBoardingPass', 'removeBoardingPass'])(
+  '%s',
+  (name) => {
+    const buildInput = () => ({
+      routeId,
+      name: 'North',
+      stops: [PARK],
+      stopId: 'park',
+      studentId: pass.id,
+      studentIds: [pass.id],
+    });
 
-  it('refuses the student’s own master', async () => {
-    expect(await runCommandAs(campus.master, name, buildInput())).toMatchObject({ reason: 'forbidden' });
-  });
+    it('refuses the student’s own master', async () => {
+      expect(await runCommandAs(campus.master, name, buildInput())).toMatchObject({ reason: 'forbidden' });
+    });
 
-  it('refuses the admin of another school', async () => {
-    expect(await runCommandAsOtherAdmin(name, buildInput())).toMatchObject({ reason: 'notFound' });
-  });
-});
+    it('refuses the admin of another school', async () => {
+      expect(await runCommandAsOtherAdmin(name, buildInput())).toMatchObject({ reason: 'notFound' });
+    });
+  },
+);

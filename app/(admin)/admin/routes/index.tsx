@@ -21,8 +21,16 @@ export default function RoutesScreen(): ReactNode {
           <List
             items={rosters}
             getKey={({ route }) => route.id}
-            renderItem={({ route, riders }) => <RouteRow route={route} riderCount={riders.length} onPress={() => router.push(`/admin/routes/${route.id}`)} />}
-            emptyState={<EmptyState icon="bus-outline" title={t('transport.empty.title')} message={t('transport.empty.admin')} />}
+            renderItem={({ route, riders }) => (
+              <RouteRow
+                route={route}
+                riderCount={riders.length}
+                onPress={() => router.push(`/admin/routes/${route.id}`)}
+              />
+            )}
+            emptyState={
+              <EmptyState icon="bus-outline" title={t('transport.empty.title')} message={t('transport.empty.admin')} />
+            }
           />
         )}
       </LoadableView>

@@ -18,7 +18,13 @@ export default function BoardingScanScreen(): ReactNode {
         <CheckpointScanner
           title={t('home.menu.boarding')}
           hint={t('transport.boarding.hint')}
-          summary={<BoardingProgressRow route={route} riders={riders} onPress={() => router.dismissTo(`/boarding/${route.id}`)} />}
+          summary={
+            <BoardingProgressRow
+              route={route}
+              riders={riders}
+              onPress={() => router.dismissTo(`/boarding/${route.id}`)}
+            />
+          }
           renderCard={(scan, onClose) => <BoardingCard route={route} scan={scan} onClose={onClose} />}
         />
       )}
