@@ -1,11 +1,15 @@
 import { z } from 'zod';
 import { accountCommands } from '@/domain/account/commands';
+import { announcementsCommands } from '@/domain/announcements/commands';
 import { authorizationsCommands } from '@/domain/authorizations/commands';
+import { brigadesCommands } from '@/domain/brigades/commands';
 import { carouselCommands } from '@/domain/carousel/commands';
 import { credentialCommands } from '@/domain/credential/commands';
+import { eventsCommands } from '@/domain/events/commands';
 import { exitValidationsCommands } from '@/domain/exit-validations/commands';
 import { familyCommands } from '@/domain/family/commands';
 import { gateCommands } from '@/domain/gate/commands';
+import { helpCommands } from '@/domain/help/commands';
 import { invitationsCommands } from '@/domain/invitations/commands';
 import { notificationsCommands } from '@/domain/notifications/commands';
 import { peopleCommands } from '@/domain/people/commands';
@@ -16,17 +20,22 @@ import { restrictionsCommands } from '@/domain/restrictions/commands';
 import { rosterCommands } from '@/domain/roster/commands';
 import { schoolCommands } from '@/domain/school/commands';
 import { studentLogCommands } from '@/domain/student-log/commands';
+import { transportCommands } from '@/domain/transport/commands';
 import { visitsCommands } from '@/domain/visits/commands';
 import type { CommandDefinition } from './define-command';
 
 const definitions = {
   ...accountCommands,
+  ...announcementsCommands,
   ...authorizationsCommands,
+  ...brigadesCommands,
   ...carouselCommands,
   ...credentialCommands,
+  ...eventsCommands,
   ...exitValidationsCommands,
   ...familyCommands,
   ...gateCommands,
+  ...helpCommands,
   ...invitationsCommands,
   ...notificationsCommands,
   ...peopleCommands,
@@ -37,6 +46,7 @@ const definitions = {
   ...rosterCommands,
   ...schoolCommands,
   ...studentLogCommands,
+  ...transportCommands,
   ...visitsCommands,
 };
 

@@ -1,8 +1,11 @@
 import type { AccountReason } from '@/domain/account/reasons';
 import type { AuthorizationsReason } from '@/domain/authorizations/reasons';
+import type { BrigadesReason } from '@/domain/brigades/reasons';
+import type { EventsReason } from '@/domain/events/reasons';
 import type { ExitValidationReason } from '@/domain/exit-validations/reasons';
 import type { FamilyReason } from '@/domain/family/reasons';
 import type { GateReason } from '@/domain/gate/reasons';
+import type { HelpReason } from '@/domain/help/reasons';
 import type { InvitationsReason } from '@/domain/invitations/reasons';
 import type { PeopleReason } from '@/domain/people/reasons';
 import type { PickupRequestsReason } from '@/domain/pickup-requests/reasons';
@@ -10,6 +13,7 @@ import type { PrintingReason } from '@/domain/printing/reasons';
 import type { RestrictionReason } from '@/domain/restrictions/reasons';
 import type { RosterReason } from '@/domain/roster/reasons';
 import type { SchoolReason } from '@/domain/school/reasons';
+import type { TransportReason } from '@/domain/transport/reasons';
 import type { VisitReason } from '@/domain/visits/reasons';
 import type { MediaReason } from '@/domain/media/media';
 
@@ -29,9 +33,12 @@ export type ReasonCode =
   | MediaReason
   | AccountReason
   | AuthorizationsReason
+  | BrigadesReason
+  | EventsReason
   | ExitValidationReason
   | FamilyReason
   | GateReason
+  | HelpReason
   | InvitationsReason
   | PeopleReason
   | PickupRequestsReason
@@ -39,4 +46,5 @@ export type ReasonCode =
   | RestrictionReason
   | RosterReason
   | SchoolReason
+  | TransportReason
   | VisitReason;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { defineCollection } from '@/domain/database/collection';
-import { idSchema, schoolDaySchema, timeOfDaySchema, timestampSchema } from '@/domain/database/fields';
+import { idSchema, schoolDaySchema, timeOfDaySchema } from '@/domain/database/fields';
 
 export const EVENT_KINDS = ['social', 'cultural', 'sports', 'other'] as const;
 export const eventKindSchema = z.enum(EVENT_KINDS, 'required');

@@ -1,12 +1,17 @@
 import { account, accountReasons } from './account';
+import { announcements } from './announcements';
 import { authorizations, authorizationsReasons } from './authorizations';
+import { brigades, brigadesReasons } from './brigades';
 import { carousel } from './carousel';
 import { common, validation, commonReasons } from './common';
 import { credential } from './credential';
 import { dashboard } from './dashboard';
+import { events, eventsReasons } from './events';
 import { exitValidations, exitValidationsReasons } from './exit-validations';
 import { family, familyReasons } from './family';
 import { gate, gateReasons } from './gate';
+import { guides } from './guides';
+import { help, helpReasons } from './help';
 import { home } from './home';
 import { invitationsReasons } from './invitations';
 import { launch } from './launch';
@@ -18,21 +23,28 @@ import { printing, printingReasons } from './printing';
 import { records } from './records';
 import { restrictions, restrictionsReasons } from './restrictions';
 import { roster, rosterReasons } from './roster';
+import { schoolLife } from './school-life';
 import { school, schoolReasons } from './school';
 import { studentLog } from './student-log';
+import { transport, transportReasons } from './transport';
 import { visits, visitsReasons } from './visits';
 
 export const en = {
   account,
+  announcements,
   authorizations,
+  brigades,
   carousel,
   common,
   validation,
   credential,
   dashboard,
+  events,
   exitValidations,
   family,
   gate,
+  guides,
+  help,
   home,
   launch,
   logs,
@@ -43,16 +55,21 @@ export const en = {
   records,
   restrictions,
   roster,
+  schoolLife,
   school,
   studentLog,
+  transport,
   visits,
   reasons: {
     ...accountReasons,
     ...authorizationsReasons,
+    ...brigadesReasons,
     ...commonReasons,
+    ...eventsReasons,
     ...exitValidationsReasons,
     ...familyReasons,
     ...gateReasons,
+    ...helpReasons,
     ...invitationsReasons,
     ...peopleReasons,
     ...pickupRequestsReasons,
@@ -60,6 +77,7 @@ export const en = {
     ...restrictionsReasons,
     ...rosterReasons,
     ...schoolReasons,
+    ...transportReasons,
     ...visitsReasons,
   },
 };
