@@ -18,7 +18,9 @@ jest.mock('@/components/ui/photo', () => ({ Photo: jest.fn(() => null) }));
 
 const NOW = Date.UTC(2027, 0, 11, 8);
 const SCHOOL_DAY = '2027-01-11';
-const students = Array.from({ length: 5000 }, (_, index) => buildStudent({ id: `s${index}`, name: `Student ${index}` }));
+const students = Array.from({ length: 5000 }, (_, index) =>
+  buildStudent({ id: `s${index}`, name: `Student ${index}` }),
+);
 const account = {
   school: buildSchool({ id: 'school', timeZone: 'UTC' }),
   user: buildUser({ id: 'staff', schoolId: 'school', role: 'staff' }),

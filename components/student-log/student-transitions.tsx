@@ -20,7 +20,7 @@ interface CancelTransitionSheetProps {
   onClose(): void;
 }
 
-function CancelTransitionSheet({ student, transition, onClose }: CancelTransitionSheetProps): ReactNode {
+export function CancelTransitionSheet({ student, transition, onClose }: CancelTransitionSheetProps): ReactNode {
   const { t } = useTranslation();
   const { state, pendingType, submitAction } = useGateAction();
   const { type, accessEventId } = transition;

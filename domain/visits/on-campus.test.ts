@@ -28,7 +28,13 @@ it('omits an adult who left', () => {
 });
 
 it('names the holder of a pickup code, which is not on the device', () => {
-  const presence = { id: 'presence', subjectType: 'authorization', subjectId: 'code', label: 'Grace', isOnCampus: true };
+  const presence = {
+    id: 'presence',
+    subjectType: 'authorization',
+    subjectId: 'code',
+    label: 'Grace',
+    isOnCampus: true,
+  };
 
   expect(listPeopleOnCampus({ ...EMPTY_GATE_RECORDS, campusPresences: indexById([presence]) })).toMatchObject([
     { category: 'visitors', name: 'Grace' },
@@ -44,5 +50,7 @@ it.each([
   const student = buildStudent({ id: 'sofia' });
   const status = { ...createInitialStatus(student, '2027-01-11'), state };
 
-  expect(listCategories({ students: indexById([student]), dailyStudentStatuses: indexById([status]) })).toEqual(expected);
+  expect(listCategories({ students: indexById([student]), dailyStudentStatuses: indexById([status]) })).toEqual(
+    expected,
+  );
 });

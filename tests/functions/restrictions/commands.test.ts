@@ -32,7 +32,9 @@ describe('restrictAccount', () => {
 
     await campus.restrictAccount(campus.relative);
 
-    expect(await readDocuments(campus.school, invitationsCollection)).toMatchObject([{ revokedAt: expect.any(Number) }]);
+    expect(await readDocuments(campus.school, invitationsCollection)).toMatchObject([
+      { revokedAt: expect.any(Number) },
+    ]);
   });
 
   it("revokes another relative's registration code", async () => {

@@ -47,7 +47,14 @@ const RELEASE_PATHS = {
   },
   async boarding({ school, student }) {
     const routeId = 'north';
-    const pass = { id: student.id, routeId, stopId: 'stop', code: 'B7SK3TRA', qrToken: '', validTo: Date.now() + DAY_MS };
+    const pass = {
+      id: student.id,
+      routeId,
+      stopId: 'stop',
+      code: 'B7SK3TRA',
+      qrToken: '',
+      validTo: Date.now() + DAY_MS,
+    };
     await saveDocument(school, routesCollection, { id: routeId, name: 'North', stops: [] });
     await saveDocument(school, boardingPassesCollection, pass);
     return { action: { type: 'board', identification: identifyStudent(student), routeId, acknowledgedIds: [] } };
@@ -113,7 +120,9 @@ describe('a restricted person with no account', () => {
     const { personId } = getOutput(await campus.restrictPerson());
 
     expect(await campus.gate.sendAction(action)).toMatchObject({ reason: 'acknowledgementRequired' });
-    expect(await campus.gate.sendAction({ ...action, acknowledgedIds: [personId] })).toMatchObject({ isAccepted: true });
+    expect(await campus.gate.sendAction({ ...action, acknowledgedIds: [personId] })).toMatchObject({
+      isAccepted: true,
+    });
   });
 
   it('causes a conflict when an offline exit with no acknowledgement is replayed', async () => {
@@ -121,6 +130,8 @@ describe('a restricted person with no account', () => {
 
     await campus.gate.sendAction(RELEASE_PATHS.exit(campus).action, { isAcceptedOffline: true });
 
-    expect(await readDocuments(campus.school, conflictsCollection)).toMatchObject([{ reason: 'acknowledgementRequired' }]);
+    expect(await readDocuments(campus.school, conflictsCollection)).toMatchObject([
+      { reason: 'acknowledgementRequired' },
+    ]);
   });
 });

@@ -27,7 +27,8 @@ const VISIT_INPUT = {
 
 let campus, gate, visit;
 
-const registerVisit = (fields = {}, client = gate) => client.api.runCommand('registerVisit', { ...VISIT_INPUT, ...fields });
+const registerVisit = (fields = {}, client = gate) =>
+  client.api.runCommand('registerVisit', { ...VISIT_INPUT, ...fields });
 const endVisit = (client = gate) => client.api.runCommand('endVisit', { visitId: visit.id });
 const uploadPhoto = async (client) => getOutput(await client.mediaStore.put('photo', PHOTO_BYTES, 'image/png'));
 
@@ -58,7 +59,9 @@ describe('registerVisit', () => {
   });
 
   it('issues a code that collects no student', async () => {
-    expect(await gate.sendAction(buildExit(identifyVisit(), [campus.student]))).toMatchObject({ reason: 'notAuthorized' });
+    expect(await gate.sendAction(buildExit(identifyVisit(), [campus.student]))).toMatchObject({
+      reason: 'notAuthorized',
+    });
   });
 
   it('refuses an end time that has passed', async () => {

@@ -1,0 +1,179 @@
+import { seedEmulators } from '@/dev/seed/seed-emulators';
+import { accessEventsCollection } from '@/domain/gate/access-event';
+import { MINUTE_MS } from '@/domain/time/duration';
+import {
+  advanceClock,
+  DEMO_SCHOOL,
+  expect,
+  getLocalNotificationTitles,
+  openScanner,
+  openTab,
+  presentCredential,
+  pressButton,
+  pressLocalNotification,
+  setOffline,
+  test,
+} from '@/tests/support/browser';
+import {
+  findStudentRow,
+  pickPortrait,
+  requestLoneExit,
+  selectRestrictedStudent,
+} from '@/tests/support/student-log-actions';
+import { readDocuments } from '@/tests/support/test-school';
+
+test.beforeAll(seedEmulators);
+
+async function openScreen(openDevice, login, url) {
+  const page = await openDevice(login);
+  await page.goto(url);
+  return page;
+}
+
+test('a lone exit is blocked until the master approves the push (check 6)', async ({ openDevice }) => {
+  const master = await openDevice('elena');
+  const gate = await openDevice('staff');
+  await openTab(gate, 'Students');
+
+  await requestLoneExit(gate, 'Sofía Ruiz');
+  await expect(gate.getByRole('button', { name: 'Exit', exact: true })).toBeDisabled();
+  await expect.poll(() => getLocalNotificationTitles(master)).toEqual(['May Sofía leave alone?']);
+
+  await pressButton(master, 'Approve this exit');
+  await expect(gate.getByTestId('exit-validation')).toContainText('Exit approved');
+  await pressButton(gate, 'Exit');
+
+  await expect(gate.getByTestId('student-row')).toHaveText(/alone.*Left \d\d:\d\d/);
+  await expect.poll(() => getLocalNotificationTitles(master)).toContain('Sofía left school');
+});
+
+test('after a denial and an unanswered second request, an admin records a phone answer', async ({ openDevice }) => {
+  const master = await openDevice('hana');
+  const admin = await openScreen(openDevice, 'admin', '/student-log');
+  const panel = admin.getByTestId('exit-validation');
+  await requestLoneExit(admin, 'Noah Kim');
+
+  await expect.poll(() => getLocalNotificationTitles(master)).toEqual(['May Noah leave alone?']);
+  await pressLocalNotification(master, 'May Noah leave alone?');
+  await expect(master.getByText('Asked by the gate')).toBeVisible();
+  await pressButton(master, 'Deny');
+  await expect(panel).toContainText('Exit denied');
+
+  await pressButton(admin, 'Ask again');
+  await pressButton(admin, 'Send a new request');
+  await expect(panel).toContainText('Waiting for the master');
+  await advanceClock([admin], 16 * MINUTE_MS);
+  await expect(panel).toContainText('No answer yet');
+  await expect(panel.getByRole('button', { name: 'Call Hana Kim' })).toBeVisible();
+
+  await pressButton(admin, 'Record a phone answer');
+  await admin.getByRole('radio', { name: 'Yes, approved' }).click();
+  await admin.getByRole('textbox', { name: 'Reason' }).fill('Called Hana on her number on file');
+  await pressButton(admin, 'Record answer');
+  await expect(panel).toContainText('Exit approved');
+});
+
+test('a manual exit and its cancellation work offline and sync in order', async ({ openDevice }) => {
+  const gate = await openDevice('staff');
+  await openTab(gate, 'Students');
+  const row = await findStudentRow(gate, 'Arjun Patel');
+  await expect(row).toContainText('may leave alone');
+  await setOffline(gate, true);
+
+  await pressButton(gate, 'Exit of Arjun Patel');
+  await pressButton(gate, 'Exit');
+  await expect(gate.getByText('Exit registered: Arjun Patel · to sync')).toBeVisible();
+  await pressButton(gate, /^Arjun Patel,/);
+  await pressButton(gate, 'Cancel exit');
+  await gate.getByRole('radio', { name: 'The student stayed' }).click();
+  await pressButton(gate, 'Cancel exit');
+  await expect(row).toContainText('may leave alone');
+  await setOffline(gate, false);
+
+  const readEventTypes = async () =>
+    (await readDocuments(DEMO_SCHOOL, accessEventsCollection, { where: [['studentId', '==', 'arjun']] }))
+      .sort((first, second) => first.at - second.at)
+      .map(({ type }) => type);
+  await expect.poll(readEventTypes).toEqual(['entry', 'exit', 'cancellation']);
+});
+
+test('a student who is not collected is handed over from their sheet', async ({ openDevice }) => {
+  const gate = await openScreen(openDevice, 'staff', '/student-log?filter=notCollected');
+  await expect(gate.getByTestId('student-row')).toHaveText([/Liam Novak.*min late.*Not collected/]);
+
+  await pressButton(gate, /^Liam Novak,/);
+  await expect(gate.getByRole('button', { name: 'Call Petra Novak' })).toBeVisible();
+  await pressButton(gate, /^Petra Novak,/);
+  await pressButton(gate, 'Exit');
+
+  await expect(gate.getByRole('dialog', { name: 'Student' })).toContainText(/Left \d\d:\d\d with Petra Novak/);
+  await expect(gate.getByTestId('student-row')).toHaveCount(0);
+});
+
+test('a visitor enters with their code and leaves from On campus', async ({ openDevice }) => {
+  const gate = await openDevice('staff');
+  await openScanner(gate);
+  await pressButton(gate, 'Visitor');
+  await pickPortrait(gate);
+  await expect(gate.getByRole('img', { name: /^Photo of/ })).toBeVisible();
+  await gate.getByRole('textbox', { name: 'Full name' }).fill('Peter Lang');
+  await gate.getByRole('textbox', { name: 'Person or office they are visiting' }).fill('Diana Foster');
+  await gate.getByRole('textbox', { name: 'Purpose' }).fill('Fire inspection');
+  await pressButton(gate, 'Create pass');
+  const code = await gate.getByTestId('code-text').innerText();
+
+  await pressButton(gate, 'Back');
+  await gate.getByRole('textbox', { name: 'Type a code' }).fill(code);
+  await pressButton(gate, 'Check code');
+  await expect(
+    gate.getByRole('dialog', { name: 'Visitor' }).getByRole('img', { name: 'Photo of Peter Lang' }),
+  ).toBeVisible();
+  await pressButton(gate, 'Entry');
+  await expect(gate.getByText(/^Entry registered/)).toBeVisible();
+
+  await gate.goto('/on-campus');
+  await gate.getByRole('textbox', { name: 'Search by name' }).fill('peter lang');
+  await pressButton(gate, 'Exit of Peter Lang');
+  await pressButton(gate, 'Register exit');
+  await expect(gate.getByText('No matches')).toBeVisible();
+});
+
+test('the gate refuses an account as soon as an admin restricts it', async ({ openDevice }) => {
+  const gate = await openDevice('staff');
+  await openScanner(gate);
+  await presentCredential(gate, 'daniel');
+  await expect(gate.getByRole('dialog', { name: 'Family' })).toBeVisible();
+  const admin = await openScreen(openDevice, 'admin', '/admin/restrictions/new');
+
+  await selectRestrictedStudent(admin, 'Mateo Ruiz');
+  await pressButton(admin, 'Account, Choose');
+  await admin.getByRole('radio', { name: 'Daniel Ruiz' }).click();
+  await pressButton(admin, 'Continue');
+  await pressButton(admin, 'Add restriction');
+
+  await expect(gate.getByRole('dialog', { name: 'No access' })).toContainText('This person is restricted');
+});
+
+test('a restricted person with no account is on the card until the restriction is lifted', async ({ openDevice }) => {
+  const admin = await openScreen(openDevice, 'admin', '/admin/restrictions');
+  await pressButton(admin, 'Add a restriction');
+  await admin.getByRole('radio', { name: 'No account' }).click();
+  await pickPortrait(admin);
+  await expect(admin.getByRole('img', { name: /^Photo of/ })).toBeVisible();
+  await admin.getByRole('textbox', { name: 'Full name' }).fill('Ralph Stone');
+  await selectRestrictedStudent(admin, 'Mateo Ruiz');
+  await pressButton(admin, 'Continue');
+  await pressButton(admin, 'Add restriction');
+
+  const gate = await openDevice('staff');
+  await openScanner(gate);
+  await presentCredential(gate, 'elena');
+  await expect(gate.getByText('Never release to Ralph Stone')).toBeVisible();
+  await pressButton(gate, 'Exit');
+  await expect(gate.getByText('Read the alert about Mateo Ruiz and tick its box first.')).toBeVisible();
+
+  await pressButton(admin, /^Ralph Stone,/);
+  await pressButton(admin, 'Lift this restriction');
+  await pressButton(admin, 'Lift restriction');
+  await expect(gate.getByText('Never release to Ralph Stone')).toBeHidden();
+});
