@@ -41,6 +41,8 @@ const TABS: Tab[] = [
   { name: 'scan', icon: 'scan-outline', focusedIcon: 'scan', allowedRoles: GATE_ROLES, tabBarRoles: ['staff'] },
   { name: 'carousel', icon: 'car-outline', focusedIcon: 'car', allowedRoles: GATE_ROLES, tabBarRoles: ['staff'] },
   { name: 'student-log', icon: 'list-outline', focusedIcon: 'list', allowedRoles: GATE_ROLES, tabBarRoles: ['staff'] },
+  { name: 'people', icon: 'people-outline', focusedIcon: 'people', allowedRoles: ['admin'], tabBarRoles: ['admin'] },
+  { name: 'logs', icon: 'receipt-outline', focusedIcon: 'receipt', allowedRoles: ['admin'], tabBarRoles: ['admin'] },
   {
     name: 'settings',
     icon: 'settings-outline',
