@@ -17,7 +17,10 @@ export default function LogsScreen(): ReactNode {
   const people = { users: useGateCollection('users'), students: useGateCollection('students') };
   const [kind, setKind] = useState<LogKind>('access');
   const [chosenFilter, setFilter] = useState<LogFilter | null>(null);
-  const filter = useMemo(() => chosenFilter ?? { fromDay: today, toDay: today, studentId: null, personId: null, type: null }, [chosenFilter, today]);
+  const filter = useMemo(
+    () => chosenFilter ?? { fromDay: today, toDay: today, studentId: null, personId: null, type: null },
+    [chosenFilter, today],
+  );
   const Log = kind === 'access' ? AccessLog : ActivityLog;
 
   function changeKind(nextKind: LogKind): void {
@@ -28,7 +31,12 @@ export default function LogsScreen(): ReactNode {
 
   return (
     <Screen isTab isScrollable={false} title={t('home.tabs.logs')}>
-      <SegmentedControl label={t('home.tabs.logs')} options={LOG_KINDS.map((value) => ({ value, label: t(`logs.kinds.${value}`) }))} value={kind} onChange={changeKind} />
+      <SegmentedControl
+        label={t('home.tabs.logs')}
+        options={LOG_KINDS.map((value) => ({ value, label: t(`logs.kinds.${value}`) }))}
+        value={kind}
+        onChange={changeKind}
+      />
       <Log people={people} filter={filter} onFilterChange={setFilter} />
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AdminSummary } from '@/components/dashboard/admin-summary';
 import { TodayCard } from '@/components/family/today-card';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -34,8 +35,9 @@ export function RoleSummary(): ReactNode {
     case 'relative':
       return <TodayCard />;
     case 'staff':
-    case 'admin':
       return <GateSummary />;
+    case 'admin':
+      return <AdminSummary />;
     case 'viewer':
       return <ViewerSummary />;
     case 'temporary':

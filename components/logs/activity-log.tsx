@@ -20,18 +20,46 @@ export function ActivityLog({ people, ...filterProps }: LogFilterProps & { peopl
   const { formatDateTime } = useFormatters();
   const getActivityText = useActivityText(people);
   const spec = useMemo(() => createActivityQuery(filterProps.filter, timeZone), [filterProps.filter, timeZone]);
-  const typeOptions = sortByName(ACTIVITY_ACTIONS.map((value) => ({ value, name: t(`activityNames.${value}`) }))).map(({ value, name }) => ({ value, label: name }));
+  const typeOptions = sortByName(ACTIVITY_ACTIONS.map((value) => ({ value, name: t(`activityNames.${value}`) }))).map(
+    ({ value, name }) => ({ value, label: name }),
+  );
 
   function getCsvColumns(row: ActivityLogRow): CsvColumn[] {
     const { sentence, actorName, actionName, refusalText } = getActivityText(row);
-    return [['type', actionName], ['person', actorName], ['description', sentence], ['refusal', refusalText]];
+    return [
+      ['type', actionName],
+      ['person', actorName],
+      ['description', sentence],
+      ['refusal', refusalText],
+    ];
   }
 
   function renderRow(row: ActivityLogRow): ReactNode {
     const { sentence, actorName, refusalText } = getActivityText(row);
-    const leading = refusalText ? <IconTile name="close-circle-outline" tone="danger" /> : <Photo name={actorName} url={people.users.get(row.userId)?.photoUrl ?? null} size={40} />;
-    return <Row testID="log-row" leading={leading} title={sentence} subtitle={joinDetails(formatDateTime(row.at), refusalText)} />;
+    const leading = refusalText ? (
+      <IconTile name="close-circle-outline" tone="danger" />
+    ) : (
+      <Photo name={actorName} url={people.users.get(row.userId)?.photoUrl ?? null} size={40} />
+    );
+    return (
+      <Row
+        testID="log-row"
+        leading={leading}
+        title={sentence}
+        subtitle={joinDetails(formatDateTime(row.at), refusalText)}
+      />
+    );
   }
 
-  return <LogView {...filterProps} fileNamePrefix="activity-log" collection={activityLogsCollection} spec={spec} typeOptions={typeOptions} getCsvColumns={getCsvColumns} renderRow={renderRow} />;
+  return (
+    <LogView
+      {...filterProps}
+      fileNamePrefix="activity-log"
+      collection={activityLogsCollection}
+      spec={spec}
+      typeOptions={typeOptions}
+      getCsvColumns={getCsvColumns}
+      renderRow={renderRow}
+    />
+  );
 }

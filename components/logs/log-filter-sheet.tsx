@@ -25,7 +25,11 @@ export function LogFilterSheet({ filter, typeOptions, onChange, onClose }: LogFi
   const { t } = useTranslation();
   const today = useSchoolDay();
   const groups = useGateCollection('groups');
-  const studentOptions = sortByName([...useGateCollection('students').values()]).map(({ id, name, groupId }) => ({ value: id, label: name, description: findById(groups, groupId)?.name }));
+  const studentOptions = sortByName([...useGateCollection('students').values()]).map(({ id, name, groupId }) => ({
+    value: id,
+    label: name,
+    description: findById(groups, groupId)?.name,
+  }));
   const personOptions = sortByName([...useGateCollection('users').values()])
     .filter(({ name }) => name !== '')
     .map(({ id, name, role }) => ({ value: id, label: name, description: t(`common.roles.${role}`) }));
@@ -35,25 +39,55 @@ export function LogFilterSheet({ filter, typeOptions, onChange, onClose }: LogFi
     { value: addDays(today, -364), label: t('logs.filter.lastYear') },
   ];
 
-  const renderSelectField = (name: 'studentId' | 'personId' | 'type', label: string, options: Option<string>[]): ReactNode => (
-    <SelectField label={label} options={[{ value: '', label: t('logs.filter.all') }, ...options]} value={filter[name] ?? ''} onChange={(value) => onChange({ ...filter, [name]: value || null })} />
+  const renderSelectField = (
+    name: 'studentId' | 'personId' | 'type',
+    label: string,
+    options: Option<string>[],
+  ): ReactNode => (
+    <SelectField
+      label={label}
+      options={[{ value: '', label: t('logs.filter.all') }, ...options]}
+      value={filter[name] ?? ''}
+      onChange={(value) => onChange({ ...filter, [name]: value || null })}
+    />
   );
   const footer = (
     <View style={layout.row}>
-      <Button variant="secondary" label={t('logs.filter.clear')} style={layout.fill} onPress={() => onChange({ ...filter, studentId: null, personId: null, type: null })} />
+      <Button
+        variant="secondary"
+        label={t('logs.filter.clear')}
+        style={layout.fill}
+        onPress={() => onChange({ ...filter, studentId: null, personId: null, type: null })}
+      />
       <Button label={t('common.done')} style={layout.fill} onPress={onClose} />
     </View>
   );
 
   return (
     <Sheet title={t('logs.filter.title')} footer={footer} onClose={onClose}>
-      <SegmentedControl label={t('logs.filter.period')} options={periodOptions} value={filter.toDay === today ? filter.fromDay : null} onChange={(fromDay) => onChange({ ...filter, fromDay, toDay: today })} />
+      <SegmentedControl
+        label={t('logs.filter.period')}
+        options={periodOptions}
+        value={filter.toDay === today ? filter.fromDay : null}
+        onChange={(fromDay) => onChange({ ...filter, fromDay, toDay: today })}
+      />
       <View style={layout.row}>
         <View style={layout.fill}>
-          <DateField label={t('logs.filter.from')} value={filter.fromDay} maxDay={filter.toDay} onChange={(fromDay) => onChange({ ...filter, fromDay })} />
+          <DateField
+            label={t('logs.filter.from')}
+            value={filter.fromDay}
+            maxDay={filter.toDay}
+            onChange={(fromDay) => onChange({ ...filter, fromDay })}
+          />
         </View>
         <View style={layout.fill}>
-          <DateField label={t('logs.filter.to')} value={filter.toDay} minDay={filter.fromDay} maxDay={today} onChange={(toDay) => onChange({ ...filter, toDay })} />
+          <DateField
+            label={t('logs.filter.to')}
+            value={filter.toDay}
+            minDay={filter.fromDay}
+            maxDay={today}
+            onChange={(toDay) => onChange({ ...filter, toDay })}
+          />
         </View>
       </View>
       {renderSelectField('studentId', t('logs.columns.student'), studentOptions)}

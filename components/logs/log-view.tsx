@@ -34,7 +34,16 @@ interface LogViewProps<T extends LogRow> extends LogFilterProps {
 }
 
 /** The filter, the export and the paged rows of one log. */
-export function LogView<T extends LogRow>({ fileNamePrefix, collection, spec, filter, onFilterChange, typeOptions, getCsvColumns, renderRow }: LogViewProps<T>): ReactNode {
+export function LogView<T extends LogRow>({
+  fileNamePrefix,
+  collection,
+  spec,
+  filter,
+  onFilterChange,
+  typeOptions,
+  getCsvColumns,
+  renderRow,
+}: LogViewProps<T>): ReactNode {
   const { t } = useTranslation();
   const { formatDay } = useFormatters();
   const { documents, loadNextPage } = useLogPages(collection, spec);
@@ -43,14 +52,22 @@ export function LogView<T extends LogRow>({ fileNamePrefix, collection, spec, fi
   const [isFiltering, setIsFiltering] = useState(false);
 
   const { fromDay, toDay } = filter;
-  const period = fromDay === toDay ? formatDay(fromDay) : t('logs.filter.range', { from: formatDay(fromDay), to: formatDay(toDay) });
+  const period =
+    fromDay === toDay ? formatDay(fromDay) : t('logs.filter.range', { from: formatDay(fromDay), to: formatDay(toDay) });
   const criteria = joinDetails(
     findById(useGateCollection('students'), filter.studentId)?.name,
     findById(useGateCollection('users'), filter.personId)?.name,
     typeOptions.find(({ value }) => value === filter.type)?.label,
   );
   const canExport = progress === null && rows.status === 'ready' && rows.data[0].length > 0;
-  const filterButton = <Button variant="secondary" icon="options-outline" label={t('logs.filter.title')} onPress={() => setIsFiltering(true)} />;
+  const filterButton = (
+    <Button
+      variant="secondary"
+      icon="options-outline"
+      label={t('logs.filter.title')}
+      onPress={() => setIsFiltering(true)}
+    />
+  );
 
   return (
     <>
@@ -60,15 +77,42 @@ export function LogView<T extends LogRow>({ fileNamePrefix, collection, spec, fi
         subtitle={criteria || t('logs.filter.everything')}
         onPress={() => setIsFiltering(true)}
         touchableProps={{ label: joinDetails(t('logs.filter.title'), period, criteria) }}
-        actions={<IconButton icon="download-outline" label={t('logs.export.action')} isDisabled={!canExport} onPress={() => exportLog(`${fileNamePrefix}_${fromDay}_${toDay}.csv`)} />}
+        actions={
+          <IconButton
+            icon="download-outline"
+            label={t('logs.export.action')}
+            isDisabled={!canExport}
+            onPress={() => exportLog(`${fileNamePrefix}_${fromDay}_${toDay}.csv`)}
+          />
+        }
       />
       {progress !== null && <ProgressBar label={t('logs.export.action')} fraction={progress} />}
       <LoadableView loadable={rows}>
         {([loadedRows]) => (
-          <List items={loadedRows} getKey={({ id }) => id} renderItem={renderRow} onEndReached={loadNextPage} emptyState={<EmptyState icon="receipt-outline" title={t('logs.empty.title')} message={t('logs.empty.message')} action={filterButton} />} />
+          <List
+            items={loadedRows}
+            getKey={({ id }) => id}
+            renderItem={renderRow}
+            onEndReached={loadNextPage}
+            emptyState={
+              <EmptyState
+                icon="receipt-outline"
+                title={t('logs.empty.title')}
+                message={t('logs.empty.message')}
+                action={filterButton}
+              />
+            }
+          />
         )}
       </LoadableView>
-      {isFiltering && <LogFilterSheet filter={filter} onChange={onFilterChange} typeOptions={typeOptions} onClose={() => setIsFiltering(false)} />}
+      {isFiltering && (
+        <LogFilterSheet
+          filter={filter}
+          onChange={onFilterChange}
+          typeOptions={typeOptions}
+          onClose={() => setIsFiltering(false)}
+        />
+      )}
     </>
   );
 }

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { roleSchema } from '@/domain/account/user';
 import type { ActivityLog } from '@/domain/commands/activity-log';
 import type { ActivityAction } from '@/domain/logs/activity-action';
 import { useRefusalText } from '@/hooks/ui/use-refusal-text';
@@ -37,12 +38,28 @@ export function useActivityText({ users, students }: People): (row: ActivityLog)
     const actorName = getUserName(userId);
     const refusalText = result.isAccepted ? '' : getRefusalText(result);
     // A newer server can log an action that this version of the app does not have.
-    if (!isActivityAction(action)) return { actorName, refusalText, actionName: action, sentence: t('logs.unknownAction', { actor: actorName }) };
+    if (!isActivityAction(action))
+      return { actorName, refusalText, actionName: action, sentence: t('logs.unknownAction', { actor: actorName }) };
 
     const actionName = t(`activityNames.${action}`);
     const studentNames = formatStudents(target.studentIds ?? []);
     const person = target.userId ? getUserName(target.userId) : target.label;
-    const replace = { actor: actorName, action: actionName, students: studentNames, person, subjects: studentNames || person || t('logs.aVisitor'), label: target.label };
-    return { actorName, actionName, refusalText, sentence: result.isAccepted ? t(`activitySentences.${action}`, { replace }) : t('logs.refusedAction', { replace }) };
+    const role = action === 'changePersonRole' && roleSchema.safeParse(target.label).data;
+    const replace = {
+      actor: actorName,
+      action: actionName,
+      students: studentNames,
+      person,
+      subjects: studentNames || person || t('logs.aVisitor'),
+      label: role ? t(`common.roles.${role}`) : target.label,
+    };
+    return {
+      actorName,
+      actionName,
+      refusalText,
+      sentence: result.isAccepted
+        ? t(`activitySentences.${action}`, { replace })
+        : t('logs.refusedAction', { replace }),
+    };
   };
 }

@@ -39,7 +39,10 @@ export function useLogExport<T extends LogRow>(
     try {
       const rows = await fetchLogRows(database, { collection, schoolId: school.id, spec }, setProgress);
       if (!rows) return showToast(t('logs.export.tooLarge', { limit: MAX_EXPORT_ROW_COUNT }), 'warning');
-      const headers = rows.slice(0, 1).flatMap(getAllColumns).map(([name]) => t(`logs.columns.${name}`));
+      const headers = rows
+        .slice(0, 1)
+        .flatMap(getAllColumns)
+        .map(([name]) => t(`logs.columns.${name}`));
       const cells = rows.map((row) => getAllColumns(row).map(([, cell]) => cell));
       await sharing.shareFile(fileName, encodeCsv([headers, ...cells]), 'text/csv');
     } catch {

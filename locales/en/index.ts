@@ -1,4 +1,6 @@
 import { account, accountReasons } from './account';
+import { activityNames } from './activity-names';
+import { activitySentences } from './activity-sentences';
 import { announcements } from './announcements';
 import { authorizations, authorizationsReasons } from './authorizations';
 import { brigades, brigadesReasons } from './brigades';
@@ -31,6 +33,8 @@ import { visits, visitsReasons } from './visits';
 
 export const en = {
   account,
+  activityNames,
+  activitySentences,
   announcements,
   authorizations,
   brigades,

@@ -1,5 +1,7 @@
 import type { en } from '@/locales/en';
 import { account, accountReasons } from './account';
+import { activityNames } from './activity-names';
+import { activitySentences } from './activity-sentences';
 import { announcements } from './announcements';
 import { authorizations, authorizationsReasons } from './authorizations';
 import { brigades, brigadesReasons } from './brigades';
@@ -32,6 +34,8 @@ import { visits, visitsReasons } from './visits';
 
 export const es: typeof en = {
   account,
+  activityNames,
+  activitySentences,
   announcements,
   authorizations,
   brigades,

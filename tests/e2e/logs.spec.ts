@@ -20,5 +20,7 @@ test('a filtered export has no cell that starts a formula', async ({ openDevice 
 
   const [download] = await Promise.all([admin.waitForEvent('download'), pressButton(admin, 'Export as CSV')]);
 
-  expect(parse(readFileSync(await download.path(), 'utf8'), { header: true }).data).toMatchObject([{ Student: "'=1+1 Kim", Description: "'=1+1 Kim came in", 'Registered by': 'Marcus Reed' }]);
+  expect(parse(readFileSync(await download.path(), 'utf8'), { header: true }).data).toMatchObject([
+    { Student: "'=1+1 Kim", Description: "'=1+1 Kim came in", 'Registered by': 'Marcus Reed' },
+  ]);
 });

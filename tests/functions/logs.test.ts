@@ -26,7 +26,12 @@ describe.each([
   ['access', accessEventsCollection, createAccessQuery, 'handover'],
   ['activity', activityLogsCollection, createActivityQuery, 'exit'],
 ])('the %s log', (_, collection, createQuery, releaseType) => {
-  const fetchRows = (filter, previousRows = [], limit = 10) => database.fetchQuery(collection, campus.school.id, createPageQuery(createQuery(filter, campus.school.timeZone), previousRows, limit));
+  const fetchRows = (filter, previousRows = [], limit = 10) =>
+    database.fetchQuery(
+      collection,
+      campus.school.id,
+      createPageQuery(createQuery(filter, campus.school.timeZone), previousRows, limit),
+    );
 
   it.each([
     [[], 4],
@@ -40,7 +45,9 @@ describe.each([
   ])('filtered by %j has %i rows', async (names, expectedRowCount) => {
     const values = { studentId: campus.student.id, personId: campus.staff.id, type: releaseType };
 
-    expect(await fetchRows({ ...baseFilter, ...Object.fromEntries(names.map((name) => [name, values[name]])) })).toHaveLength(expectedRowCount);
+    expect(
+      await fetchRows({ ...baseFilter, ...Object.fromEntries(names.map((name) => [name, values[name]])) }),
+    ).toHaveLength(expectedRowCount);
   });
 
   it('has no rows on another day', async () => {
