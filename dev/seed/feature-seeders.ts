@@ -1,9 +1,12 @@
 import { seedAnnouncements } from './features/announcements';
+import { seedAuthorizations } from './features/authorizations';
 import { seedBrigades } from './features/brigades';
 import { seedEvents } from './features/events';
+import { seedFamily } from './features/family';
 import { seedGate } from './features/gate';
 import { seedHelp } from './features/help';
 import { seedNotifications } from './features/notifications';
+import { seedPickupRequests } from './features/pickup-requests';
 import { seedRestrictions } from './features/restrictions';
 import { seedTransport } from './features/transport';
 import { seedVisits } from './features/visits';
@@ -12,11 +15,14 @@ import type { SeedContext } from './seed-context';
 /** Each runs after the people and the gate day exist, and depends on no other entry. */
 export const FEATURE_SEEDERS: ((context: SeedContext) => void | Promise<void>)[] = [
   seedAnnouncements,
+  seedAuthorizations,
   seedBrigades,
   seedEvents,
+  seedFamily,
   seedGate,
   seedHelp,
   seedNotifications,
+  seedPickupRequests,
   seedRestrictions,
   seedTransport,
   seedVisits,

@@ -10,11 +10,15 @@ const createSchool = (tempAuthMaxHours = 24) =>
 
 describe('resolveValidity', () => {
   it('ends "today" at 23:59 in the time zone of the school', () => {
-    expect(resolveValidity({ type: 'today' }, createSchool(), NOW).validTo).toBe(Date.parse('2027-01-11T23:59:00-05:00'));
+    expect(resolveValidity({ type: 'today' }, createSchool(), NOW).validTo).toBe(
+      Date.parse('2027-01-11T23:59:00-05:00'),
+    );
   });
 
   it('starts "tomorrow" at midnight in the time zone of the school', () => {
-    expect(resolveValidity({ type: 'tomorrow' }, createSchool(), NOW).validFrom).toBe(Date.parse('2027-01-12T00:00:00-05:00'));
+    expect(resolveValidity({ type: 'tomorrow' }, createSchool(), NOW).validFrom).toBe(
+      Date.parse('2027-01-12T00:00:00-05:00'),
+    );
   });
 
   it('moves a past validFrom to now', () => {

@@ -8,8 +8,19 @@ const master = buildUser({ id: 'elena', schoolId: 'school', role: 'master', fami
 const relative = buildUser({ id: 'daniel', schoolId: 'school', role: 'relative', familyId: 'ruiz' });
 const student = buildStudent({ id: 'sofia', name: 'Sofía', familyId: 'ruiz' });
 const sibling = buildStudent({ id: 'mateo', name: 'Mateo', familyId: 'ruiz' });
-const records = { ...EMPTY_GATE_RECORDS, users: indexById([master, relative]), students: indexById([student, sibling]) };
-const request = { id: 'request', familyId: 'ruiz', userId: 'elena', schoolDay: SCHOOL_DAY, studentIds: ['sofia', 'mateo'], createdAt: 1000 };
+const records = {
+  ...EMPTY_GATE_RECORDS,
+  users: indexById([master, relative]),
+  students: indexById([student, sibling]),
+};
+const request = {
+  id: 'request',
+  familyId: 'ruiz',
+  userId: 'elena',
+  schoolDay: SCHOOL_DAY,
+  studentIds: ['sofia', 'mateo'],
+  createdAt: 1000,
+};
 
 const listStudentIds = (recordFields = {}, requestFields = {}) =>
   listArrivals({ ...records, ...recordFields }, [{ ...request, ...requestFields }]).map(({ students }) =>

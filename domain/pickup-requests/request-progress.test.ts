@@ -3,10 +3,18 @@ import { createInitialStatus, updateStatus } from '@/domain/gate/student-status'
 import { getRequestProgress } from './request-progress';
 
 const SCHOOL_DAY = '2027-01-11';
-const request = { id: 'request', familyId: 'ruiz', userId: 'elena', schoolDay: SCHOOL_DAY, studentIds: ['sofia'], createdAt: 1000 };
+const request = {
+  id: 'request',
+  familyId: 'ruiz',
+  userId: 'elena',
+  schoolDay: SCHOOL_DAY,
+  studentIds: ['sofia'],
+  createdAt: 1000,
+};
 const initialStatus = createInitialStatus(buildStudent({ id: 'sofia', familyId: 'ruiz' }), SCHOOL_DAY);
 
-const getProgress = (statusUpdate, entries = []) => getRequestProgress(request, [updateStatus(initialStatus, statusUpdate)], entries);
+const getProgress = (statusUpdate, entries = []) =>
+  getRequestProgress(request, [updateStatus(initialStatus, statusUpdate)], entries);
 const buildEntry = (userId: string) => ({ studentId: 'sofia', islandId: 'blue', receiverRef: { userId } });
 
 it('is waiting until staff queue the student', () => {
@@ -14,7 +22,10 @@ it('is waiting until staff queue the student', () => {
 });
 
 it('has the island once the student is queued for the requester', () => {
-  expect(getProgress({ carouselEntryId: 'entry' }, [buildEntry('elena')])).toMatchObject({ stage: 'queued', islandId: 'blue' });
+  expect(getProgress({ carouselEntryId: 'entry' }, [buildEntry('elena')])).toMatchObject({
+    stage: 'queued',
+    islandId: 'blue',
+  });
 });
 
 it('is null when the student is queued for another person', () => {
@@ -22,5 +33,12 @@ it('is null when the student is queued for another person', () => {
 });
 
 it('stays null when a delivered student enters again', () => {
-  expect(getProgress({ transitions: [{ type: 'release', at: 2000 }, { type: 'entry', at: 3000 }] })).toBeNull();
+  expect(
+    getProgress({
+      transitions: [
+        { type: 'release', at: 2000 },
+        { type: 'entry', at: 3000 },
+      ],
+    }),
+  ).toBeNull();
 });

@@ -14,7 +14,11 @@ export async function uploadPortrait(client: TestClient) {
 }
 
 /** Sends `createPickupCode` for Grace Okafor, valid for 3 hours unless `fields` says otherwise. */
-export async function requestPickupCode(client: TestClient, students, fields: Partial<CommandInput<'createPickupCode'>> = {}) {
+export async function requestPickupCode(
+  client: TestClient,
+  students,
+  fields: Partial<CommandInput<'createPickupCode'>> = {},
+) {
   return client.api.runCommand('createPickupCode', {
     kind: 'temporary',
     personName: 'Grace Okafor',

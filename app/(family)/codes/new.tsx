@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AuthorizationFormGuard } from '@/components/authorizations/authorization-form-guard';
 import { FormFooter } from '@/components/authorizations/form-footer';
@@ -20,6 +21,7 @@ function PickupCodeForm({ title, students }: { title: string; students: Student[
   const { t } = useTranslation();
   const { form, submitForm, refusal } = usePickupCodeForm(getInitialStudentIds(students));
   const { control, formState } = form;
+  const personName = useWatch({ control, name: 'personName' });
   const kindOptions = PICKUP_CODE_KINDS.map((kind) => ({
     value: kind,
     label: t(`authorizations.form.kinds.${kind}.label`),
@@ -71,7 +73,7 @@ function PickupCodeForm({ title, students }: { title: string; students: Student[
         {(field) => (
           <PhotoField
             {...field}
-            personName=""
+            personName={personName}
             label={t('authorizations.form.photo')}
             hint={t('authorizations.form.photoHint')}
           />

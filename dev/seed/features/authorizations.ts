@@ -14,7 +14,12 @@ type SeededFields = Pick<Authorization, 'id' | 'studentIds' | 'validFrom'> & Par
 const RUIZ_FIELDS = { familyId: 'ruiz', createdBy: 'elena' };
 
 function addPickupCode(context: SeedContext, fields: SeededFields & { code: string }, hasLongHair: boolean): void {
-  const personPhotoUrl = addPortrait(context, fields.id, { hasLongHair, age: 'adult' }, { type: 'family', familyId: 'ruiz' });
+  const personPhotoUrl = addPortrait(
+    context,
+    fields.id,
+    { hasLongHair, age: 'adult' },
+    { type: 'family', familyId: 'ruiz' },
+  );
   context.set(authorizationsCollection, buildAuthorization({ ...RUIZ_FIELDS, personPhotoUrl, ...fields }));
   context.set(reservedCodesCollection, { id: fields.code });
 }
@@ -30,23 +35,60 @@ function addHeldAuthorization(context: SeedContext, fields: SeededFields): void 
 
 export function seedAuthorizations(context: SeedContext): void {
   const { schoolDay, school, now } = context;
-  const getDayTime = (dayOffset: number, time = '13:00'): number => getTimestamp(addDays(schoolDay, dayOffset), time, school.timeZone);
+  const getDayTime = (dayOffset: number, time = '13:00'): number =>
+    getTimestamp(addDays(schoolDay, dayOffset), time, school.timeZone);
   const { active, used, expired, revoked } = SAMPLE_PICKUP_CODES;
   const studentIds = ['sofia', 'mateo'];
 
-  addPickupCode(context, { id: 'grace', personName: 'Grace Okafor', code: active, studentIds, validFrom: getDayTime(0), validTo: getDayTime(0, '18:00') }, true);
   addPickupCode(
     context,
-    { id: 'driver', kind: 'external', personName: 'Victor Lane', code: used, studentIds, usedStudentIds: studentIds, validFrom: getDayTime(-1) },
-    false,
+    {
+      id: 'grace',
+      personName: 'Grace Okafor',
+      code: active,
+      studentIds,
+      validFrom: getDayTime(0),
+      validTo: getDayTime(0, '18:00'),
+    },
+    true,
   );
-  addPickupCode(context, { id: 'sitter', personName: 'Naomi Brooks', code: expired, studentIds: ['mateo'], validFrom: getDayTime(-4) }, true);
   addPickupCode(
     context,
-    { id: 'coach', personName: 'Tom Ellis', code: revoked, studentIds: ['sofia'], validFrom: getDayTime(-9), revokedAt: getDayTime(-9, '13:20') },
+    {
+      id: 'driver',
+      kind: 'external',
+      personName: 'Victor Lane',
+      code: used,
+      studentIds,
+      usedStudentIds: studentIds,
+      validFrom: getDayTime(-1),
+    },
     false,
   );
-  addHeldAuthorization(context, { id: 'carpool', holderUserId: 'adult-40-0', studentIds: ['sofia'], validFrom: getDayTime(1), createdAt: now });
+  addPickupCode(
+    context,
+    { id: 'sitter', personName: 'Naomi Brooks', code: expired, studentIds: ['mateo'], validFrom: getDayTime(-4) },
+    true,
+  );
+  addPickupCode(
+    context,
+    {
+      id: 'coach',
+      personName: 'Tom Ellis',
+      code: revoked,
+      studentIds: ['sofia'],
+      validFrom: getDayTime(-9),
+      revokedAt: getDayTime(-9, '13:20'),
+    },
+    false,
+  );
+  addHeldAuthorization(context, {
+    id: 'carpool',
+    holderUserId: 'adult-40-0',
+    studentIds: ['sofia'],
+    validFrom: getDayTime(1),
+    createdAt: now,
+  });
   addHeldAuthorization(context, {
     id: 'standing',
     kind: 'standing',

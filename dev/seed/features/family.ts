@@ -31,7 +31,11 @@ function addPendingRelative(context: SeedContext): void {
 }
 
 function addUnlinkedStudent(context: SeedContext): void {
-  const student = addStudent(context, { id: 'emilia', name: 'Emilia Soto', groupId: 'group-3a', exitScheduleId: 'regular' }, null);
+  const student = addStudent(
+    context,
+    { id: 'emilia', name: 'Emilia Soto', groupId: 'group-3a', exitScheduleId: 'regular' },
+    null,
+  );
   context.set(linkCodesCollection, {
     id: computeSha256(SAMPLE_LINK_CODE),
     schoolId: context.school.id,

@@ -4,13 +4,27 @@ import { readCreatedAuthorization } from '@/tests/support/family-actions';
 import { buildExit, identifyUser } from '@/tests/support/gate-actions';
 import { signInAs } from '@/tests/support/test-client';
 import { createTestGate } from '@/tests/support/test-gate';
-import { createTestCampus, createTestFamily, createTestSchool, createTestUser, readDocument, readDocuments, readNotifications } from '@/tests/support/test-school';
+import {
+  createTestCampus,
+  createTestFamily,
+  createTestSchool,
+  createTestUser,
+  readDocument,
+  readDocuments,
+  readNotifications,
+} from '@/tests/support/test-school';
 
 let campus, otherFamily, holder, master;
 
-const lookUpHolder = ({ credentialId }, client = master) => client.api.runCommand('lookUpCarpoolHolder', { credentialId });
+const lookUpHolder = ({ credentialId }, client = master) =>
+  client.api.runCommand('lookUpCarpoolHolder', { credentialId });
 const requestCarpool = (fields = {}) =>
-  master.api.runCommand('createCarpool', { credentialId: holder.credentialId, studentIds: [campus.student.id], validity: { type: 'threeHours' }, ...fields });
+  master.api.runCommand('createCarpool', {
+    credentialId: holder.credentialId,
+    studentIds: [campus.student.id],
+    validity: { type: 'threeHours' },
+    ...fields,
+  });
 const createCarpool = async (fields = {}) => readCreatedAuthorization(campus.school, await requestCarpool(fields));
 const readHolder = () => readDocument(campus.school, usersCollection, holder.id);
 
@@ -44,7 +58,9 @@ describe('lookUpCarpoolHolder', () => {
   });
 
   it('refuses a relative while the policy is off', async () => {
-    expect(await lookUpHolder(holder, await signInAs(campus.relative))).toMatchObject({ reason: 'relativeAuthorizationDisabled' });
+    expect(await lookUpHolder(holder, await signInAs(campus.relative))).toMatchObject({
+      reason: 'relativeAuthorizationDisabled',
+    });
   });
 
   it('shares its limit of 5 failed attempts with createCarpool', async () => {
@@ -70,14 +86,17 @@ describe('createCarpool', () => {
   });
 
   it('refuses a student of another family', async () => {
-    expect(await requestCarpool({ studentIds: [otherFamily.student.id] })).toMatchObject({ reason: 'studentNotInFamily' });
+    expect(await requestCarpool({ studentIds: [otherFamily.student.id] })).toMatchObject({
+      reason: 'studentNotInFamily',
+    });
   });
 });
 
 describe('a carpool', () => {
   let gate, carpool;
 
-  const releaseStudent = (user) => gate.sendAction(buildExit(identifyUser(user), [campus.student], { authorizationIds: [carpool.id] }));
+  const releaseStudent = (user) =>
+    gate.sendAction(buildExit(identifyUser(user), [campus.student], { authorizationIds: [carpool.id] }));
   const revokeCarpool = () => master.api.runCommand('revokeAuthorization', { authorizationId: carpool.id });
 
   beforeEach(async () => {
@@ -85,13 +104,17 @@ describe('a carpool', () => {
   });
 
   it('is found by the id of its holder', async () => {
-    expect(await gate.api.runCommand('lookUpHeldAuthorizations', { userId: holder.id })).toMatchObject({ output: [carpool] });
+    expect(await gate.api.runCommand('lookUpHeldAuthorizations', { userId: holder.id })).toMatchObject({
+      output: [carpool],
+    });
   });
 
   it('releases the student to its holder as a foreign handover', async () => {
     await releaseStudent(holder);
 
-    expect(await readDocuments(campus.school, accessEventsCollection)).toMatchObject([{ type: 'handover', personId: holder.id, foreign: true }]);
+    expect(await readDocuments(campus.school, accessEventsCollection)).toMatchObject([
+      { type: 'handover', personId: holder.id, foreign: true },
+    ]);
   });
 
   it('does not release the student to a relative of its holder', async () => {

@@ -3,7 +3,13 @@ import { authorizationsCollection, getAuthorizationStatus } from '@/domain/autho
 import { carouselEntriesCollection } from '@/domain/carousel/carousel-entry';
 import { HOUR_MS } from '@/domain/time/duration';
 import { readCreatedAuthorization, requestPickupCode } from '@/tests/support/family-actions';
-import { buildDeliver, buildEntry, buildExit, identifyAuthorization, identifyStudent } from '@/tests/support/gate-actions';
+import {
+  buildDeliver,
+  buildEntry,
+  buildExit,
+  identifyAuthorization,
+  identifyStudent,
+} from '@/tests/support/gate-actions';
 import { getOutput, signInAs } from '@/tests/support/test-client';
 import { createTestGate } from '@/tests/support/test-gate';
 import { createTestCampus, readDocument } from '@/tests/support/test-school';
@@ -12,11 +18,14 @@ const EXPIRY_OFFSET_MS = 4 * HOUR_MS;
 
 let campus, master, gate, authorization;
 
-const createCode = async (students, fields = {}) => readCreatedAuthorization(campus.school, await requestPickupCode(master, students, fields));
+const createCode = async (students, fields = {}) =>
+  readCreatedAuthorization(campus.school, await requestPickupCode(master, students, fields));
 const enqueueStudent = (student) => gate.enqueueStudent(identifyAuthorization(authorization), student);
 const deliverStudent = async (student) => gate.sendAction(buildDeliver(await enqueueStudent(student)));
-const revokeCode = async () => getOutput(await master.api.runCommand('revokeAuthorization', { authorizationId: authorization.id }));
-const readStatus = async () => getAuthorizationStatus(await readDocument(campus.school, authorizationsCollection, authorization.id), Date.now());
+const revokeCode = async () =>
+  getOutput(await master.api.runCommand('revokeAuthorization', { authorizationId: authorization.id }));
+const readStatus = async () =>
+  getAuthorizationStatus(await readDocument(campus.school, authorizationsCollection, authorization.id), Date.now());
 const lookUpCode = (proof) => gate.api.runCommand('lookUpPickupCode', { proof });
 
 beforeEach(async () => {
@@ -57,7 +66,9 @@ describe('a code for two students, after the first is delivered', () => {
   it('does not release the first again after a new entry', async () => {
     getOutput(await gate.sendAction(buildEntry(identifyStudent(campus.student), [campus.student])));
 
-    expect(await gate.sendAction(buildExit(identifyAuthorization(authorization), [campus.student]))).toMatchObject({ reason: 'authorizationUsed' });
+    expect(await gate.sendAction(buildExit(identifyAuthorization(authorization), [campus.student]))).toMatchObject({
+      reason: 'authorizationUsed',
+    });
   });
 });
 
@@ -83,14 +94,18 @@ describe('a queued entry', () => {
   it('is delivered when its code only expired', async () => {
     await advanceServerClock(EXPIRY_OFFSET_MS);
 
-    expect(await gate.sendAction(buildDeliver(entry), { confirmedAt: Date.now() + EXPIRY_OFFSET_MS })).toMatchObject({ isAccepted: true });
+    expect(await gate.sendAction(buildDeliver(entry), { confirmedAt: Date.now() + EXPIRY_OFFSET_MS })).toMatchObject({
+      isAccepted: true,
+    });
   });
 
   it('is refused when its code expired and was then revoked', async () => {
     await advanceServerClock(EXPIRY_OFFSET_MS);
     await revokeCode();
 
-    expect(await gate.sendAction(buildDeliver(entry), { confirmedAt: Date.now() + EXPIRY_OFFSET_MS })).toMatchObject({ reason: 'authorizationRevoked' });
+    expect(await gate.sendAction(buildDeliver(entry), { confirmedAt: Date.now() + EXPIRY_OFFSET_MS })).toMatchObject({
+      reason: 'authorizationRevoked',
+    });
   });
 });
 
@@ -99,18 +114,24 @@ describe('a direct exit', () => {
     await advanceServerClock(EXPIRY_OFFSET_MS);
     const identification = identifyAuthorization(authorization, Date.now() + EXPIRY_OFFSET_MS);
 
-    expect(await gate.sendAction(buildExit(identification, [campus.student]))).toMatchObject({ reason: 'authorizationExpired' });
+    expect(await gate.sendAction(buildExit(identification, [campus.student]))).toMatchObject({
+      reason: 'authorizationExpired',
+    });
   });
 
   it('is refused before validFrom', async () => {
     const futureCode = await createCode([campus.student], { validity: { type: 'tomorrow' } });
 
-    expect(await gate.sendAction(buildExit(identifyAuthorization(futureCode), [campus.student]))).toMatchObject({ reason: 'authorizationNotStarted' });
+    expect(await gate.sendAction(buildExit(identifyAuthorization(futureCode), [campus.student]))).toMatchObject({
+      reason: 'authorizationNotStarted',
+    });
   });
 
   it('is refused for a sibling whom the code does not name', async () => {
     const singleCode = await createCode([campus.student]);
 
-    expect(await gate.sendAction(buildExit(identifyAuthorization(singleCode), [campus.sibling]))).toMatchObject({ reason: 'notAuthorized' });
+    expect(await gate.sendAction(buildExit(identifyAuthorization(singleCode), [campus.sibling]))).toMatchObject({
+      reason: 'notAuthorized',
+    });
   });
 });

@@ -3,7 +3,12 @@ import { authorizationsCollection } from '@/domain/authorizations/authorization'
 import { verifyQrToken } from '@/domain/gate/qr-token';
 import { schoolsCollection } from '@/domain/school/school';
 import { HOUR_MS, SECOND_MS } from '@/domain/time/duration';
-import { readCreatedAuthorization, RELATIVE_AUTHORIZATION_POLICY, requestPickupCode, uploadPortrait } from '@/tests/support/family-actions';
+import {
+  readCreatedAuthorization,
+  RELATIVE_AUTHORIZATION_POLICY,
+  requestPickupCode,
+  uploadPortrait,
+} from '@/tests/support/family-actions';
 import { signInAs } from '@/tests/support/test-client';
 import {
   createTestCampus,
@@ -18,10 +23,12 @@ import {
 
 let campus, master;
 
-const createCode = async (client) => readCreatedAuthorization(campus.school, await requestPickupCode(client, [campus.student]));
+const createCode = async (client) =>
+  readCreatedAuthorization(campus.school, await requestPickupCode(client, [campus.student]));
 const enableRelativeAuthorizations = () =>
   updateDocument(campus.school, schoolsCollection, campus.school.id, { policy: RELATIVE_AUTHORIZATION_POLICY });
-const revokeAs = async (user, { id }) => (await signInAs(user)).api.runCommand('revokeAuthorization', { authorizationId: id });
+const revokeAs = async (user, { id }) =>
+  (await signInAs(user)).api.runCommand('revokeAuthorization', { authorizationId: id });
 
 beforeEach(async () => {
   campus = await createTestCampus();
@@ -32,7 +39,10 @@ describe('createPickupCode', () => {
   it('creates an 8-character code for the chosen duration', async () => {
     const { code, validFrom, validTo } = await createCode(master);
 
-    expect({ code, durationMs: validTo - validFrom }).toEqual({ code: expect.stringMatching(/^[2-9A-Z]{8}$/), durationMs: 3 * HOUR_MS });
+    expect({ code, durationMs: validTo - validFrom }).toEqual({
+      code: expect.stringMatching(/^[2-9A-Z]{8}$/),
+      durationMs: 3 * HOUR_MS,
+    });
   });
 
   it('signs a pickup token whose exp is validTo', async () => {
@@ -46,7 +56,9 @@ describe('createPickupCode', () => {
   it('refuses a window longer than tempAuthMaxHours', async () => {
     const validity = { type: 'custom', validFrom: Date.now(), validTo: Date.now() + 25 * HOUR_MS } as const;
 
-    expect(await requestPickupCode(master, [campus.student], { validity })).toMatchObject({ reason: 'validityTooLong' });
+    expect(await requestPickupCode(master, [campus.student], { validity })).toMatchObject({
+      reason: 'validityTooLong',
+    });
   });
 
   it('refuses an empty list of students', async () => {
@@ -56,7 +68,9 @@ describe('createPickupCode', () => {
   it('refuses a student of another family', async () => {
     const otherStudent = await createTestStudent(campus.school, { familyId: 'other-family' });
 
-    expect(await requestPickupCode(master, [campus.student, otherStudent])).toMatchObject({ reason: 'studentNotInFamily' });
+    expect(await requestPickupCode(master, [campus.student, otherStudent])).toMatchObject({
+      reason: 'studentNotInFamily',
+    });
   });
 
   it('refuses a withdrawn student', async () => {
@@ -68,11 +82,15 @@ describe('createPickupCode', () => {
   it('refuses a photo that another user uploaded', async () => {
     const personPhotoUrl = await uploadPortrait(await signInAs(campus.staff));
 
-    expect(await requestPickupCode(master, [campus.student], { personPhotoUrl })).toMatchObject({ reason: 'fileNotFound' });
+    expect(await requestPickupCode(master, [campus.student], { personPhotoUrl })).toMatchObject({
+      reason: 'fileNotFound',
+    });
   });
 
   it('refuses a relative while the policy is off', async () => {
-    expect(await requestPickupCode(await signInAs(campus.relative), [campus.student])).toMatchObject({ reason: 'relativeAuthorizationDisabled' });
+    expect(await requestPickupCode(await signInAs(campus.relative), [campus.student])).toMatchObject({
+      reason: 'relativeAuthorizationDisabled',
+    });
   });
 
   it('notifies the master of a code that a relative created', async () => {
@@ -81,7 +99,11 @@ describe('createPickupCode', () => {
     const { id } = await createCode(await signInAs(campus.relative));
 
     expect(await readNotifications(campus.master)).toMatchObject([
-      { title: 'Grace Okafor may collect Sofía', body: expect.stringMatching(/^Daniel Ruiz authorized it/), subject: { type: 'authorization', id } },
+      {
+        title: 'Grace Okafor may collect Sofía',
+        body: expect.stringMatching(/^Daniel Ruiz authorized it/),
+        subject: { type: 'authorization', id },
+      },
     ]);
   });
 });
@@ -93,7 +115,9 @@ describe('revokeAuthorization', () => {
 
     await revokeAs(campus[role], authorization);
 
-    expect(await readDocument(campus.school, authorizationsCollection, authorization.id)).toMatchObject({ revokedAt: expect.any(Number) });
+    expect(await readDocument(campus.school, authorizationsCollection, authorization.id)).toMatchObject({
+      revokedAt: expect.any(Number),
+    });
   });
 
   it('notifies the master when an admin revokes a code', async () => {
@@ -120,7 +144,9 @@ describe('revokeAuthorization', () => {
 
   it('refuses a used code', async () => {
     const authorization = await createCode(master);
-    await updateDocument(campus.school, authorizationsCollection, authorization.id, { usedStudentIds: [campus.student.id] });
+    await updateDocument(campus.school, authorizationsCollection, authorization.id, {
+      usedStudentIds: [campus.student.id],
+    });
 
     expect(await revokeAs(campus.master, authorization)).toMatchObject({ reason: 'authorizationClosed' });
   });

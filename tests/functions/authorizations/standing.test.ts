@@ -26,7 +26,8 @@ beforeEach(async () => {
 it('releases the same student again after a new entry', async () => {
   const { id } = await readCreatedAuthorization(campus.school, await requestStanding());
   const gate = await createTestGate(campus.staff);
-  const releaseStudent = () => gate.sendAction(buildExit(identifyUser(teacher), [campus.student], { authorizationIds: [id] }));
+  const releaseStudent = () =>
+    gate.sendAction(buildExit(identifyUser(teacher), [campus.student], { authorizationIds: [id] }));
   getOutput(await releaseStudent());
   getOutput(await gate.sendAction(buildEntry(identifyStudent(campus.student), [campus.student])));
 
@@ -43,7 +44,9 @@ it('can be revoked by the master', async () => {
   const { id } = await readCreatedAuthorization(campus.school, await requestStanding());
   const master = await signInAs(campus.master);
 
-  expect(await master.api.runCommand('revokeAuthorization', { authorizationId: id })).toMatchObject({ isAccepted: true });
+  expect(await master.api.runCommand('revokeAuthorization', { authorizationId: id })).toMatchObject({
+    isAccepted: true,
+  });
 });
 
 it.each([
@@ -66,5 +69,7 @@ it.each(['master', 'staff'])('refuses the %s as the caller', async (role) => {
 it('refuses the admin of another school', async () => {
   const otherAdmin = await createTestUser(await createTestSchool(), { role: 'admin' });
 
-  expect(await requestStanding({ holderUserId: otherAdmin.id }, await signInAs(otherAdmin))).toMatchObject({ reason: 'studentNotInFamily' });
+  expect(await requestStanding({ holderUserId: otherAdmin.id }, await signInAs(otherAdmin))).toMatchObject({
+    reason: 'studentNotInFamily',
+  });
 });

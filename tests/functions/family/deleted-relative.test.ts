@@ -8,23 +8,40 @@ import { studentsCollection } from '@/domain/school/student';
 import { findCodeOwnerId, issueRegistrationCode } from '@/functions/src/account/registration-code';
 import { openReader } from '@/functions/src/database/document-reader';
 import { runTransaction } from '@/functions/src/database/document-store';
-import { readCreatedAuthorization, RELATIVE_AUTHORIZATION_POLICY, requestPickupCode } from '@/tests/support/family-actions';
+import {
+  readCreatedAuthorization,
+  RELATIVE_AUTHORIZATION_POLICY,
+  requestPickupCode,
+} from '@/tests/support/family-actions';
 import { buildEnqueue, buildExit, identifyAuthorization, identifyUser } from '@/tests/support/gate-actions';
 import { getOutput, signInAs } from '@/tests/support/test-client';
 import { createTestGate } from '@/tests/support/test-gate';
-import { createTestCampus, createTestFamily, readDocument, readDocuments, updateDocument } from '@/tests/support/test-school';
+import {
+  createTestCampus,
+  createTestFamily,
+  readDocument,
+  readDocuments,
+  updateDocument,
+} from '@/tests/support/test-school';
 
 let campus, master, relative, gate;
 
-const deleteRelative = async () => getOutput(await master.api.runCommand('deleteRelative', { userId: campus.relative.id }));
-const createCode = async (client) => readCreatedAuthorization(campus.school, await requestPickupCode(client, [campus.student]));
+const deleteRelative = async () =>
+  getOutput(await master.api.runCommand('deleteRelative', { userId: campus.relative.id }));
+const createCode = async (client) =>
+  readCreatedAuthorization(campus.school, await requestPickupCode(client, [campus.student]));
 const requestPickup = () => relative.api.runCommand('requestPickup', { studentIds: [campus.student.id] });
-const readAuthorizationStatus = async ({ id }) => getAuthorizationStatus(await readDocument(campus.school, authorizationsCollection, id), Date.now());
+const readAuthorizationStatus = async ({ id }) =>
+  getAuthorizationStatus(await readDocument(campus.school, authorizationsCollection, id), Date.now());
 const readEntryStatus = async ({ id }) => (await readDocument(campus.school, carouselEntriesCollection, id)).status;
 
 beforeEach(async () => {
   campus = await createTestCampus({ policy: RELATIVE_AUTHORIZATION_POLICY });
-  [master, relative, gate] = await Promise.all([signInAs(campus.master), signInAs(campus.relative), createTestGate(campus.staff)]);
+  [master, relative, gate] = await Promise.all([
+    signInAs(campus.master),
+    signInAs(campus.relative),
+    createTestGate(campus.staff),
+  ]);
 });
 
 describe('the unexpired ID token of a deleted relative', () => {
@@ -37,7 +54,9 @@ describe('the unexpired ID token of a deleted relative', () => {
   it('reads no student', async () => {
     await deleteRelative();
 
-    const students = relative.database.fetchQuery(studentsCollection, campus.school.id, { where: [['familyId', '==', campus.family.id]] });
+    const students = relative.database.fetchQuery(studentsCollection, campus.school.id, {
+      where: [['familyId', '==', campus.family.id]],
+    });
 
     await expect(students).rejects.toMatchObject({ code: 'permission-denied' });
   });
@@ -53,10 +72,21 @@ describe('the unexpired ID token of a deleted relative', () => {
 });
 
 describe('deleting a relative', () => {
-  it('invalidates their cached QR tokens', async () => {
+  it('makes the gate refuse their cached QR token', async () => {
     const identification = identifyUser(campus.relative);
 
     await deleteRelative();
+
+    expect(await gate.sendAction(buildExit(identification, [campus.student]))).toMatchObject({
+      reason: 'accountInactive',
+    });
+  });
+
+  it('keeps their cached QR token invalid if the account becomes active again', async () => {
+    const identification = identifyUser(campus.relative);
+
+    await deleteRelative();
+    await updateDocument(campus.school, usersCollection, campus.relative.id, { status: 'active' });
 
     expect(await gate.sendAction(buildExit(identification, [campus.student]))).toMatchObject({ reason: 'codeUnknown' });
   });
@@ -70,7 +100,9 @@ describe('deleting a relative', () => {
   });
 
   it('revokes their registration code', async () => {
-    const code = await runTransaction(backend.firestore, null, (store) => issueRegistrationCode(store, campus.relative));
+    const code = await runTransaction(backend.firestore, null, (store) =>
+      issueRegistrationCode(store, campus.relative),
+    );
 
     await deleteRelative();
 
@@ -80,7 +112,9 @@ describe('deleting a relative', () => {
   it('removes them from memberIds', async () => {
     await deleteRelative();
 
-    expect(await readDocument(campus.school, familiesCollection, campus.family.id)).toMatchObject({ memberIds: [campus.master.id] });
+    expect(await readDocument(campus.school, familiesCollection, campus.family.id)).toMatchObject({
+      memberIds: [campus.master.id],
+    });
   });
 
   it.each([
@@ -142,6 +176,8 @@ describe('deleting a relative', () => {
 
     await deleteRelative();
 
-    expect(await gate.sendAction(buildEnqueue(identifyUser(campus.master), [campus.student]))).toMatchObject({ isAccepted: true });
+    expect(await gate.sendAction(buildEnqueue(identifyUser(campus.master), [campus.student]))).toMatchObject({
+      isAccepted: true,
+    });
   });
 });

@@ -20,7 +20,8 @@ import {
 
 let campus, admin, master, student, code;
 
-const issueLinkCode = (client: TestClient, { id } = student) => client.api.runCommand('issueLinkCode', { studentId: id });
+const issueLinkCode = (client: TestClient, { id } = student) =>
+  client.api.runCommand('issueLinkCode', { studentId: id });
 const linkStudent = (client: TestClient, typedCode = code) => client.api.runCommand('linkStudent', { code: typedCode });
 
 beforeEach(async () => {
@@ -35,7 +36,10 @@ beforeEach(async () => {
 
 describe('issueLinkCode', () => {
   it('does not store the code in plain text', async () => {
-    const documents = await Promise.all([readDocuments(campus.school, linkCodesCollection), readDocuments(campus.school, activityLogsCollection)]);
+    const documents = await Promise.all([
+      readDocuments(campus.school, linkCodesCollection),
+      readDocuments(campus.school, activityLogsCollection),
+    ]);
 
     expect(JSON.stringify(documents)).not.toContain(code);
   });
@@ -65,7 +69,9 @@ describe('linkStudent', () => {
   it('links the student, ignoring case and hyphens', async () => {
     await linkStudent(master, formatCode(code).toLowerCase());
 
-    expect(await readDocument(campus.school, studentsCollection, student.id)).toMatchObject({ familyId: campus.family.id });
+    expect(await readDocument(campus.school, studentsCollection, student.id)).toMatchObject({
+      familyId: campus.family.id,
+    });
   });
 
   it('gives the family the status of a student who entered earlier', async () => {
@@ -73,7 +79,9 @@ describe('linkStudent', () => {
 
     await linkStudent(master);
 
-    expect(await readDocuments(campus.school, dailyStudentStatusesCollection)).toMatchObject([{ familyId: campus.family.id }]);
+    expect(await readDocuments(campus.school, dailyStudentStatusesCollection)).toMatchObject([
+      { familyId: campus.family.id },
+    ]);
   });
 
   it('accepts one of two concurrent uses', async () => {
@@ -104,7 +112,9 @@ describe('linkStudent', () => {
   });
 
   it('refuses the master of another school', async () => {
-    expect(await linkStudent(await signInAs((await createTestCampus()).master))).toMatchObject({ reason: 'linkCodeInvalid' });
+    expect(await linkStudent(await signInAs((await createTestCampus()).master))).toMatchObject({
+      reason: 'linkCodeInvalid',
+    });
   });
 
   it('refuses a relative', async () => {

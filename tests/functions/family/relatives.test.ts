@@ -6,14 +6,26 @@ import { readCreatedAuthorization, requestPickupCode } from '@/tests/support/fam
 import { buildExit, identifyUser } from '@/tests/support/gate-actions';
 import { signInAs } from '@/tests/support/test-client';
 import { createTestGate } from '@/tests/support/test-gate';
-import { createTestCampus, createTestFamily, createTestSchool, createTestUser, readDocument } from '@/tests/support/test-school';
+import {
+  createTestCampus,
+  createTestFamily,
+  createTestSchool,
+  createTestUser,
+  readDocument,
+} from '@/tests/support/test-school';
 
 const PHOTO_URL = 'media://pending-photo';
 
 let campus, master, gate;
 
 const createRelative = (fields = {}) =>
-  createTestUser(campus.school, { role: 'relative', familyId: campus.family.id, status: 'pending', photoUrl: PHOTO_URL, ...fields });
+  createTestUser(campus.school, {
+    role: 'relative',
+    familyId: campus.family.id,
+    status: 'pending',
+    photoUrl: PHOTO_URL,
+    ...fields,
+  });
 const confirmRelative = ({ id }) => master.api.runCommand('confirmRelative', { userId: id, photoUrl: PHOTO_URL });
 const readUser = ({ id }) => readDocument(campus.school, usersCollection, id);
 
@@ -33,20 +45,27 @@ describe('a pending relative', () => {
   it.each([usersCollection, studentsCollection, authorizationsCollection, dailyStudentStatusesCollection])(
     'cannot read the $name of the family',
     async (collection) => {
-      const documents = client.database.fetchQuery(collection, campus.school.id, { where: [['familyId', '==', campus.family.id]] });
+      const documents = client.database.fetchQuery(collection, campus.school.id, {
+        where: [['familyId', '==', campus.family.id]],
+      });
 
       await expect(documents).rejects.toMatchObject({ code: 'permission-denied' });
     },
   );
 
   it('cannot download a photo of the family', async () => {
-    const { personPhotoUrl } = await readCreatedAuthorization(campus.school, await requestPickupCode(master, [campus.student]));
+    const { personPhotoUrl } = await readCreatedAuthorization(
+      campus.school,
+      await requestPickupCode(master, [campus.student]),
+    );
 
     expect(await client.mediaStore.get(personPhotoUrl)).toMatchObject({ isAccepted: false });
   });
 
   it('cannot request a pickup', async () => {
-    expect(await client.api.runCommand('requestPickup', { studentIds: [campus.student.id] })).toMatchObject({ reason: 'forbidden' });
+    expect(await client.api.runCommand('requestPickup', { studentIds: [campus.student.id] })).toMatchObject({
+      reason: 'forbidden',
+    });
   });
 
   it('cannot create a pickup code', async () => {
@@ -54,11 +73,15 @@ describe('a pending relative', () => {
   });
 
   it('cannot confirm their own account', async () => {
-    expect(await client.api.runCommand('confirmRelative', { userId: relative.id, photoUrl: PHOTO_URL })).toMatchObject({ reason: 'forbidden' });
+    expect(await client.api.runCommand('confirmRelative', { userId: relative.id, photoUrl: PHOTO_URL })).toMatchObject({
+      reason: 'forbidden',
+    });
   });
 
   it('cannot collect a student', async () => {
-    expect(await gate.sendAction(buildExit(identifyUser(relative), [campus.student]))).toMatchObject({ reason: 'accountInactive' });
+    expect(await gate.sendAction(buildExit(identifyUser(relative), [campus.student]))).toMatchObject({
+      reason: 'accountInactive',
+    });
   });
 });
 
@@ -68,7 +91,9 @@ describe('confirmRelative', () => {
 
     await confirmRelative(relative);
 
-    expect(await gate.sendAction(buildExit(identifyUser(relative), [campus.sibling]))).toMatchObject({ isAccepted: true });
+    expect(await gate.sendAction(buildExit(identifyUser(relative), [campus.sibling]))).toMatchObject({
+      isAccepted: true,
+    });
   });
 
   it.each([null, 'media://another-photo'])('refuses when the stored photoUrl is %s', async (photoUrl) => {
@@ -105,7 +130,9 @@ describe('deleteRelative', () => {
   });
 
   it('refuses to delete the master', async () => {
-    expect(await master.api.runCommand('deleteRelative', { userId: campus.master.id })).toMatchObject({ reason: 'masterNotDeletable' });
+    expect(await master.api.runCommand('deleteRelative', { userId: campus.master.id })).toMatchObject({
+      reason: 'masterNotDeletable',
+    });
   });
 });
 
@@ -124,10 +151,14 @@ describe.each([
   });
 
   it('cannot be the master of another family', async () => {
-    expect(await runCommandAs((await createTestFamily(campus.school, 'Kim')).master)).toMatchObject({ reason: 'notFound' });
+    expect(await runCommandAs((await createTestFamily(campus.school, 'Kim')).master)).toMatchObject({
+      reason: 'notFound',
+    });
   });
 
   it('cannot be the admin of another school', async () => {
-    expect(await runCommandAs(await createTestUser(await createTestSchool(), { role: 'admin' }))).toMatchObject({ reason: 'forbidden' });
+    expect(await runCommandAs(await createTestUser(await createTestSchool(), { role: 'admin' }))).toMatchObject({
+      reason: 'forbidden',
+    });
   });
 });

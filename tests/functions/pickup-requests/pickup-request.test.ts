@@ -3,12 +3,21 @@ import { pickupRequestsCollection } from '@/domain/pickup-requests/pickup-reques
 import { buildExit, identifyUser } from '@/tests/support/gate-actions';
 import { signInAs } from '@/tests/support/test-client';
 import { createTestGate } from '@/tests/support/test-gate';
-import { createTestCampus, createTestFamily, createTestSchool, createTestStudent, createTestUser, readDocuments } from '@/tests/support/test-school';
+import {
+  createTestCampus,
+  createTestFamily,
+  createTestSchool,
+  createTestStudent,
+  createTestUser,
+  readDocuments,
+} from '@/tests/support/test-school';
 
 let campus;
 
-const requestPickup = async (user, student) => (await signInAs(user)).api.runCommand('requestPickup', { studentIds: [student.id] });
-const withdrawRequest = async (user, requester) => (await signInAs(user)).api.runCommand('withdrawPickupRequest', { userId: requester.id });
+const requestPickup = async (user, student) =>
+  (await signInAs(user)).api.runCommand('requestPickup', { studentIds: [student.id] });
+const withdrawRequest = async (user, requester) =>
+  (await signInAs(user)).api.runCommand('withdrawPickupRequest', { userId: requester.id });
 const readRequests = () => readDocuments(campus.school, pickupRequestsCollection);
 
 beforeEach(async () => {
