@@ -1,8 +1,9 @@
 import { z } from 'zod';
-import type { User } from '@/domain/account/user';
+import { FAMILY_ROLES, hasRole, type User } from '@/domain/account/user';
 import { defineCollection } from '@/domain/database/collection';
 import { idSchema, nameSchema, schoolDaySchema, timestampSchema } from '@/domain/database/fields';
 import { mediaUrlSchema, mimeTypeSchema } from '@/domain/media/media';
+import type { School } from '@/domain/school/school';
 
 export const NOTICE_KINDS = ['absence', 'lateArrival', 'earlyExit'] as const;
 export const noticeKindSchema = z.enum(NOTICE_KINDS, 'required');
@@ -60,6 +61,11 @@ export function createUnreviewedOutcome(notice: NoticeSummary): AttendanceOutcom
 /** `visibleOutcome` is null when the notice has no outcome or the reader may not see it. */
 export function getNoticeStatus(notice: AttendanceNotice, visibleOutcome: AttendanceOutcome | null): NoticeStatus {
   return visibleOutcome?.status ?? notice.status;
+}
+
+/** Mirrors the `attendanceOutcomes` rule in firestore.rules. */
+export function canReadOutcomes(user: User, school: School): boolean {
+  return user.role === 'admin' || (hasRole(user, FAMILY_ROLES) && school.attendanceStatusVisible);
 }
 
 /** Staff can delete their own notice until the family answers it. An admin can delete any. */

@@ -14,6 +14,7 @@ export const documentFieldsSchema = z.object({
   /** A closed document keeps its responses, accepts no more, and is pending for no family. */
   isOpen: z.boolean(),
 });
+export type DocumentFields = z.infer<typeof documentFieldsSchema>;
 
 const schoolDocumentSchema = documentFieldsSchema.extend({
   id: idSchema,

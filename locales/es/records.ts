@@ -1,4 +1,6 @@
-export const records = {
+import type * as en from '@/locales/en/records';
+
+export const records: typeof en.records = {
   title: 'Expediente familiar',
   savedAt: 'Última actualización: {{date}}',
   masterOnly: {
@@ -18,14 +20,13 @@ export const records = {
     allergiesPlaceholder: 'Alimentos, medicinas, picaduras…',
     conditions: 'Padecimientos y medicamentos',
     conditionsPlaceholder: 'Qué debe saber la escuela y qué hacer',
-    fieldOfStudent: '{{field}}: {{name}}',
+    noEmergencyPhone: 'Sin teléfono de emergencia',
     noneReported: 'Nada reportado',
     noSection: 'La familia no ha llenado esta sección.',
     saved: 'Ficha médica guardada',
   },
   address: {
     title: 'Domicilio',
-    home: 'Domicilio familiar',
     privacy: 'Solo tú y la dirección de la escuela pueden ver tu domicilio.',
     street: 'Calle, número y colonia',
     city: 'Ciudad',

@@ -1,0 +1,5 @@
+export type AttendanceReason =
+  | 'noticeAlreadyExists'
+  | 'noticeDateInFuture'
+  | 'justificationAlreadyAccepted'
+  | 'justificationReplaced';
