@@ -11,7 +11,6 @@ export const attendance = {
     title: 'No attendance notices',
     message: 'Absences, late arrivals and early exits that the school records appear here.',
   },
-  removed: { title: 'This notice was removed', message: 'There is nothing left to do for it.' },
   note: 'Note from the school',
   masterAnswers: 'Only the master relative can send a justification.',
   awaitingFamily: 'The family has not sent a justification yet.',

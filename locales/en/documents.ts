@@ -68,7 +68,7 @@ export const documents = {
     remind_one: 'Remind {{count}} family',
     remind_other: 'Remind {{count}} families',
     remindMessage: 'The master relative of each family that has not answered gets a notification.',
-    remindConfirm: 'Send reminder',
+    remindTitle: 'Send a reminder?',
     lastReminder: 'Last reminder: {{date}}',
     reminded_one: 'Reminder sent to {{count}} family',
     reminded_other: 'Reminder sent to {{count}} families',

@@ -11,7 +11,6 @@ export const attendance: typeof en.attendance = {
     title: 'No hay avisos de asistencia',
     message: 'Aquí aparecen las faltas, los retardos y las salidas anticipadas que registra la escuela.',
   },
-  removed: { title: 'Este aviso se eliminó', message: 'Ya no hay nada que hacer con él.' },
   note: 'Nota de la escuela',
   masterAnswers: 'Solo el familiar titular puede enviar un justificante.',
   awaitingFamily: 'La familia aún no envía un justificante.',

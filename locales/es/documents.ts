@@ -71,7 +71,7 @@ export const documents: typeof en.documents = {
     remind_one: 'Recordar a {{count}} familia',
     remind_other: 'Recordar a {{count}} familias',
     remindMessage: 'El familiar titular de cada familia que no ha respondido recibe una notificación.',
-    remindConfirm: 'Enviar recordatorio',
+    remindTitle: '¿Enviar un recordatorio?',
     lastReminder: 'Último recordatorio: {{date}}',
     reminded_one: 'Recordatorio enviado a {{count}} familia',
     reminded_other: 'Recordatorio enviado a {{count}} familias',

@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { DateField } from '@/components/ui/date-time-fields';
+import { DiscardGuard } from '@/components/ui/discard-guard';
+import { Field } from '@/components/ui/field';
+import { FormField, FormTextField } from '@/components/ui/form-field';
+import { navigateBack } from '@/components/ui/header';
+import { LoadableView } from '@/components/ui/loadable-view';
+import { RefusalNotice } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { MultiSelectField } from '@/components/ui/select-field';
+import { NOTICE_KINDS } from '@/domain/attendance/attendance-notice';
+import { noticeFormSchema } from '@/domain/attendance/commands';
+import { useStudentOptions } from '@/hooks/attendance/use-student-options';
+import { useCommand } from '@/hooks/data/use-command';
+import { useDirectoryStatus } from '@/hooks/gate/use-gate-records';
+import { useSchoolDay } from '@/hooks/time/use-school-day';
+import { useSchemaForm } from '@/hooks/ui/use-schema-form';
+import { showToast } from '@/stores/toast-store';
+
+export default function NewAttendanceNoticeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const schoolDay = useSchoolDay();
+  const directoryStatus = useDirectoryStatus();
+  const studentOptions = useStudentOptions();
+  const { runCommand, refusal } = useCommand('createAttendanceNotices');
+  const { control, handleSubmit, formState } = useSchemaForm(noticeFormSchema, {
+    studentIds: [],
+    kind: 'absence',
+    date: schoolDay,
+    note: '',
+  });
+  const { isDirty, isSubmitting } = formState;
+
+  const submitForm = handleSubmit(async (fields) => {
+    const result = await runCommand(fields);
+    if (!result.isAccepted) return;
+    showToast(t('attendance.form.created', { count: result.output.noticeCount }));
+    navigateBack();
+  });
+
+  const footer = (
+    <>
+      <RefusalNotice refusal={refusal} />
+      <Button label={t('attendance.form.submit')} isLoading={isSubmitting} onPress={submitForm} />
+    </>
+  );
+
+  return (
+    <Screen title={t('attendance.form.title')} footer={footer}>
+      <LoadableView loadable={directoryStatus}>
+        {() => (
+          <Card>
+            <FormField control={control} name="studentIds">
+              {(field) => <MultiSelectField {...field} label={t('attendance.form.students')} options={studentOptions} />}
+            </FormField>
+            <FormField control={control} name="kind">
+              {({ value, onChange }) => (
+                <Field label={t('attendance.form.kind')}>
+                  <SegmentedControl
+                    overflow="wrap"
+                    label={t('attendance.form.kind')}
+                    options={NOTICE_KINDS.map((kind) => ({ value: kind, label: t(`attendance.kinds.${kind}`) }))}
+                    value={value}
+                    onChange={onChange}
+                  />
+                </Field>
+              )}
+            </FormField>
+            <FormField control={control} name="date">
+              {(field) => <DateField {...field} label={t('attendance.form.date')} maxDay={schoolDay} />}
+            </FormField>
+            <FormTextField control={control} name="note" label={t('attendance.form.note')} multiline />
+          </Card>
+        )}
+      </LoadableView>
+      <DiscardGuard hasUnsavedInput={isDirty && !isSubmitting} />
+    </Screen>
+  );
+}
