@@ -26,7 +26,11 @@ interface DocumentRowProps {
   onPress(): void;
 }
 
-export function DocumentRow({ summary: { title, groupIds, status, at }, groups, onPress }: DocumentRowProps): ReactNode {
+export function DocumentRow({
+  summary: { title, groupIds, status, at },
+  groups,
+  onPress,
+}: DocumentRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatDay } = useFormatters();
   const { timeZone } = useAccount().school;

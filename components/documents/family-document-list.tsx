@@ -26,8 +26,7 @@ export function FamilyDocumentList({
   groupId,
 }: FamilyDocumentListProps): ReactNode {
   const { t } = useTranslation();
-  const summaries =
-    tab === 'pending' ? pendingDocuments.map(summarizeDocument) : responses.map(summarizeResponse);
+  const summaries = tab === 'pending' ? pendingDocuments.map(summarizeDocument) : responses.map(summarizeResponse);
   return (
     <List
       items={summaries.filter(({ groupIds }) => groupId === null || groupIds.includes(groupId))}

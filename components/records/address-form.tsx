@@ -21,7 +21,7 @@ export function AddressForm({ address }: { address: Address | null }): ReactNode
 
   return (
     <FormScreen title={t('records.address.title')} formState={formState} refusal={refusal} onSubmit={submitForm}>
-<Notice tone="link" icon="shield-checkmark" message={t('records.address.privacy')} />
+      <Notice tone="link" icon="shield-checkmark" message={t('records.address.privacy')} />
       <Card>
         <FormTextField
           control={control}
@@ -54,7 +54,7 @@ export function AddressForm({ address }: { address: Address | null }): ReactNode
           onSubmitEditing={submitForm}
         />
       </Card>
-    <SavedAtCaption record={address} />
-</FormScreen>
+      <SavedAtCaption record={address} />
+    </FormScreen>
   );
 }

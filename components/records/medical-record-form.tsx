@@ -43,7 +43,7 @@ export function MedicalRecordForm({ record, students: initialStudents }: Medical
 
   return (
     <FormScreen title={t('records.medical.title')} formState={formState} refusal={refusal} onSubmit={submitForm}>
-<Notice tone="link" icon="shield-checkmark" message={t('records.medical.privacy')} />
+      <Notice tone="link" icon="shield-checkmark" message={t('records.medical.privacy')} />
       <Card>
         <FormTextField
           control={control}
@@ -75,7 +75,7 @@ export function MedicalRecordForm({ record, students: initialStudents }: Medical
           </FormField>
         </Card>
       ))}
-    <SavedAtCaption record={record} />
-</FormScreen>
+      <SavedAtCaption record={record} />
+    </FormScreen>
   );
 }

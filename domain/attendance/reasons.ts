@@ -1,5 +1,2 @@
 export type AttendanceReason =
-  | 'noticeAlreadyExists'
-  | 'noticeDateInFuture'
-  | 'justificationAlreadyAccepted'
-  | 'justificationReplaced';
+  'noticeAlreadyExists' | 'noticeDateInFuture' | 'justificationAlreadyAccepted' | 'justificationReplaced';

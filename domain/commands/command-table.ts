@@ -1,10 +1,12 @@
 import { z } from 'zod';
 import { accountCommands } from '@/domain/account/commands';
 import { announcementsCommands } from '@/domain/announcements/commands';
+import { attendanceCommands } from '@/domain/attendance/commands';
 import { authorizationsCommands } from '@/domain/authorizations/commands';
 import { brigadesCommands } from '@/domain/brigades/commands';
 import { carouselCommands } from '@/domain/carousel/commands';
 import { credentialCommands } from '@/domain/credential/commands';
+import { documentsCommands } from '@/domain/documents/commands';
 import { eventsCommands } from '@/domain/events/commands';
 import { exitValidationsCommands } from '@/domain/exit-validations/commands';
 import { familyCommands } from '@/domain/family/commands';
@@ -27,10 +29,12 @@ import type { CommandDefinition } from './define-command';
 const definitions = {
   ...accountCommands,
   ...announcementsCommands,
+  ...attendanceCommands,
   ...authorizationsCommands,
   ...brigadesCommands,
   ...carouselCommands,
   ...credentialCommands,
+  ...documentsCommands,
   ...eventsCommands,
   ...exitValidationsCommands,
   ...familyCommands,

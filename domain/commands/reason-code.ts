@@ -1,6 +1,8 @@
 import type { AccountReason } from '@/domain/account/reasons';
+import type { AttendanceReason } from '@/domain/attendance/reasons';
 import type { AuthorizationsReason } from '@/domain/authorizations/reasons';
 import type { BrigadesReason } from '@/domain/brigades/reasons';
+import type { DocumentsReason } from '@/domain/documents/reasons';
 import type { EventsReason } from '@/domain/events/reasons';
 import type { ExitValidationReason } from '@/domain/exit-validations/reasons';
 import type { FamilyReason } from '@/domain/family/reasons';
@@ -32,8 +34,10 @@ export type ReasonCode =
   | CommonReason
   | MediaReason
   | AccountReason
+  | AttendanceReason
   | AuthorizationsReason
   | BrigadesReason
+  | DocumentsReason
   | EventsReason
   | ExitValidationReason
   | FamilyReason

@@ -56,7 +56,8 @@ export const attendance = {
     markNone: 'Mark absent',
     mark_one: 'Mark {{count}} student absent',
     mark_other: 'Mark {{count}} students absent',
-    confirmMessage: 'Each family gets an absence notice for today. A gate with no signal may still have entries to send.',
+    confirmMessage:
+      'Each family gets an absence notice for today. A gate with no signal may still have entries to send.',
     confirm: 'Send notices',
     empty: { title: 'Everyone is accounted for', message: 'Every student has an entry or a notice today.' },
   },

@@ -58,9 +58,9 @@ export const documents = {
     waiting: 'Waiting ({{count}})',
     answered: 'Answered ({{count}})',
     emptyTabs: {
- waiting: { title: 'No one is waiting', message: 'No family in these groups has this document pending.' },
- answered: { title: 'No answers yet', message: 'Each family appears here as soon as it accepts.' },
- },
+      waiting: { title: 'No one is waiting', message: 'No family in these groups has this document pending.' },
+      answered: { title: 'No answers yet', message: 'Each family appears here as soon as it accepts.' },
+    },
     searchFamilies: 'Search families',
     formerFamily: 'Former family',
     unlinked_one: '{{count}} student in these groups has no family linked, so no one can answer for them.',
@@ -101,7 +101,8 @@ export const documentsReasons: Record<DocumentsReason, string> = {
   documentChanged: 'The school replaced this document. Read it again before you accept.',
   documentLocked: 'Locked after 3 wrong codes. Try again after {{time}}.',
   documentHasResponses: 'Families have answered this document, so it cannot be deleted. Close it instead.',
-  documentTermsFrozen: 'Families have answered, so the PDF and the signature setting cannot change. Publish a new document.',
+  documentTermsFrozen:
+    'Families have answered, so the PDF and the signature setting cannot change. Publish a new document.',
   documentFullyAnswered: 'Every family has already answered.',
   confirmationCodeWrong: 'Wrong code. Tries left: {{remainingAttemptCount}}.',
   confirmationCodeExpired: 'That code expired. Ask for a new one.',

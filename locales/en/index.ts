@@ -2,12 +2,14 @@ import { account, accountReasons } from './account';
 import { activityNames } from './activity-names';
 import { activitySentences } from './activity-sentences';
 import { announcements } from './announcements';
+import { attendance, attendanceReasons } from './attendance';
 import { authorizations, authorizationsReasons } from './authorizations';
 import { brigades, brigadesReasons } from './brigades';
 import { carousel } from './carousel';
 import { common, validation, commonReasons } from './common';
 import { credential } from './credential';
 import { dashboard } from './dashboard';
+import { documents, documentsReasons } from './documents';
 import { events, eventsReasons } from './events';
 import { exitValidations, exitValidationsReasons } from './exit-validations';
 import { family, familyReasons } from './family';
@@ -36,6 +38,7 @@ export const en = {
   activityNames,
   activitySentences,
   announcements,
+  attendance,
   authorizations,
   brigades,
   carousel,
@@ -43,6 +46,7 @@ export const en = {
   validation,
   credential,
   dashboard,
+  documents,
   events,
   exitValidations,
   family,
@@ -66,9 +70,11 @@ export const en = {
   visits,
   reasons: {
     ...accountReasons,
+    ...attendanceReasons,
     ...authorizationsReasons,
     ...brigadesReasons,
     ...commonReasons,
+    ...documentsReasons,
     ...eventsReasons,
     ...exitValidationsReasons,
     ...familyReasons,

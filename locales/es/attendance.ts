@@ -56,7 +56,8 @@ export const attendance: typeof en.attendance = {
     markNone: 'Poner falta',
     mark_one: 'Poner falta a {{count}} alumno',
     mark_other: 'Poner falta a {{count}} alumnos',
-    confirmMessage: 'Cada familia recibe un aviso de falta de hoy. Una puerta sin señal podría tener entradas por enviar.',
+    confirmMessage:
+      'Cada familia recibe un aviso de falta de hoy. Una puerta sin señal podría tener entradas por enviar.',
     confirm: 'Enviar avisos',
     empty: { title: 'No falta nadie por registrar', message: 'Todos los alumnos tienen una entrada o un aviso hoy.' },
   },

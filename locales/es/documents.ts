@@ -61,9 +61,9 @@ export const documents: typeof en.documents = {
     waiting: 'Faltan ({{count}})',
     answered: 'Respondieron ({{count}})',
     emptyTabs: {
- waiting: { title: 'No falta nadie', message: 'Ninguna familia de estos grupos tiene pendiente este documento.' },
- answered: { title: 'Aún no hay respuestas', message: 'Cada familia aparece aquí en cuanto acepta.' },
- },
+      waiting: { title: 'No falta nadie', message: 'Ninguna familia de estos grupos tiene pendiente este documento.' },
+      answered: { title: 'Aún no hay respuestas', message: 'Cada familia aparece aquí en cuanto acepta.' },
+    },
     searchFamilies: 'Buscar familias',
     formerFamily: 'Familia dada de baja',
     unlinked_one: '{{count}} alumno de estos grupos no tiene familia vinculada, y nadie puede responder por él.',

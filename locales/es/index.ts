@@ -3,12 +3,14 @@ import { account, accountReasons } from './account';
 import { activityNames } from './activity-names';
 import { activitySentences } from './activity-sentences';
 import { announcements } from './announcements';
+import { attendance, attendanceReasons } from './attendance';
 import { authorizations, authorizationsReasons } from './authorizations';
 import { brigades, brigadesReasons } from './brigades';
 import { carousel } from './carousel';
 import { common, validation, commonReasons } from './common';
 import { credential } from './credential';
 import { dashboard } from './dashboard';
+import { documents, documentsReasons } from './documents';
 import { events, eventsReasons } from './events';
 import { exitValidations, exitValidationsReasons } from './exit-validations';
 import { family, familyReasons } from './family';
@@ -37,6 +39,7 @@ export const es: typeof en = {
   activityNames,
   activitySentences,
   announcements,
+  attendance,
   authorizations,
   brigades,
   carousel,
@@ -44,6 +47,7 @@ export const es: typeof en = {
   validation,
   credential,
   dashboard,
+  documents,
   events,
   exitValidations,
   family,
@@ -67,9 +71,11 @@ export const es: typeof en = {
   visits,
   reasons: {
     ...accountReasons,
+    ...attendanceReasons,
     ...authorizationsReasons,
     ...brigadesReasons,
     ...commonReasons,
+    ...documentsReasons,
     ...eventsReasons,
     ...exitValidationsReasons,
     ...familyReasons,

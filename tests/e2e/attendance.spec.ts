@@ -2,7 +2,8 @@ import { seedEmulators } from '@/dev/seed/seed-emulators';
 import { MEGABYTE } from '@/domain/media/media';
 import { schoolsCollection } from '@/domain/school/school';
 import { DEMO_SCHOOL, expect, pressButton, setOffline, test } from '@/tests/support/browser';
-import { createNotePhoto, pickFile } from '@/tests/support/document-actions';
+import { createNotePhoto, openHomeTile } from '@/tests/support/document-actions';
+import { pickFile } from '@/tests/support/pick-file';
 import { createOversizedPdfBytes, EXECUTABLE_BYTES } from '@/tests/support/test-documents';
 import { updateDocument } from '@/tests/support/test-school';
 
@@ -10,7 +11,7 @@ test.beforeAll(seedEmulators);
 
 async function openPendingNotice(openDevice) {
   const master = await openDevice('elena');
-  await master.goto('/attendance');
+  await openHomeTile(master, 'Attendance');
   await master.getByRole('radio', { name: 'Sofía' }).click();
   await pressButton(master, /^Sofía Ruiz, Absence.*Pending$/);
   return master;
@@ -25,13 +26,13 @@ async function chooseStudent(page, fieldName, role, studentName) {
 
 test('check 9: a 2 MB photo makes a pending notice justified, and the admin accepts it', async ({ openDevice }) => {
   const admin = await openDevice('admin');
-  await admin.goto('/attendance-notices');
+  await openHomeTile(admin, 'Attendance');
   await pressButton(admin, 'New notice');
   await chooseStudent(admin, 'Students, Choose', 'checkbox', 'Noah Kim');
   await pressButton(admin, 'Done');
   await pressButton(admin, 'Send notice');
   const master = await openDevice('hana');
-  await master.goto('/attendance');
+  await openHomeTile(master, 'Attendance');
   await pressButton(master, 'Noah Kim, Absence · Today, Pending');
   const photo = await createNotePhoto(master);
   expect(photo.buffer.length / MEGABYTE).toBeCloseTo(2, 0);
@@ -74,7 +75,7 @@ test('a failed upload keeps the photo for a retry', async ({ openDevice }) => {
 
 test('staff mark every student with no entry absent', async ({ openDevice }) => {
   const staff = await openDevice('staff');
-  await staff.goto('/attendance-notices');
+  await openHomeTile(staff, 'Attendance');
   await staff.getByRole('radio', { name: 'No entry today' }).click();
 
   await pressButton(staff, 'Select all');
@@ -93,14 +94,14 @@ test.describe('with attendanceStatusVisible off', () => {
   test('the family sees reviewed notices as justified', async ({ openDevice }) => {
     const master = await openDevice('elena');
 
-    await master.goto('/attendance');
+    await openHomeTile(master, 'Attendance');
 
     await expect(master.getByRole('button', { name: /^Mateo Ruiz.*Justified$/ })).toHaveCount(2);
   });
 
   test("the admin still sees a student's outcomes", async ({ openDevice }) => {
     const admin = await openDevice('admin');
-    await admin.goto('/attendance-notices');
+    await openHomeTile(admin, 'Attendance');
     await admin.getByRole('radio', { name: 'Notices' }).click();
 
     await chooseStudent(admin, 'Student, All students', 'radio', 'Mateo Ruiz');

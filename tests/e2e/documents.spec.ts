@@ -1,12 +1,13 @@
 import { seedEmulators } from '@/dev/seed/seed-emulators';
 import { expect, pressButton, test } from '@/tests/support/browser';
-import { drawOnSignaturePad, pickFile, readAndRequestCode } from '@/tests/support/document-actions';
+import { drawOnSignaturePad, openHomeTile, readAndRequestCode } from '@/tests/support/document-actions';
+import { pickFile } from '@/tests/support/pick-file';
 import { createTestPdf, getWrongCode } from '@/tests/support/test-documents';
 
 test.beforeAll(seedEmulators);
 
 async function publishDocumentToSign(admin, title, groupName) {
-  await admin.goto('/admin/documents');
+  await openHomeTile(admin, 'Documents');
   await pressButton(admin, 'New document');
   await admin.getByRole('textbox', { name: 'Title' }).fill(title);
   const { bytes, mime } = await createTestPdf(title);
@@ -20,7 +21,7 @@ async function publishDocumentToSign(admin, title, groupName) {
 
 test('check 8: the correct code and a signature move a pending document to Attended', async ({ openDevice }) => {
   const master = await openDevice('hana');
-  await master.goto('/documents');
+  await openHomeTile(master, 'Documents');
   const admin = await openDevice('admin');
   await publishDocumentToSign(admin, 'Zoo trip', '3 B');
 
@@ -38,7 +39,8 @@ test('check 8: the correct code and a signature move a pending document to Atten
 
 test('check 8: three wrong codes lock the document, also after a restart', async ({ openDevice }) => {
   const master = await openDevice('elena');
-  await master.goto('/documents/dismissal-rules');
+  await openHomeTile(master, 'Documents');
+  await pressButton(master, /^Dismissal rules/);
   const wrongCode = getWrongCode(await readAndRequestCode(master));
   await master.getByRole('textbox', { name: 'Confirmation code' }).fill(wrongCode);
 
@@ -54,7 +56,7 @@ test('check 8: three wrong codes lock the document, also after a restart', async
 
 test('a relative filters by group and reads a document without answering it', async ({ openDevice }) => {
   const relative = await openDevice('daniel');
-  await relative.goto('/documents');
+  await openHomeTile(relative, 'Documents');
   await expect(relative.getByText('Museum trip consent')).toBeVisible();
 
   await relative.getByRole('radio', { name: '3 A' }).click();
@@ -66,7 +68,8 @@ test('a relative filters by group and reads a document without answering it', as
 
 test("the admin opens a family's signature", async ({ openDevice }) => {
   const admin = await openDevice('admin');
-  await admin.goto('/admin/documents/swimming-lessons');
+  await openHomeTile(admin, 'Documents');
+  await pressButton(admin, /^Swimming lessons/);
 
   await admin.getByRole('radio', { name: /^Answered/ }).click();
   await admin.getByRole('textbox', { name: 'Search families' }).fill('Ruiz');

@@ -1,6 +1,7 @@
 import { seedEmulators } from '@/dev/seed/seed-emulators';
 import { expect, pressButton, setOffline, test, VIEWPORTS } from '@/tests/support/browser';
-import { createNotePhoto, pickFile } from '@/tests/support/document-actions';
+import { createNotePhoto, openHomeTile } from '@/tests/support/document-actions';
+import { pickFile } from '@/tests/support/pick-file';
 import { captureScreen } from '@/tests/support/capture-screen';
 import { EXECUTABLE_BYTES } from '@/tests/support/test-documents';
 
@@ -8,7 +9,7 @@ test.beforeAll(seedEmulators);
 
 test('narrow, in Spanish', async ({ openDevice }) => {
   const page = await openDevice('elena', { viewport: VIEWPORTS.narrow, locale: 'es-MX' });
-  await page.goto('/attendance');
+  await openHomeTile(page, 'Asistencia');
   await pressButton(page, /^Sofía Ruiz/);
   await captureScreen(page, 'attendance/pending-narrow');
   await page.goBack();
@@ -17,7 +18,7 @@ test('narrow, in Spanish', async ({ openDevice }) => {
 
 test('family', async ({ openDevice }) => {
   const page = await openDevice('elena');
-  await page.goto('/attendance');
+  await openHomeTile(page, 'Attendance');
   await pressButton(page, /Rejected$/);
   await captureScreen(page, 'attendance/rejected');
   await pressButton(page, 'Back');
@@ -33,14 +34,14 @@ test('family', async ({ openDevice }) => {
   await pressButton(page, 'Send justification');
   await captureScreen(page, 'attendance/upload-failed');
   const emptyPage = await openDevice('hana');
-  await emptyPage.goto('/attendance');
+  await openHomeTile(emptyPage, 'Attendance');
   await expect(emptyPage.getByText('No attendance notices')).toBeVisible();
   await captureScreen(emptyPage, 'attendance/empty');
 });
 
 test('admin', async ({ openDevice }) => {
   const page = await openDevice('admin');
-  await page.goto('/attendance-notices');
+  await openHomeTile(page, 'Attendance');
   await pressButton(page, /^Arjun Patel/);
   await captureScreen(page, 'attendance/admin-review');
   await pressButton(page, 'Reject');

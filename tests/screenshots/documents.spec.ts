@@ -1,7 +1,8 @@
 import { seedEmulators } from '@/dev/seed/seed-emulators';
 import { documentsCollection } from '@/domain/documents/document';
 import { DEMO_SCHOOL, expect, pressButton, setOffline, test, VIEWPORTS } from '@/tests/support/browser';
-import { drawOnSignaturePad, pickFile, readAndRequestCode } from '@/tests/support/document-actions';
+import { drawOnSignaturePad, openHomeTile, readAndRequestCode } from '@/tests/support/document-actions';
+import { pickFile } from '@/tests/support/pick-file';
 import { captureScreen } from '@/tests/support/capture-screen';
 import { createTestPdf, getWrongCode } from '@/tests/support/test-documents';
 import { updateDocument } from '@/tests/support/test-school';
@@ -10,7 +11,7 @@ test.beforeAll(seedEmulators);
 
 test('family', async ({ openDevice }) => {
   const page = await openDevice('elena');
-  await page.goto('/documents');
+  await openHomeTile(page, 'Documents');
   await expect(page.getByText('Museum trip consent')).toBeVisible();
   await captureScreen(page, 'documents/pending');
   await pressButton(page, /^Museum trip consent/);
@@ -38,7 +39,8 @@ test('family', async ({ openDevice }) => {
 
 test('locked and empty', async ({ openDevice }) => {
   const page = await openDevice('elena');
-  await page.goto('/documents/dismissal-rules');
+  await openHomeTile(page, 'Documents');
+  await pressButton(page, /^Dismissal rules/);
   await page.getByRole('textbox', { name: 'Confirmation code' }).fill(getWrongCode(await readAndRequestCode(page)));
   for (const expectedMessage of ['Tries left: 2', 'Tries left: 1', 'Locked']) {
     await pressButton(page, 'Accept');
@@ -46,21 +48,24 @@ test('locked and empty', async ({ openDevice }) => {
   }
   await captureScreen(page, 'documents/locked');
   const emptyPage = await openDevice('hana');
-  await emptyPage.goto('/documents');
+  await openHomeTile(emptyPage, 'Documents');
   await expect(emptyPage.getByText('No pending documents')).toBeVisible();
   await captureScreen(emptyPage, 'documents/empty');
 });
 
 test('admin', async ({ openDevice }) => {
   const page = await openDevice('admin');
-  await page.goto('/admin/documents');
+  await openHomeTile(page, 'Documents');
   await pressButton(page, /^Swimming lessons/);
   await captureScreen(page, 'documents/admin-waiting');
   await page.getByRole('radio', { name: /^Answered/ }).click();
   await page.setViewportSize(VIEWPORTS.tablet);
   await captureScreen(page, 'documents/admin-answered-tablet');
   await page.setViewportSize(VIEWPORTS.phone);
-  await page.getByRole('button', { name: / family, / }).first().click();
+  await page
+    .getByRole('button', { name: / family, / })
+    .first()
+    .click();
   await captureScreen(page, 'documents/admin-signature');
   await pressButton(page, 'Close');
   await pressButton(page, 'Edit document');
@@ -86,7 +91,7 @@ test('narrow, in Spanish', async ({ openDevice }) => {
   const title = 'Autorización para la visita al Museo Nacional de Historia Natural';
   await updateDocument(DEMO_SCHOOL, documentsCollection, 'museum-trip', { title, groupIds: ['group-3b'] });
   const page = await openDevice('hana', { viewport: VIEWPORTS.narrow, locale: 'es-MX' });
-  await page.goto('/documents');
+  await openHomeTile(page, 'Documentos');
   await expect(page.getByText(title)).toBeVisible();
   await captureScreen(page, 'documents/pending-narrow');
   await pressButton(page, /^Autorización/);

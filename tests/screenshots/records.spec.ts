@@ -1,6 +1,7 @@
 import { seedEmulators } from '@/dev/seed/seed-emulators';
 import { studentsCollection } from '@/domain/school/student';
 import { DEMO_SCHOOL, expect, pressButton, setOffline, test, VIEWPORTS } from '@/tests/support/browser';
+import { openHomeTile, openMedicalSection } from '@/tests/support/document-actions';
 import { captureScreen } from '@/tests/support/capture-screen';
 import { updateDocument } from '@/tests/support/test-school';
 
@@ -13,18 +14,25 @@ async function captureRoute(page, route, name) {
 }
 
 test('family', async ({ openDevice }) => {
+  const relativePage = await openDevice('daniel');
   const page = await openDevice('elena');
-  await captureRoute(page, '/medical-record', 'medical');
-  await captureRoute(page, '/address', 'address');
+  await openHomeTile(page, 'Medical record');
+  await captureScreen(page, 'records/medical');
+  await pressButton(page, 'Back');
+  await openHomeTile(page, 'Address');
+  await captureScreen(page, 'records/address');
   await page.getByRole('textbox', { name: 'City' }).fill('');
   await setOffline(page, true);
   await pressButton(page, 'Save');
   await captureScreen(page, 'records/address-offline-errors');
-  await captureRoute(await openDevice('daniel'), '/address', 'master-only');
+  await captureRoute(relativePage, '/address', 'master-only');
 });
 
-test('admin', async ({ openDevice }) => {
+test('school', async ({ openDevice }) => {
   const page = await openDevice('admin');
+  const staffPage = await openDevice('staff');
+  await openMedicalSection(staffPage, 'Sofía Ruiz');
+  await captureScreen(staffPage, 'records/staff-section');
   await captureRoute(page, '/admin/family-records/kim', 'admin-empty');
   await captureRoute(page, '/admin/family-records/ruiz', 'admin');
   await page.setViewportSize(VIEWPORTS.tablet);
@@ -34,5 +42,6 @@ test('admin', async ({ openDevice }) => {
 test('narrow, in Spanish', async ({ openDevice }) => {
   await updateDocument(DEMO_SCHOOL, studentsCollection, 'noah', { name: 'Maximiliano Alejandro Kim de la Fuente' });
   const page = await openDevice('hana', { viewport: VIEWPORTS.narrow, locale: 'es-MX' });
-  await captureRoute(page, '/medical-record', 'medical-narrow');
+  await openHomeTile(page, 'Ficha médica');
+  await captureScreen(page, 'records/medical-narrow');
 });

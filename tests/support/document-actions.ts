@@ -1,17 +1,15 @@
 import type { Page } from '@playwright/test';
-import { expect, getLocalNotificationTitles, pressButton } from './browser';
+import { expect, getLocalNotificationTitles, openTab, pressButton } from './browser';
 
-/** Presses a button that opens the system's picker, and picks `file`. */
-export async function pickFile(page: Page, buttonName: string, file: { name: string; mimeType: string; buffer: Buffer }) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, buttonName);
-  await (await fileChooser).setFiles(file);
+/** The tile's accessible name may end with a badge count. */
+export function openHomeTile(page: Page, label: string) {
+  return pressButton(page, new RegExp(`^${label}(, \\d+ \\w+)?$`));
 }
 
 /** Encodes a JPEG of a note, of about 2 MB. The noise keeps it from compressing, like a camera sensor's. */
 export async function createNotePhoto(page: Page) {
   const dataUrl = await page.evaluate(() => {
-    const canvas = Object.assign(document.createElement('canvas'), { width: 2400, height: 1800 });
+    const canvas = Object.assign(document.createElement('canvas'), { width: 2700, height: 2025 });
     const context = canvas.getContext('2d');
     const image = context.createImageData(canvas.width, canvas.height);
     for (let index = 0; index < image.data.length; index += 4) {
@@ -47,6 +45,16 @@ export async function drawOnSignaturePad(page: Page) {
   await page.mouse.move(x + 70, y + 80);
   await page.mouse.down();
   for (let step = 1; step <= 20; step += 1)
-    await page.mouse.move(x + 50 + step * 10 + Math.cos(step * 1.5) * 20, y + 80 - Math.sin(step * 1.5) * (55 - step * 2));
+    await page.mouse.move(
+      x + 50 + step * 10 + Math.cos(step * 1.5) * 20,
+      y + 80 - Math.sin(step * 1.5) * (55 - step * 2),
+    );
   await page.mouse.up();
+}
+
+export async function openMedicalSection(staffPage: Page, studentName: string) {
+  await openTab(staffPage, 'Students');
+  await staffPage.getByRole('textbox').fill(studentName);
+  await pressButton(staffPage, new RegExp(`^${studentName}`));
+  await pressButton(staffPage, 'Medical record');
 }

@@ -20,8 +20,8 @@ export default function AttendanceNoticeScreen(): ReactNode {
 
   if (user.role === 'viewer') return <Redirect href="/" />;
   return (
-<RecordScreen title={t('attendance.detailTitle')} loadable={loadable}>
-{(data) => <NoticeScreen {...data} />}
-</RecordScreen>
-);
+    <RecordScreen title={t('attendance.detailTitle')} loadable={loadable}>
+      {(data) => <NoticeScreen {...data} />}
+    </RecordScreen>
+  );
 }

@@ -55,7 +55,9 @@ export default function NewAttendanceNoticeScreen(): ReactNode {
         {() => (
           <Card>
             <FormField control={control} name="studentIds">
-              {(field) => <MultiSelectField {...field} label={t('attendance.form.students')} options={studentOptions} />}
+              {(field) => (
+                <MultiSelectField {...field} label={t('attendance.form.students')} options={studentOptions} />
+              )}
             </FormField>
             <FormField control={control} name="kind">
               {({ value, onChange }) => (

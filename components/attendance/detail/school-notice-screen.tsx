@@ -18,7 +18,8 @@ export function SchoolNoticeScreen({ notice, outcome }: NoticeWithOutcome): Reac
 
   function renderJustification(): ReactNode {
     if (notice.familyId === null) return <Notice tone="warning" message={t('attendance.noFamily')} />;
-    if (!justification) return <Notice tone="muted" icon="hourglass-outline" message={t('attendance.awaitingFamily')} />;
+    if (!justification)
+      return <Notice tone="muted" icon="hourglass-outline" message={t('attendance.awaitingFamily')} />;
     if (user.role === 'admin') return <JustificationCard justification={justification} />;
     return <Notice tone="muted" icon="lock-closed" message={t('attendance.justification.adminOnly')} />;
   }

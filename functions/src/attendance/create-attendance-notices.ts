@@ -14,21 +14,19 @@ export const createAttendanceNotices: CommandHandler<'createAttendanceNotices'> 
   const students = (await store.getMany(studentsCollection, studentIds)).filter(({ status }) => status === 'enrolled');
   if (students.length !== new Set(studentIds).size) return createRefusal('notFound');
 
-  const notices = students.map(
-    ({ id: studentId, name: studentName, familyId }): AttendanceNotice => ({
-      id: getNoticeId({ date, studentId, kind }),
-      studentId,
-      studentName,
-      familyId,
-      date,
-      kind,
-      note,
-      status: 'pending',
-      justification: null,
-      createdBy: caller.id,
-      createdAt: now,
-    }),
-  );
+  const notices = students.map(({ id: studentId, name: studentName, familyId }): AttendanceNotice => ({
+    id: getNoticeId({ date, studentId, kind }),
+    studentId,
+    studentName,
+    familyId,
+    date,
+    kind,
+    note,
+    status: 'pending',
+    justification: null,
+    createdBy: caller.id,
+    createdAt: now,
+  }));
   const existingNotices = await store.getMany(
     attendanceNoticesCollection,
     notices.map(({ id }) => id),
@@ -39,7 +37,12 @@ export const createAttendanceNotices: CommandHandler<'createAttendanceNotices'> 
 
   for (const notice of newNotices) store.set(attendanceNoticesCollection, notice);
   await Promise.all(
-    newNotices.map((notice) => notifyFamily(context, notice.familyId, createAttendanceMessage('created', notice, note))),
+    newNotices.map((notice) =>
+      notifyFamily(context, notice.familyId, createAttendanceMessage('created', notice, note)),
+    ),
   );
-  return acceptCommand({ noticeCount: newNotices.length }, { studentIds: newNotices.map(({ studentId }) => studentId) });
+  return acceptCommand(
+    { noticeCount: newNotices.length },
+    { studentIds: newNotices.map(({ studentId }) => studentId) },
+  );
 };

@@ -1,10 +1,12 @@
 import type { CommandName } from '@/domain/commands/command-table';
 import { accountHandlers } from '@/functions/src/account/handlers';
 import { announcementsHandlers } from '@/functions/src/announcements/handlers';
+import { attendanceHandlers } from '@/functions/src/attendance/handlers';
 import { authorizationsHandlers } from '@/functions/src/authorizations/handlers';
 import { brigadesHandlers } from '@/functions/src/brigades/handlers';
 import { carouselHandlers } from '@/functions/src/carousel/handlers';
 import { credentialHandlers } from '@/functions/src/credential/handlers';
+import { documentsHandlers } from '@/functions/src/documents/handlers';
 import { eventsHandlers } from '@/functions/src/events/handlers';
 import { exitValidationsHandlers } from '@/functions/src/exit-validations/handlers';
 import { familyHandlers } from '@/functions/src/family/handlers';
@@ -27,10 +29,12 @@ import type { CommandHandler } from './handler';
 export const HANDLERS: { [Name in CommandName]: CommandHandler<Name> } = {
   ...accountHandlers,
   ...announcementsHandlers,
+  ...attendanceHandlers,
   ...authorizationsHandlers,
   ...brigadesHandlers,
   ...carouselHandlers,
   ...credentialHandlers,
+  ...documentsHandlers,
   ...eventsHandlers,
   ...exitValidationsHandlers,
   ...familyHandlers,

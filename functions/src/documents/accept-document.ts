@@ -21,10 +21,7 @@ function refuseWrongCode({ store, now }: CommandContext, previous: DocumentConfi
   return createRefusal('confirmationCodeWrong', { remainingAttemptCount });
 }
 
-export const acceptDocument: CommandHandler<'acceptDocument'> = async (
-  context,
-  { docId, code, signatureUrl },
-) => {
+export const acceptDocument: CommandHandler<'acceptDocument'> = async (context, { docId, code, signatureUrl }) => {
   const { store, caller, now } = context;
   const answerable = await loadAnswerableDocument(context, docId);
   if (!answerable.isAccepted) return answerable;

@@ -13,7 +13,11 @@ export const sendConfirmationCode: CommandHandler<'sendConfirmationCode'> = asyn
   const { document, confirmation } = answerable.output;
 
   const code = issueConfirmationCode(context, confirmation);
-  store.set(documentConfirmationsCollection, { ...confirmation, pdfSha256: document.pdfSha256, codeExpiresAt: now + CONFIRMATION_CODE_LIFETIME_MS });
+  store.set(documentConfirmationsCollection, {
+    ...confirmation,
+    pdfSha256: document.pdfSha256,
+    codeExpiresAt: now + CONFIRMATION_CODE_LIFETIME_MS,
+  });
   notifyUser(context, caller, createConfirmationCodeMessage(document, code));
   return acceptCommand(null, { recordId: docId, label: document.title });
 };

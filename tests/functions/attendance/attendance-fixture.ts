@@ -19,7 +19,13 @@ export async function createAttendanceFixture(schoolFields: Partial<School> = {}
   /** Each input has its own date, so that tests do not share a notice. */
   function buildNoticeInput(fields = {}) {
     inputCount += 1;
-    return { studentIds: [student.id], kind: 'absence', date: addDays(today, -inputCount), note: '', ...fields } as const;
+    return {
+      studentIds: [student.id],
+      kind: 'absence',
+      date: addDays(today, -inputCount),
+      note: '',
+      ...fields,
+    } as const;
   }
 
   /** Returns the notice's id. */

@@ -14,7 +14,8 @@ beforeAll(async () => {
 
 async function submitWrongCodes(docId, code, attemptCount) {
   const results = [];
-  for (let index = 0; index < attemptCount; index += 1) results.push(await fixture.submitCode(docId, getWrongCode(code)));
+  for (let index = 0; index < attemptCount; index += 1)
+    results.push(await fixture.submitCode(docId, getWrongCode(code)));
   return results;
 }
 
@@ -113,9 +114,11 @@ describe('with a confirmation code', () => {
     it('refuses a new code after 14 minutes', async () => {
       await advanceServerClock(14 * MINUTE_MS);
 
-      expect(await fixture.clients.master.api.runCommand('sendConfirmationCode', { docId: document.id })).toMatchObject({
-        reason: 'documentLocked',
-      });
+      expect(await fixture.clients.master.api.runCommand('sendConfirmationCode', { docId: document.id })).toMatchObject(
+        {
+          reason: 'documentLocked',
+        },
+      );
     });
 
     it('accepts a new code after 15 minutes', async () => {

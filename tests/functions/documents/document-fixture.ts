@@ -17,7 +17,9 @@ export async function createDocumentFixture() {
 
   const uploadPdf = async (title?: string) => uploadTestFile(clients.admin, 'document', await createTestPdf(title));
   const readDocumentNotifications = async (user, docId) =>
-    (await readNotifications(user)).filter(({ subject }) => subject.id === docId).sort((first, second) => second.at - first.at);
+    (await readNotifications(user))
+      .filter(({ subject }) => subject.id === docId)
+      .sort((first, second) => second.at - first.at);
 
   /** Returns the code from the master's notification. */
   async function requestCode(docId) {

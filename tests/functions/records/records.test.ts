@@ -11,7 +11,8 @@ const EMERGENCY_PHONE = '202 555 0133';
 let fixture;
 let medicalRecord;
 
-const runCommandAs = (caller, name, input, requestId?) => fixture.clients[caller].api.runCommand(name, input, requestId);
+const runCommandAs = (caller, name, input, requestId?) =>
+  fixture.clients[caller].api.runCommand(name, input, requestId);
 
 beforeAll(async () => {
   fixture = await createSignedInSchool();
@@ -29,7 +30,9 @@ describe('saveAddress', () => {
   it("writes the caller's own family whatever id the input names", async () => {
     await runCommandAs('otherMaster', 'saveAddress', { ...ADDRESS, id: fixture.family.id });
 
-    expect(await readDocument(fixture.school, addressesCollection, fixture.otherFamily.family.id)).toMatchObject(ADDRESS);
+    expect(await readDocument(fixture.school, addressesCollection, fixture.otherFamily.family.id)).toMatchObject(
+      ADDRESS,
+    );
     expect(await readDocument(fixture.school, addressesCollection, fixture.family.id)).toBeNull();
   });
 
