@@ -19,6 +19,18 @@ type OpenDevice = (login: TestLoginId | { email: string } | null, options?: Devi
 /** Chromium logs every refused or failed request, and react-native-web logs that it has no native animation driver. */
 const BROWSER_ONLY_MESSAGE = /^(Failed to load resource|Animated: `useNativeDriver`)/;
 
+/** Also waits for the stored session and the push registration, which an immediate reload would interrupt. */
+async function waitUntilSignedIn(page: Page) {
+  const isSessionStored = async () => {
+    const { auth, secureStorage, storage } = window.bellgate.services;
+    return Boolean(
+      (await storage.getItem('account:session')) && (await secureStorage.getItem(`pushToken.${auth.getUserId()}`)),
+    );
+  };
+  await expect(page.getByRole('tablist', { includeHidden: true })).toBeAttached();
+  await expect.poll(() => page.evaluate(isSessionStored), { intervals: [50] }).toBe(true);
+}
+
 export const test = base.extend<{ openDevice: OpenDevice }>({
   openDevice: async ({ browser: defaultBrowser, baseURL }, provideFixture) => {
     const pages: Page[] = [];
@@ -43,7 +55,7 @@ export const test = base.extend<{ openDevice: OpenDevice }>({
           (email) => window.bellgate.signIn(email),
           (typeof login === 'string' ? TEST_LOGINS[login] : login).email,
         );
-        await expect(page.getByRole('tablist')).toBeVisible();
+        await waitUntilSignedIn(page);
       }
       return page;
     });
