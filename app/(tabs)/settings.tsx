@@ -1,22 +1,29 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
+import { PrivacyNotice } from '@/components/account/privacy-notice';
+import { BiometricsRow } from '@/components/account/settings/biometrics-row';
+import { ChangePasswordSheet } from '@/components/account/settings/change-password-sheet';
+import { DeletionRequestRow } from '@/components/account/settings/deletion-request-row';
+import { PreferencesCard } from '@/components/account/settings/preferences-card';
+import { ReplaceCodeSheet } from '@/components/account/settings/replace-code-sheet';
 import { SignOutButton } from '@/components/account/sign-out-button';
+import { TakePhotoButton } from '@/components/account/take-photo-button';
 import { Photo } from '@/components/ui/photo';
 import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { SectionLabel } from '@/components/ui/section-label';
-import { SegmentedControl } from '@/components/ui/segmented-control';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
 import { useAccount } from '@/contexts/account-context';
-import { useAppStores } from '@/contexts/stores-context';
-import { LANGUAGE_PREFERENCES, THEME_PREFERENCES } from '@/stores/preferences-store';
+import { useServices } from '@/contexts/services-context';
 import { joinDetails } from '@/utils/format';
 
 export default function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { user } = useAccount();
-  const { preferences } = useAppStores();
-  const { theme, language } = useStore(preferences);
+  const { appVersion } = useServices();
+  const { user, school } = useAccount();
+  const [openSheet, setOpenSheet] = useState<'password' | 'code' | 'privacy' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
 
   return (
     <Screen isTab title={t('home.tabs.settings')}>
@@ -25,21 +32,37 @@ export default function SettingsScreen(): ReactNode {
         title={user.name}
         subtitle={joinDetails(t(`common.roles.${user.role}`), user.email)}
       />
-      <SectionLabel>{t('account.settings.theme')}</SectionLabel>
-      <SegmentedControl
-        label={t('account.settings.theme')}
-        options={THEME_PREFERENCES.map((value) => ({ value, label: t(`account.settings.themes.${value}`) }))}
-        value={theme}
-        onChange={(value) => preferences.updatePreferences({ theme: value })}
+      <TakePhotoButton subjectType="user" subject={user} />
+
+      <SectionLabel>{t('settings.sections.security')}</SectionLabel>
+      <BiometricsRow />
+      <Row icon="lock-closed-outline" title={t('settings.password.title')} onPress={() => setOpenSheet('password')} />
+      <Row
+        icon="key-outline"
+        title={t('settings.code.title')}
+        subtitle={t('settings.code.hint')}
+        onPress={() => setOpenSheet('code')}
       />
-      <SectionLabel>{t('account.settings.language')}</SectionLabel>
-      <SegmentedControl
-        label={t('account.settings.language')}
-        options={LANGUAGE_PREFERENCES.map((value) => ({ value, label: t(`account.settings.languages.${value}`) }))}
-        value={language}
-        onChange={(value) => preferences.updatePreferences({ language: value })}
-      />
+
+      <SectionLabel>{t('settings.sections.preferences')}</SectionLabel>
+      <PreferencesCard />
+
+      <SectionLabel>{t('settings.sections.privacy')}</SectionLabel>
+      <Row icon="shield-checkmark-outline" title={t('privacy.title')} onPress={() => setOpenSheet('privacy')} />
+      <DeletionRequestRow />
+
       <SignOutButton />
+      <Text selectable variant="caption" color="muted" isCentered>
+        {t('settings.version', { appVersion })}
+      </Text>
+
+      {openSheet === 'password' && <ChangePasswordSheet onClose={closeSheet} />}
+      {openSheet === 'code' && <ReplaceCodeSheet onClose={closeSheet} />}
+      {openSheet === 'privacy' && (
+        <Sheet title={t('privacy.title')} onClose={closeSheet}>
+          <PrivacyNotice schoolName={school.name} privacyNotice={school.privacyNotice} />
+        </Sheet>
+      )}
     </Screen>
   );
 }

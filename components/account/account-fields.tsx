@@ -75,3 +75,17 @@ export function RegistrationCodeField<Values extends FieldValues, Output>(
     />
   );
 }
+
+export function OwnPhoneField<Values extends FieldValues, Output>(props: AccountFieldProps<Values, Output>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <FormTextField
+      label={t('credential.phone.label')}
+      hint={t('credential.phone.hint')}
+      keyboardType="phone-pad"
+      autoComplete="tel"
+      returnKeyType="done"
+      {...props}
+    />
+  );
+}

@@ -16,13 +16,16 @@ export interface AccountRequest extends RequestState {
   sendRequest<T>(request: () => Promise<Result<T>>): Promise<Result<T>>;
 }
 
-/** The state of a signed-out request, which is blocked while there is no connection. */
+/** The state of a request to Auth or to `redeemCode`, which is blocked while there is no connection. */
 export function useAccountRequest(): AccountRequest {
   const { connection } = useAppStores();
   const [state, setState] = useState<RequestState>({ isPending: false, isSlow: false, refusal: null });
   const latestAttemptNumber = useRef(0);
 
   async function sendRequest<T>(request: () => Promise<Result<T>>): Promise<Result<T>> {
+    // The keyboard's return key can submit while the button is disabled.
+    if (state.isPending && !state.isSlow) return createRefusal('alreadyProcessed');
+
     const attemptNumber = ++latestAttemptNumber.current;
     const updateState = (next: RequestState): void => {
       if (attemptNumber === latestAttemptNumber.current) setState(next);

@@ -8,6 +8,7 @@ export const account = {
   newPasswordHint: '8 characters or more',
   registrationCode: 'Registration code',
   signIn: 'Sign in',
+  sessionRevoked: 'You were signed out because your password was reset or the school reissued your credential. If you did not expect this, call the school office.',
   slowRequest: 'This is taking longer than usual. You can keep waiting or try again.',
   signOut: {
     action: 'Sign out',
@@ -21,7 +22,8 @@ export const account = {
   status: {
     pending: {
       title: 'Waiting for confirmation',
-      message: 'The master relative of your family has to confirm you first.',
+      message: 'The master relative of your family has to confirm you first. Bellgate opens as soon as they do.',
+      addPhoto: 'Add your photo, so that the master relative of your family can recognize and confirm you.',
     },
     suspended: { title: 'Your access is paused', message: 'Contact the school office to find out more.' },
     expired: { title: 'Your access has ended', message: 'Ask the school office if you need more time.' },
@@ -40,11 +42,10 @@ export const account = {
     save: 'Save photo',
     saved: 'Photo saved',
   },
-  settings: {
-    theme: 'Appearance',
-    themes: { system: 'System', light: 'Light', dark: 'Dark' },
-    language: 'Language',
-    languages: { system: 'System', en: 'English', es: 'Español' },
+  ownCode: {
+    label: 'Your registration code',
+    shownOnce: 'It is shown only this once. Write it down and do not share it.',
+    confirm: 'I saved my code',
   },
 };
 

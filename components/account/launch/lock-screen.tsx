@@ -8,22 +8,14 @@ import { SignOutButton } from '@/components/account/sign-out-button';
 import { Button, TextButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { useServices } from '@/contexts/services-context';
 import { useAppStores } from '@/contexts/stores-context';
-import { currentPasswordFormSchema } from '@/domain/account/sign-in-form';
-import { useAccountRequest } from '@/hooks/account/use-account-request';
 import { useBiometricPrompt } from '@/hooks/account/use-biometric-prompt';
-import { useSchemaForm } from '@/hooks/ui/use-schema-form';
+import { usePasswordCheck } from '@/hooks/account/use-password-check';
 import { BlockingScreen } from './blocking-screen';
 
 function PasswordForm({ onVerified }: { onVerified(): void }): ReactNode {
   const { t } = useTranslation();
-  const { auth } = useServices();
-  const request = useAccountRequest();
-  const { control, handleSubmit } = useSchemaForm(currentPasswordFormSchema, { password: '' });
-  const submitForm = handleSubmit(async ({ password }) => {
-    if ((await request.sendRequest(() => auth.verifyPassword(password))).isAccepted) onVerified();
-  });
+  const { control, request, submitForm } = usePasswordCheck(onVerified);
 
   return (
     <>

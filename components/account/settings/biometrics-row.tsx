@@ -1,0 +1,42 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
+import { useStore } from 'zustand';
+import { SwitchRow } from '@/components/ui/choice-rows';
+import { useServices } from '@/contexts/services-context';
+import { useAppStores } from '@/contexts/stores-context';
+import { useBiometricPrompt } from '@/hooks/account/use-biometric-prompt';
+import { useAppResume } from '@/hooks/ui/use-app-resume';
+import { showToast } from '@/stores/toast-store';
+import { reportError } from '@/utils/report-error';
+
+export function BiometricsRow(): ReactNode {
+  const { t } = useTranslation();
+  const { api, biometrics } = useServices();
+  const { lock } = useAppStores().session;
+  const isEnabled = useStore(lock, (state) => state.isEnabled);
+  const showPrompt = useBiometricPrompt();
+  const [isAvailable, setIsAvailable] = useState(true);
+
+  const checkAvailability = useLatestCallback(() => void biometrics.isAvailable().then(setIsAvailable, reportError));
+  useEffect(checkAvailability, [checkAvailability]);
+  useAppResume(checkAvailability);
+
+  async function changeSetting(biometricEnabled: boolean): Promise<void> {
+    if (biometricEnabled && !(await showPrompt())) return showToast(t('settings.biometrics.notRecognized'), 'warning');
+    lock.setEnabled(biometricEnabled);
+    // The user document only records the choice, so the lock does not wait for a connection.
+    void api.runCommand('updatePreferences', { biometricEnabled });
+  }
+
+  return (
+    <SwitchRow
+      icon="finger-print"
+      title={t('settings.biometrics.title')}
+      subtitle={t(isAvailable ? 'settings.biometrics.hint' : 'settings.biometrics.unavailable')}
+      isChecked={isEnabled}
+      isDisabled={!isAvailable && !isEnabled}
+      onChange={changeSetting}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CurrentPasswordField, NewPasswordField } from '@/components/account/account-fields';
+import { AccountSubmitButton } from '@/components/account/account-submit-button';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { useServices } from '@/contexts/services-context';
+import { changePasswordFormSchema } from '@/domain/account/sign-in-form';
+import { useAccountRequest } from '@/hooks/account/use-account-request';
+import { useSchemaForm } from '@/hooks/ui/use-schema-form';
+import { showToast } from '@/stores/toast-store';
+
+const EMPTY_FORM = { password: '', newPassword: '' };
+
+export function ChangePasswordSheet({ onClose }: { onClose(): void }): ReactNode {
+  const { t } = useTranslation();
+  const { auth } = useServices();
+  const request = useAccountRequest();
+  const { control, handleSubmit, setFocus, formState } = useSchemaForm(changePasswordFormSchema, EMPTY_FORM);
+
+  const submitForm = handleSubmit(async ({ password, newPassword }) => {
+    const result = await request.sendRequest(async () => {
+      const verification = await auth.verifyPassword(password);
+      return verification.isAccepted ? auth.changePassword(newPassword) : verification;
+    });
+    if (!result.isAccepted) return;
+    showToast(t('settings.password.changed'));
+    onClose();
+  });
+
+  return (
+    <Sheet
+      title={t('settings.password.title')}
+      onClose={onClose}
+      hasUnsavedInput={formState.isDirty}
+      footer={<AccountSubmitButton label={t('common.save')} request={request} onPress={submitForm} />}
+    >
+      <Text color="secondary">{t('settings.password.message')}</Text>
+      <CurrentPasswordField
+        control={control}
+        name="password"
+        label={t('settings.password.current')}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('newPassword')}
+      />
+      <NewPasswordField control={control} name="newPassword" onSubmitEditing={submitForm} />
+    </Sheet>
+  );
+}
