@@ -1,7 +1,5 @@
 import type { ReactNode } from 'react';
-import type { DefaultValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { z } from 'zod';
 import { EmailField, NewPasswordField, OwnPhoneField } from '@/components/account/account-fields';
 import { AccountSubmitButton } from '@/components/account/account-submit-button';
 import { IntroCard } from '@/components/account/intro-card';
@@ -14,7 +12,7 @@ import { useRedemption } from '@/hooks/account/use-redemption';
 import { useSchemaForm } from '@/hooks/ui/use-schema-form';
 import { StepScreen } from './step-screen';
 
-const EMPTY_FORM: DefaultValues<z.input<typeof joinFormSchema>> = { name: '', phone: '', email: '', password: '' };
+const EMPTY_FORM = { name: '', relationship: undefined, phone: '', email: '', password: '' };
 
 interface JoinDetailsStepProps {
   invitationKey: string;
