@@ -2,7 +2,6 @@ import { Tabs } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { PendingExitValidationPrompt } from '@/components/exit-validations/pending-exit-validation-prompt';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { TYPOGRAPHY } from '@/constants/theme';
 import { useAccount } from '@/contexts/account-context';
@@ -59,7 +58,6 @@ export default function TabsLayout(): ReactNode {
   const { bottom } = useSafeAreaInsets();
 
   return (
-    <>
       <Tabs
         screenOptions={{
           headerShown: false,
@@ -85,7 +83,5 @@ export default function TabsLayout(): ReactNode {
           </Tabs.Protected>
         ))}
       </Tabs>
-      <PendingExitValidationPrompt />
-    </>
   );
 }

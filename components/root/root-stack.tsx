@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import { type ReactNode, useContext } from 'react';
+import { PendingExitValidationPrompt } from '@/components/exit-validations/pending-exit-validation-prompt';
 import { AccountContext } from '@/contexts/account-context';
 import {
   CAROUSEL_ROLES,
@@ -28,7 +29,8 @@ export function RootStack(): ReactNode {
   const isSignedOut = useSession().status === 'signedOut';
 
   return (
-    <Stack screenOptions={{ headerShown: false }}>
+    <>
+<Stack screenOptions={{ headerShown: false }}>
       {Object.entries(ROLES_BY_ROUTE_GROUP).map(([name, roles]) => (
         <Stack.Protected key={name} guard={account !== null && account.user.isProfileComplete && hasRole(account.user, roles)}>
           <Stack.Screen name={name} />
@@ -44,5 +46,7 @@ export function RootStack(): ReactNode {
         <Stack.Screen name="account-status" />
       </Stack.Protected>
     </Stack>
+{account && <PendingExitValidationPrompt />}
+</>
   );
 }
