@@ -30,13 +30,17 @@ export default function AccountStatusScreen(): ReactNode {
   return (
     <Screen hero={<BrandHero />} footer={footer} hasConnectionBanner={false}>
       <LoadableView loadable={inactiveStatus}>
-        {(status) => status === 'pending' ? (session.status === 'signedIn' && <PendingRelativeCard user={session.user} />) : (
-          <EmptyState
-            icon={ICON_BY_STATUS[status]}
-            title={t(`account.status.${status}.title`)}
-            message={t(`account.status.${status}.message`)}
-          />
-        )}
+        {(status) =>
+          status === 'pending' ? (
+            session.status === 'signedIn' && <PendingRelativeCard user={session.user} />
+          ) : (
+            <EmptyState
+              icon={ICON_BY_STATUS[status]}
+              title={t(`account.status.${status}.title`)}
+              message={t(`account.status.${status}.message`)}
+            />
+          )
+        }
       </LoadableView>
     </Screen>
   );

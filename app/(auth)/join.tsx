@@ -14,7 +14,9 @@ export default function JoinScreen(): ReactNode {
 
   if (!checkedKey) return <InvitationKeyStep onChecked={setCheckedKey} />;
   if (!isNoticeAccepted)
-    return <PrivacyStep title={t('signUp.join.title')} school={checkedKey} onAccept={() => setIsNoticeAccepted(true)} />;
+    return (
+      <PrivacyStep title={t('signUp.join.title')} school={checkedKey} onAccept={() => setIsNoticeAccepted(true)} />
+    );
   if (!grant) return <JoinDetailsStep invitationKey={checkedKey.invitationKey} onJoined={setGrant} />;
   return <JoinedScreen {...grant} />;
 }

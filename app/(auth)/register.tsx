@@ -11,6 +11,8 @@ export default function RegisterScreen(): ReactNode {
 
   if (!checkedCode) return <RegistrationCodeStep onChecked={setCheckedCode} />;
   if (!isNoticeAccepted)
-    return <PrivacyStep title={t('signUp.register.title')} school={checkedCode} onAccept={() => setIsNoticeAccepted(true)} />;
+    return (
+      <PrivacyStep title={t('signUp.register.title')} school={checkedCode} onAccept={() => setIsNoticeAccepted(true)} />
+    );
   return <RegistrationDetailsStep {...checkedCode} />;
 }

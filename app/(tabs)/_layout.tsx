@@ -58,30 +58,30 @@ export default function TabsLayout(): ReactNode {
   const { bottom } = useSafeAreaInsets();
 
   return (
-      <Tabs
-        screenOptions={{
-          headerShown: false,
-          tabBarLabelPosition: 'below-icon',
-          tabBarInactiveTintColor: colors.muted,
-          tabBarLabelStyle: TYPOGRAPHY.chip,
-          tabBarAllowFontScaling: false,
-          tabBarStyle: { height: TAB_BAR_HEIGHT + bottom, paddingTop: 2 },
-        }}
-      >
-        {TABS.map(({ name, icon, focusedIcon, allowedRoles, tabBarRoles }) => (
-          <Tabs.Protected key={name} guard={hasRole(user, allowedRoles)}>
-            <Tabs.Screen
-              name={name}
-              options={{
-                title: t(`home.tabs.${name}`),
-                href: hasRole(user, tabBarRoles) ? undefined : null,
-                tabBarIcon: ({ focused }) => (
-                  <Icon name={focused ? focusedIcon : icon} size={24} color={focused ? 'accent' : 'muted'} />
-                ),
-              }}
-            />
-          </Tabs.Protected>
-        ))}
-      </Tabs>
+    <Tabs
+      screenOptions={{
+        headerShown: false,
+        tabBarLabelPosition: 'below-icon',
+        tabBarInactiveTintColor: colors.muted,
+        tabBarLabelStyle: TYPOGRAPHY.chip,
+        tabBarAllowFontScaling: false,
+        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom, paddingTop: 2 },
+      }}
+    >
+      {TABS.map(({ name, icon, focusedIcon, allowedRoles, tabBarRoles }) => (
+        <Tabs.Protected key={name} guard={hasRole(user, allowedRoles)}>
+          <Tabs.Screen
+            name={name}
+            options={{
+              title: t(`home.tabs.${name}`),
+              href: hasRole(user, tabBarRoles) ? undefined : null,
+              tabBarIcon: ({ focused }) => (
+                <Icon name={focused ? focusedIcon : icon} size={24} color={focused ? 'accent' : 'muted'} />
+              ),
+            }}
+          />
+        </Tabs.Protected>
+      ))}
+    </Tabs>
   );
 }

@@ -30,23 +30,26 @@ export function RootStack(): ReactNode {
 
   return (
     <>
-<Stack screenOptions={{ headerShown: false }}>
-      {Object.entries(ROLES_BY_ROUTE_GROUP).map(([name, roles]) => (
-        <Stack.Protected key={name} guard={account !== null && account.user.isProfileComplete && hasRole(account.user, roles)}>
-          <Stack.Screen name={name} />
+      <Stack screenOptions={{ headerShown: false }}>
+        {Object.entries(ROLES_BY_ROUTE_GROUP).map(([name, roles]) => (
+          <Stack.Protected
+            key={name}
+            guard={account !== null && account.user.isProfileComplete && hasRole(account.user, roles)}
+          >
+            <Stack.Screen name={name} />
+          </Stack.Protected>
+        ))}
+        <Stack.Protected guard={account !== null && !account.user.isProfileComplete}>
+          <Stack.Screen name="profile-setup" />
         </Stack.Protected>
-      ))}
-      <Stack.Protected guard={account !== null && !account.user.isProfileComplete}>
-        <Stack.Screen name="profile-setup" />
-      </Stack.Protected>
-      <Stack.Protected guard={isSignedOut}>
-        <Stack.Screen name="(auth)" />
-      </Stack.Protected>
-      <Stack.Protected guard={!isSignedOut && account === null}>
-        <Stack.Screen name="account-status" />
-      </Stack.Protected>
-    </Stack>
-{account && <PendingExitValidationPrompt />}
-</>
+        <Stack.Protected guard={isSignedOut}>
+          <Stack.Screen name="(auth)" />
+        </Stack.Protected>
+        <Stack.Protected guard={!isSignedOut && account === null}>
+          <Stack.Screen name="account-status" />
+        </Stack.Protected>
+      </Stack>
+      {account && <PendingExitValidationPrompt />}
+    </>
   );
 }

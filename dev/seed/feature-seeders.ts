@@ -1,3 +1,4 @@
+import { seedAccount } from './features/account';
 import { seedAnnouncements } from './features/announcements';
 import { seedAttendance } from './features/attendance';
 import { seedAuthorizations } from './features/authorizations';
@@ -17,6 +18,7 @@ import type { SeedContext } from './seed-context';
 
 /** Each runs after the people and the gate day exist, and depends on no other entry. */
 export const FEATURE_SEEDERS: ((context: SeedContext) => void | Promise<void>)[] = [
+  seedAccount,
   seedAnnouncements,
   seedAttendance,
   seedAuthorizations,

@@ -8,7 +8,8 @@ export const account = {
   newPasswordHint: '8 characters or more',
   registrationCode: 'Registration code',
   signIn: 'Sign in',
-  sessionRevoked: 'You were signed out because your password was reset or the school reissued your credential. If you did not expect this, call the school office.',
+  sessionRevoked:
+    'You were signed out because your password was reset or the school reissued your credential. If you did not expect this, call the school office.',
   slowRequest: 'This is taking longer than usual. You can keep waiting or try again.',
   signOut: {
     action: 'Sign out',

@@ -36,7 +36,8 @@ export const signUp = {
     nameHint: 'As on your ID. It appears on your credential.',
     action: 'Ask to join',
     codeTitle: 'Save your code',
-    codeMessage: 'Your account is created. If you ever forget your password, this code and your e-mail let you back in.',
+    codeMessage:
+      'Your account is created. If you ever forget your password, this code and your e-mail let you back in.',
   },
   profile: {
     title: 'Profile setup',

@@ -8,7 +8,8 @@ export const account: typeof en.account = {
   newPasswordHint: '8 caracteres o más',
   registrationCode: 'Código de registro',
   signIn: 'Iniciar sesión',
-  sessionRevoked: 'Tu sesión se cerró porque se restableció tu contraseña o la escuela reexpidió tu credencial. Si no lo esperabas, llama a la escuela.',
+  sessionRevoked:
+    'Tu sesión se cerró porque se restableció tu contraseña o la escuela reexpidió tu credencial. Si no lo esperabas, llama a la escuela.',
   slowRequest: 'Está tardando más de lo normal. Puedes seguir esperando o reintentar.',
   signOut: {
     action: 'Cerrar sesión',
@@ -21,8 +22,11 @@ export const account: typeof en.account = {
     gateOffline: 'Esta puerta no tiene conexión. Nadie podrá escanear con este teléfono hasta que vuelva.',
   },
   status: {
-    pending: { title: 'Falta tu confirmación', message: 'El familiar titular tiene que confirmarte primero. Bellgate se abrirá en cuanto lo haga.',
- addPhoto: 'Agrega tu foto para que el familiar titular pueda reconocerte y confirmarte.' },
+    pending: {
+      title: 'Falta tu confirmación',
+      message: 'El familiar titular tiene que confirmarte primero. Bellgate se abrirá en cuanto lo haga.',
+      addPhoto: 'Agrega tu foto para que el familiar titular pueda reconocerte y confirmarte.',
+    },
     suspended: { title: 'Tu acceso está en pausa', message: 'Comunícate con la escuela para saber más.' },
     expired: { title: 'Tu acceso terminó', message: 'Si necesitas más tiempo, pídelo en la escuela.' },
     deleted: {

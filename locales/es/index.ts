@@ -10,6 +10,7 @@ import { carousel } from './carousel';
 import { common, validation, commonReasons } from './common';
 import { credential } from './credential';
 import { dashboard } from './dashboard';
+import { deletion } from './deletion';
 import { documents, documentsReasons } from './documents';
 import { events, eventsReasons } from './events';
 import { exitValidations, exitValidationsReasons } from './exit-validations';
@@ -25,11 +26,14 @@ import { notifications } from './notifications';
 import { people, peopleReasons } from './people';
 import { pickupRequests, pickupRequestsReasons } from './pickup-requests';
 import { printing, printingReasons } from './printing';
+import { privacy } from './privacy';
 import { records } from './records';
 import { restrictions, restrictionsReasons } from './restrictions';
 import { roster, rosterReasons } from './roster';
 import { schoolLife } from './school-life';
 import { school, schoolReasons } from './school';
+import { settings } from './settings';
+import { signUp } from './sign-up';
 import { studentLog } from './student-log';
 import { transport, transportReasons } from './transport';
 import { visits, visitsReasons } from './visits';
@@ -47,6 +51,7 @@ export const es: typeof en = {
   validation,
   credential,
   dashboard,
+  deletion,
   documents,
   events,
   exitValidations,
@@ -61,11 +66,14 @@ export const es: typeof en = {
   people,
   pickupRequests,
   printing,
+  privacy,
   records,
   restrictions,
   roster,
   schoolLife,
   school,
+  settings,
+  signUp,
   studentLog,
   transport,
   visits,

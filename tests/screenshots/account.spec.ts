@@ -103,7 +103,10 @@ test('deletion requests', async ({ openDevice }) => {
   await page.goto('/admin/deletion-requests');
   await captureHeading(page, 'Deletion requests', 'deletion-requests-tablet');
   await page.setViewportSize(VIEWPORTS.phone);
-  await page.getByRole('button', { name: /^Delete the account/ }).last().click();
+  await page
+    .getByRole('button', { name: /^Delete the account/ })
+    .last()
+    .click();
   await captureScreen(page, 'account/complete-deletion');
   const otherAdmin = await openDevice('otherAdmin');
   await otherAdmin.goto('/admin/deletion-requests');

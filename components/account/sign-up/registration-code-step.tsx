@@ -31,7 +31,11 @@ export function RegistrationCodeStep({ onChecked }: { onChecked(checkedCode: Che
   );
   return (
     <StepScreen title={t('signUp.register.title')} step="code" footer={footer}>
-      <IntroCard icon="mail-open-outline" title={t('signUp.register.codeTitle')} message={t('signUp.register.codeMessage')}>
+      <IntroCard
+        icon="mail-open-outline"
+        title={t('signUp.register.codeTitle')}
+        message={t('signUp.register.codeMessage')}
+      >
         <RegistrationCodeField control={control} name="code" autoFocus onSubmitEditing={submitForm} />
       </IntroCard>
     </StepScreen>

@@ -140,7 +140,9 @@ describe('completing the request of a relative', () => {
 
     expect(await findCollectionsContaining('Daniel')).toEqual(['notifications']);
     expect(await findCollectionsContaining(photoUrl)).toEqual([]);
-    expect(await readDocuments(campus.school, accessEventsCollection)).toMatchObject([{ personId: campus.relative.id }]);
+    expect(await readDocuments(campus.school, accessEventsCollection)).toMatchObject([
+      { personId: campus.relative.id },
+    ]);
   });
 
   it('refuses the reads, commands and downloads of an unexpired ID token', async () => {

@@ -7,6 +7,7 @@ import { addressesCollection } from '@/domain/records/address';
 import { medicalRecordsCollection } from '@/domain/records/medical-record';
 import { deleteAuthAccount } from '@/functions/src/account/auth-accounts';
 import { isLastAdmin } from '@/functions/src/account/last-admin';
+import { removeUserFromBrigades } from '@/functions/src/brigades/remove-user-from-brigades';
 import type { SchoolContext } from '@/functions/src/commands/context';
 import { loadEnrolledStudents } from '@/functions/src/family/family-records';
 import { revokeUserAccess } from '@/functions/src/family/revoke-access';
@@ -73,6 +74,7 @@ export async function eraseUser(
   await Promise.all([
     deleteOwnRecords(context, user),
     anonymizeCopies(context, user.id),
+    removeUserFromBrigades(context, user.id),
     closePendingRequest(context, user.id, 'completed'),
   ]);
   store.runAfterCommit(() => deleteAuthAccount(services.auth, user.id));
