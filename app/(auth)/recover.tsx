@@ -17,7 +17,7 @@ export default function RecoverScreen(): ReactNode {
   const { request, redeemAndSignIn } = useRedemption();
   const { control, handleSubmit, setFocus } = useSchemaForm(recoveryFormSchema, { code: '', email: '', password: '' });
   const submitForm = handleSubmit(async (values) => {
-    if ((await redeemAndSignIn('recoverAccount', values)).isAccepted) showToast(t('settings.password.changed'));
+    if ((await redeemAndSignIn('recoverAccount', values)).isAccepted) showToast(t('account.settings.password.changed'));
   });
 
   const footer = (

@@ -34,26 +34,30 @@ export default function SettingsScreen(): ReactNode {
       />
       <TakePhotoButton subjectType="user" subject={user} />
 
-      <SectionLabel>{t('settings.sections.security')}</SectionLabel>
+      <SectionLabel>{t('account.settings.sections.security')}</SectionLabel>
       <BiometricsRow />
-      <Row icon="lock-closed-outline" title={t('settings.password.title')} onPress={() => setOpenSheet('password')} />
+      <Row
+        icon="lock-closed-outline"
+        title={t('account.settings.password.title')}
+        onPress={() => setOpenSheet('password')}
+      />
       <Row
         icon="key-outline"
-        title={t('settings.code.title')}
-        subtitle={t('settings.code.hint')}
+        title={t('account.settings.code.title')}
+        subtitle={t('account.settings.code.hint')}
         onPress={() => setOpenSheet('code')}
       />
 
-      <SectionLabel>{t('settings.sections.preferences')}</SectionLabel>
+      <SectionLabel>{t('account.settings.sections.preferences')}</SectionLabel>
       <PreferencesCard />
 
-      <SectionLabel>{t('settings.sections.privacy')}</SectionLabel>
+      <SectionLabel>{t('account.settings.sections.privacy')}</SectionLabel>
       <Row icon="shield-checkmark-outline" title={t('privacy.title')} onPress={() => setOpenSheet('privacy')} />
       <DeletionRequestRow />
 
       <SignOutButton />
       <Text selectable variant="caption" color="muted" isCentered>
-        {t('settings.version', { appVersion })}
+        {t('account.settings.version', { appVersion })}
       </Text>
 
       {openSheet === 'password' && <ChangePasswordSheet onClose={closeSheet} />}

@@ -31,7 +31,6 @@ import { restrictions, restrictionsReasons } from './restrictions';
 import { roster, rosterReasons } from './roster';
 import { schoolLife } from './school-life';
 import { school, schoolReasons } from './school';
-import { settings } from './settings';
 import { signUp } from './sign-up';
 import { studentLog } from './student-log';
 import { transport, transportReasons } from './transport';
@@ -71,7 +70,6 @@ export const en = {
   roster,
   schoolLife,
   school,
-  settings,
   signUp,
   studentLog,
   transport,

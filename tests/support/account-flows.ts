@@ -3,6 +3,7 @@ import { TEST_PASSWORD } from '@/dev/seed/logins';
 import { drawPortrait } from '@/dev/seed/portrait';
 import { MINUTE_MS } from '@/domain/time/duration';
 import { advanceClock, expect, openTab, pressButton } from './browser';
+import { pickFile } from './pick-file';
 
 export function fillField(page: Page, name: string, value: string) {
   return page.getByRole('textbox', { name, exact: true }).fill(value);
@@ -12,11 +13,9 @@ export function getHeading(page: Page, name: string) {
   return page.getByRole('heading', { name, exact: true });
 }
 
-export async function pickPortrait(page: Page, buttonName = 'From gallery') {
+export async function pickPortrait(page: Page) {
   const buffer = Buffer.from(drawPortrait('portrait', { hasLongHair: true, age: 'adult' }));
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, buttonName);
-  await (await fileChooser).setFiles({ name: 'portrait.png', mimeType: 'image/png', buffer });
+  await pickFile(page, 'From gallery', { name: 'portrait.png', mimeType: 'image/png', buffer });
   await expect(page.getByRole('img', { name: /^(Photo of|Foto de)/ })).toBeVisible();
 }
 

@@ -23,7 +23,8 @@ export function BiometricsRow(): ReactNode {
   useAppResume(checkAvailability);
 
   async function changeSetting(biometricEnabled: boolean): Promise<void> {
-    if (biometricEnabled && !(await showPrompt())) return showToast(t('settings.biometrics.notRecognized'), 'warning');
+    if (biometricEnabled && !(await showPrompt()))
+      return showToast(t('account.settings.biometrics.notRecognized'), 'warning');
     lock.setEnabled(biometricEnabled);
     // The user document only records the choice, so the lock does not wait for a connection.
     void api.runCommand('updatePreferences', { biometricEnabled });
@@ -32,8 +33,8 @@ export function BiometricsRow(): ReactNode {
   return (
     <SwitchRow
       icon="finger-print"
-      title={t('settings.biometrics.title')}
-      subtitle={t(isAvailable ? 'settings.biometrics.hint' : 'settings.biometrics.unavailable')}
+      title={t('account.settings.biometrics.title')}
+      subtitle={t(isAvailable ? 'account.settings.biometrics.hint' : 'account.settings.biometrics.unavailable')}
       isChecked={isEnabled}
       isDisabled={!isAvailable && !isEnabled}
       onChange={changeSetting}

@@ -24,22 +24,22 @@ export function ChangePasswordSheet({ onClose }: { onClose(): void }): ReactNode
       return verification.isAccepted ? auth.changePassword(newPassword) : verification;
     });
     if (!result.isAccepted) return;
-    showToast(t('settings.password.changed'));
+    showToast(t('account.settings.password.changed'));
     onClose();
   });
 
   return (
     <Sheet
-      title={t('settings.password.title')}
+      title={t('account.settings.password.title')}
       onClose={onClose}
       hasUnsavedInput={formState.isDirty}
       footer={<AccountSubmitButton label={t('common.save')} request={request} onPress={submitForm} />}
     >
-      <Text color="secondary">{t('settings.password.message')}</Text>
+      <Text color="secondary">{t('account.settings.password.message')}</Text>
       <CurrentPasswordField
         control={control}
         name="password"
-        label={t('settings.password.current')}
+        label={t('account.settings.password.current')}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('newPassword')}

@@ -14,20 +14,20 @@ export function PreferencesCard(): ReactNode {
 
   return (
     <Card>
-      <Field label={t('settings.theme')}>
+      <Field label={t('account.settings.theme')}>
         <SegmentedControl
           overflow="wrap"
-          label={t('settings.theme')}
-          options={THEME_PREFERENCES.map((value) => ({ value, label: t(`settings.themes.${value}`) }))}
+          label={t('account.settings.theme')}
+          options={THEME_PREFERENCES.map((value) => ({ value, label: t(`account.settings.themes.${value}`) }))}
           value={theme}
           onChange={(value) => preferences.updatePreferences({ theme: value })}
         />
       </Field>
-      <Field label={t('settings.language')} hint={t('settings.languageHint')}>
+      <Field label={t('account.settings.language')} hint={t('account.settings.languageHint')}>
         <SegmentedControl
           overflow="wrap"
-          label={t('settings.language')}
-          options={LANGUAGE_PREFERENCES.map((value) => ({ value, label: t(`settings.languages.${value}`) }))}
+          label={t('account.settings.language')}
+          options={LANGUAGE_PREFERENCES.map((value) => ({ value, label: t(`account.settings.languages.${value}`) }))}
           value={language}
           onChange={(value) => preferences.updatePreferences({ language: value })}
         />

@@ -23,9 +23,9 @@ export function ReplaceCodeSheet({ onClose }: { onClose(): void }): ReactNode {
     return (
       <ConfirmSheet
         variant="primary"
-        title={t('settings.code.title')}
-        message={t('settings.code.message')}
-        confirmLabel={t('settings.code.action')}
+        title={t('account.settings.code.title')}
+        message={t('account.settings.code.message')}
+        confirmLabel={t('account.settings.code.action')}
         isPending={request.isPending || command.isPending}
         refusal={request.refusal ?? command.refusal}
         onConfirm={submitForm}
@@ -38,7 +38,7 @@ export function ReplaceCodeSheet({ onClose }: { onClose(): void }): ReactNode {
 
   const footer = <Button label={t('account.ownCode.confirm')} onPress={onClose} />;
   return (
-    <Sheet hasUnsavedInput title={t('settings.code.replaced')} footer={footer} onClose={onClose}>
+    <Sheet hasUnsavedInput title={t('account.settings.code.replaced')} footer={footer} onClose={onClose}>
       <RegistrationCodeCard label={t('account.ownCode.label')} code={code} />
       <Notice tone="warning" message={t('account.ownCode.shownOnce')} />
     </Sheet>
