@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { openSettings } from 'expo-linking';
 import { type ReactNode, useState } from 'react';
@@ -16,6 +15,7 @@ import { layout } from '@/constants/layout';
 import { SIZE, SPACING } from '@/constants/theme';
 import { useServices } from '@/contexts/services-context';
 import { DarkThemeScope, useTheme } from '@/contexts/theme-context';
+import { useIsScreenVisible } from '@/hooks/account/use-is-screen-visible';
 import { useCameraPermission } from '@/hooks/gate/use-camera-permission';
 import { useScreenAwake } from '@/hooks/ui/use-screen-awake';
 import type { QrPreviewProps } from '@/services/camera/camera';
@@ -52,7 +52,7 @@ export function QrScanner({ title, hint, isTab, isPaused, onCode }: QrScannerPro
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
-  const isFocused = useIsFocused();
+  const isVisible = useIsScreenVisible();
   const { permission, requestPermission } = useCameraPermission();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [isUnavailable, setIsUnavailable] = useState(false);
@@ -87,7 +87,7 @@ export function QrScanner({ title, hint, isTab, isPaused, onCode }: QrScannerPro
     <DarkThemeScope>
       <View style={[layout.fill, { backgroundColor: colors.navy, paddingTop: top }]}>
         <LightStatusBar />
-        {isRunning && isFocused && (
+        {isRunning && isVisible && (
           <FilteredPreview
             isTorchOn={isTorchOn}
             isPaused={isPaused}

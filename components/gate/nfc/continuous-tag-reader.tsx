@@ -1,9 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { StatusChip } from '@/components/ui/chip';
 import { useServices } from '@/contexts/services-context';
+import { useIsScreenVisible } from '@/hooks/account/use-is-screen-visible';
 import { useNfcAvailability } from '@/hooks/gate/use-nfc-availability';
 import { useNfcRead } from '@/hooks/gate/use-nfc-read';
 import { createRepeatFilter } from '@/utils/repeat-filter';
@@ -42,10 +42,10 @@ function ActiveTagReader({ onTag }: TagReaderProps): ReactNode {
 /** Reads tags while its screen is focused. Where a system sheet would cover the camera, staff start it with a button. */
 export function ContinuousTagReader({ onTag }: TagReaderProps): ReactNode {
   const { nfc } = useServices();
-  const isFocused = useIsFocused();
+  const isVisible = useIsScreenVisible();
   const availability = useNfcAvailability();
   const [isStarted, setIsStarted] = useState(!nfc.hasSystemSheet);
 
-  if (availability === 'unsupported' || !isFocused) return null;
+  if (availability === 'unsupported' || !isVisible) return null;
   return isStarted ? <ActiveTagReader onTag={onTag} /> : <StartButton onPress={() => setIsStarted(true)} />;
 }
