@@ -69,7 +69,7 @@ test('a handover after hours offline and a restart syncs with its original time'
   const parent = await openCredential(openDevice);
   const browser = await launchBrowserFilming(getQr(parent), videoPath);
   const gate = await openDevice(campus.staff, { browser, isWebcamEnabled: true });
-  await gate.goto('/sync');
+  await pressButton(gate, 'Sync');
   await expect(gate.getByText('1 of 1')).toBeVisible();
   await Promise.all([setOffline(parent, true), setOffline(gate, true)]);
   await advanceClock([parent, gate], 5 * HOUR_MS);
@@ -125,7 +125,7 @@ test('an offline handover to a suspended relative becomes a conflict that an adm
 test('morning entry registers cards and tags offline with no tap', async ({ openDevice }) => {
   await updateDocument(campus.school, studentsCollection, campus.sibling.id, { nfcTagId: '04A25B1C' });
   const gate = await openDevice(campus.staff);
-  await gate.goto('/morning-entry');
+  await pressButton(gate, 'Morning entry');
   await expect(gate.getByText('Point at a student’s card or pass')).toBeVisible();
   await setOffline(gate, true);
   const result = gate.getByTestId('entry-result');

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { FAMILY_ROLES, hasRole, type User } from '@/domain/account/user';
 import type { Authorization } from '@/domain/authorizations/authorization';
 import { findById } from '@/domain/directory/directory';
+import type { Student } from '@/domain/school/student';
 import type { ScanCardModel } from '@/hooks/gate/use-scan-card';
 import { useSubjectDetails } from '@/hooks/gate/use-subject-details';
 import { useFormatters } from '@/hooks/time/use-formatters';
@@ -40,18 +41,23 @@ export function useCardDescription({ scan: { subject }, records, students }: Sca
     };
   }
 
+  function createStudentVerdict({ mayLeaveAlone }: Student): Verdict {
+    const validation = findById(records.exitValidations, students[0]?.status.exitValidationId);
+    const isExitBlocked = !mayLeaveAlone && validation !== null && validation.status !== 'approved';
+    return {
+      tone: isExitBlocked ? 'warning' : 'success',
+      title: t('gate.verdicts.student'),
+      subtitle: t(mayLeaveAlone ? 'gate.mayLeaveAlone' : 'gate.needsValidation'),
+    };
+  }
+
   switch (subject.type) {
     case 'user':
       return { verdict: createUserVerdict(subject.user), details };
     case 'authorization':
       return { verdict: createForeignVerdict(subject.authorization), details };
-    case 'student': {
-      const subtitle = t(subject.student.mayLeaveAlone ? 'gate.mayLeaveAlone' : 'gate.needsValidation');
-      return {
-        verdict: { tone: 'success', title: t('gate.verdicts.student'), subtitle },
-        details: students[0] ? getStudentDetails(students[0]) : '',
-      };
-    }
+    case 'student':
+      return { verdict: createStudentVerdict(subject.student), details: students[0] ? getStudentDetails(students[0]) : '' };
     case 'visit': {
       const { kind, validTo } = subject.visit;
       const verdict: Verdict = {

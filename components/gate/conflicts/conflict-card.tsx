@@ -16,7 +16,7 @@ import { joinDetails } from '@/utils/format';
 
 export function ConflictCard({ conflict, onResolve }: { conflict: Conflict; onResolve(): void }): ReactNode {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormatters();
+  const { formatDeadline } = useFormatters();
   const { receiverRef, resolution } = conflict;
   const users = useGateCollection('users');
   const student = findById(useGateCollection('students'), conflict.studentId);
@@ -33,7 +33,7 @@ export function ConflictCard({ conflict, onResolve }: { conflict: Conflict; onRe
       photoUrl={student?.photoUrl ?? null}
       details={joinDetails(
         t(`gate.conflicts.receivers.${receiverRef.type}`, { name: receiverName }),
-        formatDateTime(conflict.at),
+        formatDeadline(conflict.at),
       )}
       action={master && !resolution && <CallButton name={master.name} phone={master.phone} />}
     >
@@ -51,7 +51,7 @@ export function ConflictCard({ conflict, onResolve }: { conflict: Conflict; onRe
             <Text variant="caption" color="muted">
               {t('gate.conflicts.resolvedBy', {
                 name: getUserName(resolution.resolvedBy),
-                time: formatDateTime(resolution.resolvedAt),
+                time: formatDeadline(resolution.resolvedAt),
               })}
             </Text>
           )}

@@ -10,13 +10,13 @@ interface OperationDescription {
   /** The students, or the adult when the operation names no student. */
   names: string;
   photoUrl: string | null;
-  /** "Exit with Daniel Ruiz · Today, 14:06" */
+  /** "Exit with Daniel Ruiz · 14:06" */
   details: string;
 }
 
 export function useOperationDescription({ action, confirmedAt }: GateOperation): OperationDescription {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormatters();
+  const { formatDeadline } = useFormatters();
   const records = useStore(useGateStore(), (state) => state.records);
 
   const subject = 'identification' in action ? findSubject(records, action.identification) : null;
@@ -32,7 +32,7 @@ export function useOperationDescription({ action, confirmedAt }: GateOperation):
     photoUrl: people[0]?.photoUrl ?? null,
     details: joinDetails(
       companionName ? t('gate.sync.withPerson', { action: actionName, name: companionName }) : actionName,
-      formatDateTime(confirmedAt),
+      formatDeadline(confirmedAt),
     ),
   };
 }
