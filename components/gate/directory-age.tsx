@@ -9,7 +9,7 @@ export function DirectoryAge(): ReactNode {
   const ageText = useDirectoryAgeText();
   if (useIsOnline()) return null;
   return (
-    <Text variant="label" color="warning" maxFontSizeMultiplier={1.3} style={layout.column}>
+    <Text variant="label" color="warning" maxFontSizeMultiplier={1.3} style={layout.fill}>
       {ageText}
     </Text>
   );

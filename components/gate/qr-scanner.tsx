@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { openSettings } from 'expo-linking';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useLatestCallback from 'use-latest-callback';
 import { Button, TextButton } from '@/components/ui/button';
@@ -25,7 +25,9 @@ import { SyncChip } from './sync-chip';
 import { Viewfinder } from './viewfinder';
 
 /** The gradient that keeps the header readable over a bright scene. */
-const SCRIM_HEIGHT = 120;
+const SCRIM_HEIGHT = 170;
+/** The width at which the title, the sync chip and the torch fit on one row. */
+const MIN_SINGLE_ROW_WIDTH = 360;
 
 interface QrScannerProps {
   title: string;
@@ -57,6 +59,8 @@ export function QrScanner({ title, hint, isTab, isPaused, onCode }: QrScannerPro
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [isUnavailable, setIsUnavailable] = useState(false);
   const isRunning = permission === 'granted' && !isUnavailable;
+  const { width, fontScale } = useWindowDimensions();
+  const isChipInHeader = isTab && width >= MIN_SINGLE_ROW_WIDTH * fontScale;
   useScreenAwake();
 
   const permissionActions = (
@@ -106,7 +110,7 @@ export function QrScanner({ title, hint, isTab, isPaused, onCode }: QrScannerPro
           <Text role="heading" variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.3} style={layout.fill}>
             {title}
           </Text>
-          <SyncChip />
+          {isChipInHeader && <SyncChip />}
           {isRunning && (
             <IconButton
               variant={isTorchOn ? 'gold' : 'translucent'}
@@ -116,7 +120,10 @@ export function QrScanner({ title, hint, isTab, isPaused, onCode }: QrScannerPro
             />
           )}
         </View>
-        <DirectoryAge />
+        <View style={[layout.column, layout.row]}>
+          {!isChipInHeader && <SyncChip />}
+          <DirectoryAge />
+        </View>
         {isRunning || permission === null ? (
           <Viewfinder hint={hint} />
         ) : (

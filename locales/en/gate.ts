@@ -172,7 +172,7 @@ export const gate = {
     retryLabel: 'Send the scan of {{names}} again',
     dismissTitle: 'Dismiss this scan?',
     dismissMessage: 'The scan of {{names}} is not in the access log, and it cannot be sent again after this.',
-    empty: { title: 'Everything is synced', message: 'Scans made without a signal wait here until it returns.' },
+    empty: { title: 'No scans waiting', message: 'Scans made without a signal wait here until it returns.' },
   },
   conflicts: {
     title: 'Conflicts',

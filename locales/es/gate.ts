@@ -105,7 +105,7 @@ export const gate: typeof en.gate = {
     readTags: 'Leer etiquetas',
     prompt: 'Acerca la etiqueta a la parte superior del teléfono.',
     ready: 'Listo para leer',
-    readingTags: 'También lee etiquetas',
+    readingTags: 'Leyendo etiquetas',
     antenna: {
       top: 'Mantén la etiqueta quieta junto al borde superior del teléfono.',
       back: 'Mantén la etiqueta quieta en el centro de la parte trasera del teléfono.',
@@ -128,7 +128,7 @@ export const gate: typeof en.gate = {
   },
   morningEntry: {
     title: 'Entrada matutina',
-    hint: 'Apunta a la credencial o al pase del alumno',
+    hint: 'Apunta a su credencial o pase',
     readyTitle: 'Listo para el primer alumno',
     readyMessage: 'Cada credencial registra la entrada por sí sola. No hay que tocar nada.',
     pending: 'Registrando…',
@@ -172,7 +172,7 @@ export const gate: typeof en.gate = {
     retryLabel: 'Reenviar el escaneo de {{names}}',
     dismissTitle: '¿Descartar este escaneo?',
     dismissMessage: 'El escaneo de {{names}} no está en el registro de accesos y ya no podrás reenviarlo.',
-    empty: { title: 'Todo está sincronizado', message: 'Los escaneos hechos sin señal esperan aquí hasta que vuelva.' },
+    empty: { title: 'No hay escaneos pendientes', message: 'Los escaneos hechos sin señal esperan aquí hasta que vuelva.' },
   },
   conflicts: {
     title: 'Conflictos',

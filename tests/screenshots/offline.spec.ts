@@ -77,7 +77,7 @@ test('narrow, in Spanish', async ({ openDevice }) => {
   await updateDocument(DEMO_SCHOOL, studentsCollection, 'sofia', { name: 'Sofía Guadalupe Ruiz de la Fuente' });
   const page = await openDevice('staff', { viewport: VIEWPORTS.narrow, locale: 'es-MX' });
   await pressButton(page, 'Entrada matutina');
-  await expect(page.getByText('También lee etiquetas')).toBeVisible();
+  await expect(page.getByText('Leyendo etiquetas')).toBeVisible();
   await presentCredential(page, 'sofia', 'student');
   await expect(page.getByText('Ya registrado')).toBeVisible();
   await setOffline(page, true);

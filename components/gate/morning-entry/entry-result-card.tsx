@@ -12,6 +12,7 @@ import { useTheme } from '@/contexts/theme-context';
 import { findById } from '@/domain/directory/directory';
 import { useGateCollection } from '@/hooks/gate/use-gate-records';
 import type { MorningEntryResult } from '@/hooks/gate/use-morning-entry';
+import { useFormatters } from '@/hooks/time/use-formatters';
 import { useRefusalText } from '@/hooks/ui/use-refusal-text';
 import { joinDetails } from '@/utils/format';
 import { playHaptic } from '@/utils/haptics';
@@ -47,11 +48,18 @@ export function EntryResultCard({ result }: { result: MorningEntryResult }): Rea
   const { t } = useTranslation();
   const { colors } = useTheme();
   const getRefusalText = useRefusalText();
+  const { formatTime } = useFormatters();
   const { student, status } = result;
   const group = findById(useGateCollection('groups'), student?.groupId);
   const tone = TONE_BY_STATUS[status];
   const { background, content, icon } = tone ? VERDICT_STYLES[tone] : PENDING_STYLE;
   const statusText = t(`gate.morningEntry.${status}`);
+
+  function getDetails(): string {
+    if (!('refusal' in result)) return group?.name ?? '';
+    if (result.status === 'refused') return getRefusalText(result.refusal);
+    return joinDetails(group?.name, t('gate.enteredAt', { time: formatTime(Number(result.refusal.details.at)) }));
+  }
 
   useEffect(() => {
     if (!tone) return;
@@ -74,12 +82,12 @@ export function EntryResultCard({ result }: { result: MorningEntryResult }): Rea
           </Text>
         </View>
         {student && (
-          <Text variant="heading" color={content} numberOfLines={2} maxFontSizeMultiplier={1.3}>
+          <Text variant="header" color={content} numberOfLines={3} maxFontSizeMultiplier={1.3}>
             {student.name}
           </Text>
         )}
         <Text variant="caption" color={content}>
-          {'refusal' in result ? getRefusalText(result.refusal) : group?.name}
+          {getDetails()}
         </Text>
       </View>
     </Card>
