@@ -1,15 +1,12 @@
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScanResult } from '@/components/gate/card/scan-result';
-import { FindByNameSheet } from '@/components/gate/find-by-name-sheet';
 import { ManualCodeField } from '@/components/gate/manual-code-field';
-import { NfcReadSheet } from '@/components/gate/nfc/nfc-read-sheet';
 import { QrScanner } from '@/components/gate/qr-scanner';
 import { ScannerLayout } from '@/components/gate/scanner-layout';
+import { ScannerSheets } from '@/components/gate/scanner-sheets';
 import { Tile, TileGrid } from '@/components/ui/tile';
-import type { Proof } from '@/domain/gate/operation';
-import type { Subject } from '@/domain/gate/subject';
 import { useDirectoryStatus } from '@/hooks/gate/use-gate-records';
 import { useNfcAvailability } from '@/hooks/gate/use-nfc-availability';
 import { useScanner } from '@/hooks/gate/use-scanner';
@@ -19,29 +16,12 @@ const MIN_TILE_WIDTH = 56;
 
 export default function ScanScreen(): ReactNode {
   const { t } = useTranslation();
-  const { state, presentProof, presentSubject, resetScanner } = useScanner();
-  const [openSheet, setOpenSheet] = useState<'nfc' | 'findByName' | null>(null);
+  const scanner = useScanner();
+  const { state, presentProof, openSheet, resetScanner } = scanner;
   const hasNfc = useNfcAvailability() !== 'unsupported';
   const isDirectoryLoading = useDirectoryStatus().status === 'loading';
   const readyHint = state.status === 'resolving' ? t('gate.hints.resolving') : t('gate.hints.ready');
-  const closeSheet = (): void => setOpenSheet(null);
 
-  function handleProof(proof: Proof): void {
-    closeSheet();
-    void presentProof(proof);
-  }
-
-  function handleSubject(subject: Subject): void {
-    closeSheet();
-    presentSubject(subject);
-  }
-
-  function openNameSearch(): void {
-    resetScanner();
-    setOpenSheet('findByName');
-  }
-
-  const manualCodeField = <ManualCodeField onCode={(code) => handleProof({ method: 'manual', code })} />;
   return (
     <ScannerLayout
       scanner={
@@ -49,26 +29,19 @@ export default function ScanScreen(): ReactNode {
           isTab
           title={t('home.tabs.scan')}
           hint={isDirectoryLoading ? t('gate.hints.loading') : readyHint}
-          isPaused={isDirectoryLoading || state.status !== 'idle' || openSheet !== null}
-          onCode={(qrToken) => handleProof({ method: 'qr', qrToken })}
+          isPaused={isDirectoryLoading || state.status !== 'idle'}
+          onCode={(qrToken) => presentProof({ method: 'qr', qrToken })}
         />
       }
     >
-      {manualCodeField}
+      <ManualCodeField onCode={(code) => presentProof({ method: 'manual', code })} />
       <TileGrid minTileWidth={MIN_TILE_WIDTH}>
-        {hasNfc && <Tile icon="radio-outline" label={t('gate.nfc.readTag')} onPress={() => setOpenSheet('nfc')} />}
-        <Tile icon="search" label={t('gate.findByName.title')} onPress={openNameSearch} />
+        {hasNfc && <Tile icon="radio-outline" label={t('gate.nfc.readTag')} onPress={() => openSheet('nfc')} />}
+        <Tile icon="search" label={t('gate.findByName.title')} onPress={() => openSheet('findByName')} />
         <Tile icon="person-add-outline" label={t('gate.verdicts.visitor')} onPress={() => router.push('/visits/new')} />
       </TileGrid>
-      {openSheet === 'nfc' && (
-        <NfcReadSheet
-          fallback={manualCodeField}
-          onTag={(tagId) => handleProof({ method: 'nfc', tagId })}
-          onClose={closeSheet}
-        />
-      )}
-      {openSheet === 'findByName' && <FindByNameSheet onConfirm={handleSubject} onClose={closeSheet} />}
-      <ScanResult state={state} onFindByName={openNameSearch} onClose={resetScanner} />
+      <ScannerSheets scanner={scanner} />
+      <ScanResult state={state} onFindByName={() => openSheet('findByName')} onClose={resetScanner} />
     </ScannerLayout>
   );
 }

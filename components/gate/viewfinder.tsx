@@ -28,5 +28,11 @@ export function Viewfinder({ hint }: { hint: string }): ReactNode {
 const styles = StyleSheet.create({
   container: { gap: SPACING.gutter, padding: SPACING.gutter },
   frame: { flexShrink: 1, width: 248, height: 248 },
-  hint: { flexShrink: 0, overflow: 'hidden', paddingHorizontal: SPACING.gap, paddingVertical: 6, borderRadius: RADIUS.chip },
+  hint: {
+    flexShrink: 0,
+    overflow: 'hidden',
+    paddingHorizontal: SPACING.gap,
+    paddingVertical: 6,
+    borderRadius: RADIUS.chip,
+  },
 });

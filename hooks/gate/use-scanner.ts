@@ -9,8 +9,13 @@ import type { Subject } from '@/domain/gate/subject';
 import { useQrPublicKey } from '@/hooks/account/use-qr-public-key';
 import { resolveScan } from '@/stores/gate/resolve-scan';
 
+type ScannerSheet = 'nfc' | 'findByName';
+
 export type ScannerState =
-  { status: 'idle' | 'resolving' } | { status: 'identified'; scan: Scan } | { status: 'refused'; refusal: Refusal };
+  | { status: 'idle' | 'resolving' }
+  | { status: 'sheetOpen'; sheet: ScannerSheet }
+  | { status: 'identified'; scan: Scan }
+  | { status: 'refused'; refusal: Refusal };
 
 export interface Scanner {
   state: ScannerState;
@@ -18,6 +23,8 @@ export interface Scanner {
   presentProof(proof: Proof): Promise<void>;
   /** Opens the card of a person whom staff identified by photograph. */
   presentSubject(subject: Subject): void;
+  /** Discards the current result. `ScannerSheets` renders the sheet. */
+  openSheet(sheet: ScannerSheet): void;
   resetScanner(): void;
 }
 
@@ -52,10 +59,15 @@ export function useScanner(): Scanner {
     setState({ status: 'identified', scan: createScan(subject, proof, clock.getTime()) });
   }
 
+  function openSheet(sheet: ScannerSheet): void {
+    currentProof.current = null;
+    setState({ status: 'sheetOpen', sheet });
+  }
+
   function resetScanner(): void {
     currentProof.current = null;
     setState({ status: 'idle' });
   }
 
-  return { state, presentProof, presentSubject, resetScanner };
+  return { state, presentProof, presentSubject, openSheet, resetScanner };
 }

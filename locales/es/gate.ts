@@ -172,7 +172,10 @@ export const gate: typeof en.gate = {
     retryLabel: 'Reenviar el escaneo de {{names}}',
     dismissTitle: '¿Descartar este escaneo?',
     dismissMessage: 'El escaneo de {{names}} no está en el registro de accesos y ya no podrás reenviarlo.',
-    empty: { title: 'No hay escaneos pendientes', message: 'Los escaneos hechos sin señal esperan aquí hasta que vuelva.' },
+    empty: {
+      title: 'No hay escaneos pendientes',
+      message: 'Los escaneos hechos sin señal esperan aquí hasta que vuelva.',
+    },
   },
   conflicts: {
     title: 'Conflictos',

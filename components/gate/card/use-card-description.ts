@@ -57,7 +57,10 @@ export function useCardDescription({ scan: { subject }, records, students }: Sca
     case 'authorization':
       return { verdict: createForeignVerdict(subject.authorization), details };
     case 'student':
-      return { verdict: createStudentVerdict(subject.student), details: students[0] ? getStudentDetails(students[0]) : '' };
+      return {
+        verdict: createStudentVerdict(subject.student),
+        details: students[0] ? getStudentDetails(students[0]) : '',
+      };
     case 'visit': {
       const { kind, validTo } = subject.visit;
       const verdict: Verdict = {
