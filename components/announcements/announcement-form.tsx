@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormScreen } from '@/components/school-life/form-screen';
+import { FormScreen } from '@/components/school/form-screen';
 import { SwitchRow } from '@/components/ui/choice-rows';
 import { FormField, FormTextField } from '@/components/ui/form-field';
 import { navigateBack } from '@/components/ui/header';

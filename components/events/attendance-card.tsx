@@ -15,8 +15,8 @@ import { checkScan, type Scan } from '@/domain/gate/scan-card';
 import { getSubjectProfile } from '@/domain/gate/subject';
 import { useCommand } from '@/hooks/data/use-command';
 import { useIsOnline } from '@/hooks/data/use-is-online';
-import { useSubjectDetails } from '@/hooks/gate/use-subject-details';
 import type { AttendedEvent } from '@/hooks/events/use-event-attendance';
+import { useSubjectDetails } from '@/hooks/gate/use-subject-details';
 import { useFormatters } from '@/hooks/time/use-formatters';
 import { showToast } from '@/stores/toast-store';
 
@@ -46,7 +46,7 @@ export function AttendanceCard({
   }, [isRegistered, onClose]);
 
   const accessReason = checkScan(records, scan);
-  if (accessReason) return <RefusalPanel refusal={createRefusal(accessReason)} onClose={onClose} />;
+  if (accessReason) return <RefusalPanel refusal={createRefusal(accessReason)} instruction={t('events.scan.doNotAdmit')} onClose={onClose} />;
 
   function getVerdict(): Verdict {
     if (!isInvited(event, scan.subject, [...records.students.values()])) {

@@ -13,8 +13,8 @@ import { SearchField } from '@/components/ui/text-field';
 import { findById } from '@/domain/directory/directory';
 import type { EventAttendance } from '@/domain/events/event-attendance';
 import { getSubjectProfile, type Subject } from '@/domain/gate/subject';
-import { useSubjectDetails } from '@/hooks/gate/use-subject-details';
 import { useGateCollection } from '@/hooks/gate/use-gate-records';
+import { useSubjectDetails } from '@/hooks/gate/use-subject-details';
 import { useFormatters } from '@/hooks/time/use-formatters';
 import { useSearch } from '@/hooks/ui/use-search';
 

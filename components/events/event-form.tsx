@@ -3,8 +3,8 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
+import { FormScreen } from '@/components/school/form-screen';
 import { useGroupOptions } from '@/components/school/use-record-options';
-import { FormScreen } from '@/components/school-life/form-screen';
 import { PeopleField } from '@/components/school-life/people-field';
 import { SwitchRow } from '@/components/ui/choice-rows';
 import { DateField, TimeField } from '@/components/ui/date-time-fields';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmCommandButton } from '@/components/school/confirm-command';
-import { FormScreen } from '@/components/school-life/form-screen';
+import { FormScreen } from '@/components/school/form-screen';
 import { FormField, FormTextField } from '@/components/ui/form-field';
 import { navigateBack } from '@/components/ui/header';
 import { MultiSelectField } from '@/components/ui/select-field';

@@ -20,13 +20,15 @@ import { useScanner } from '@/hooks/gate/use-scanner';
 interface CheckpointScannerProps {
   title: string;
   hint: string;
+  /** What staff do when a code is refused. */
+  refusalInstruction: string;
   /** A row with the running count. */
   summary: ReactNode;
   renderCard(scan: Scan, onClose: () => void): ReactNode;
 }
 
 /** The gate's scanner with another result card, for the door of an event or a bus. */
-export function CheckpointScanner({ title, hint, summary, renderCard }: CheckpointScannerProps): ReactNode {
+export function CheckpointScanner({ title, hint, refusalInstruction, summary, renderCard }: CheckpointScannerProps): ReactNode {
   const { t } = useTranslation();
   const { state, presentProof, presentSubject, resetScanner } = useScanner();
   const hasNfc = useNfcAvailability() !== 'unsupported';
@@ -72,7 +74,7 @@ export function CheckpointScanner({ title, hint, summary, renderCard }: Checkpoi
         />
       )}
       {openSheet === 'findByName' && <FindByNameSheet onConfirm={handleSubject} onClose={closeSheet} />}
-      {state.status === 'refused' && <RefusalPanel refusal={state.refusal} onClose={resetScanner} />}
+      {state.status === 'refused' && <RefusalPanel refusal={state.refusal} instruction={refusalInstruction} onClose={resetScanner} />}
       {state.status === 'identified' && renderCard(state.scan, resetScanner)}
     </ScannerLayout>
   );

@@ -1,11 +1,11 @@
 import { useAccount } from '@/contexts/account-context';
 import { eventsCollection, type SchoolEvent } from '@/domain/events/event';
 import { checkAttendanceOpen, isInvited } from '@/domain/events/event-access';
+import { MINUTE_MS } from '@/domain/time/duration';
 import { type PagedQuery, usePagedQuery } from '@/hooks/data/use-paged-query';
 import { useFamilyStudents } from '@/hooks/family/use-students-today';
 import { useNow } from '@/hooks/time/use-now';
 import { useSchoolDay } from '@/hooks/time/use-school-day';
-import { MINUTE_MS } from '@/domain/time/duration';
 import { type Loadable, mapLoadable } from '@/utils/loadable';
 
 export const EVENT_PERIODS = ['upcoming', 'past'] as const;

@@ -74,6 +74,7 @@ export const events = {
     open: 'Scan attendance',
     hint: 'Point at a credential or student card',
     closed: 'Attendance is closed',
+    doNotAdmit: 'Do not let this person in',
     allowed: 'Allowed',
     notInvited: 'Not invited',
     registeredAt: 'Came in at {{time}}',

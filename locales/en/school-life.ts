@@ -1,6 +1,4 @@
 export const schoolLife = {
-  missing: 'No longer available',
-  goBack: 'Go back',
   editNamed: 'Edit {{name}}',
   alreadyRegistered: 'Already registered',
 };

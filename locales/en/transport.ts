@@ -97,15 +97,7 @@ export const transport = {
         message: 'Students with no entry today, or who left another way, appear here.',
       },
     },
-    cancel: {
-      open: 'Cancel the boarding of {{name}}',
-      title: 'Cancel this boarding?',
-      message: 'Do this only if {{name}} is off the bus and at school. The family is told.',
-      mistake: 'Registered by mistake',
-      leftBus: 'Got off before departure',
-      confirm: 'Cancel boarding',
-      done: 'Boarding cancelled: {{name}}',
-    },
+    cancel: 'Cancel the boarding of {{name}}',
   },
 };
 

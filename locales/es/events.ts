@@ -77,6 +77,7 @@ export const events: typeof en.events = {
     open: 'Escanear asistencia',
     hint: 'Apunta a una credencial o tarjeta de alumno',
     closed: 'El registro está cerrado',
+    doNotAdmit: 'No dejes pasar a esta persona',
     allowed: 'Puede pasar',
     notInvited: 'Sin invitación',
     registeredAt: 'Entró a las {{time}}',

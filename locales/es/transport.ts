@@ -97,15 +97,7 @@ export const transport: typeof en.transport = {
         message: 'Aquí aparecen los alumnos sin entrada hoy o que salieron de otra forma.',
       },
     },
-    cancel: {
-      open: 'Cancelar el abordaje de {{name}}',
-      title: '¿Cancelar este abordaje?',
-      message: 'Hazlo solo si {{name}} bajó del autobús y está en la escuela. Se avisa a la familia.',
-      mistake: 'Se registró por error',
-      leftBus: 'Bajó antes de salir',
-      confirm: 'Cancelar abordaje',
-      done: 'Abordaje cancelado: {{name}}',
-    },
+    cancel: 'Cancelar el abordaje de {{name}}',
   },
 };
 

@@ -8,8 +8,8 @@ test('an announcement is unread until a family opens it, follows an edit and can
   const { school, master } = await createTestCampus();
   const admin = await openDevice(await createTestUser(school, { role: 'admin' }));
   const parent = await openDevice(master);
-  await parent.goto('/announcements');
-  await admin.goto('/announcements');
+  await pressButton(parent, 'Announcements');
+  await pressButton(admin, 'Announcements');
 
   await pressButton(admin, 'New announcement');
   await fillField(admin, 'Title', 'No class');

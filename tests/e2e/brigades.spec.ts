@@ -7,8 +7,8 @@ test('a brigade for next week becomes the next turn of its member, beside anothe
   await createTestFamily(school, 'Kim');
   const admin = await openDevice(await createTestUser(school, { role: 'admin' }));
   const parent = await openDevice(master);
-  await parent.goto('/brigades');
-  await admin.goto('/brigades');
+  await pressButton(parent, 'Brigades');
+  await pressButton(admin, 'Brigades');
 
   await pressButton(admin, 'Show the week after');
   await pressButton(admin, 'New brigade');

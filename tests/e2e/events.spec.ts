@@ -31,7 +31,7 @@ async function createGroupEvent(admin) {
 test('an event for a group invites its families, and staff register each guest once', async ({ openDevice }) => {
   const parent = await openDevice('elena');
   const admin = await openDevice('admin');
-  await admin.goto('/events');
+  await pressButton(admin, /^Events/);
   await createGroupEvent(admin);
 
   await expect.poll(() => getLocalNotificationTitles(parent)).toContain('You are invited: Poetry night');
@@ -40,7 +40,7 @@ test('an event for a group invites its families, and staff register each guest o
   await expect(parent.getByText('Students and families of 4 B')).toBeVisible();
 
   const gate = await openDevice('staff');
-  await gate.goto('/events');
+  await pressButton(gate, /^Events/);
   await pressButton(gate, /^Poetry night/);
   await pressButton(gate, 'Scan attendance');
   await expect(gate.getByText('Point at a credential or student card')).toBeVisible();
@@ -60,7 +60,7 @@ test('an event for a group invites its families, and staff register each guest o
 
 test('an event whose day has ended is listed under Past', async ({ openDevice }) => {
   const parent = await openDevice('elena');
-  await parent.goto('/events');
+  await pressButton(parent, /^Events/);
 
   await parent.getByRole('radio', { name: 'Past' }).click();
 

@@ -8,14 +8,14 @@ const VIDEO_URL = `https://${LOOPBACK_HOST}:${PORTS.web}/videos/pickup`;
 test('Help has guides before any video, and opens the video that an admin adds', async ({ openDevice }) => {
   const { school, master } = await createTestCampus();
   const parent = await openDevice(master);
-  await parent.goto('/help');
+  await pressButton(parent, 'Help');
   await expect(parent.getByText('No videos yet')).toBeVisible();
   await pressButton(parent, 'Add a relative');
   await expect(parent.getByRole('dialog')).toContainText('It works once, for 24 hours.');
   await pressButton(parent, 'Close');
 
   const admin = await openDevice(await createTestUser(school, { role: 'admin' }));
-  await admin.goto('/help');
+  await pressButton(admin, 'Help');
   await pressButton(admin, 'Add a video');
   await fillField(admin, 'Title', 'Our pickup line');
   await fillField(admin, 'Link to the video', VIDEO_URL);

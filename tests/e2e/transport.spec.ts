@@ -28,11 +28,11 @@ async function createRouteForNoah(admin) {
 
 test('a new route gives a family a printable pass, which boards only that bus, offline too', async ({ openDevice }) => {
   const admin = await openDevice('admin');
-  await admin.goto('/admin/routes');
+  await pressButton(admin, 'Routes');
   await createRouteForNoah(admin);
 
   const parent = await openDevice('hana');
-  await parent.goto('/transport');
+  await pressButton(parent, 'Transport, 1 pending');
   await pressButton(parent, 'Boarding pass of Noah Kim');
   await expect(parent.getByTestId('route-stop')).toHaveText([/15:20.*Town hall$/, /15:45.*Boathouse.*Your stop/]);
   const code = await parent.getByTestId('code-text').innerText();
@@ -40,7 +40,7 @@ test('a new route gives a family a printable pass, which boards only that bus, o
   await expect.poll(() => parent.evaluate(() => window.bellgate.services.printer.printedDocuments[0])).toContain(code);
 
   const gate = await openDevice('staff');
-  await gate.goto('/boarding');
+  await pressButton(gate, 'Bus boarding');
   await pressButton(gate, 'Lake route, 0 on board · 1 missing');
   await pressButton(gate, 'Scan passes');
   await expect(gate.getByText('Point at a boarding pass')).toBeVisible();

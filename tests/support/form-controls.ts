@@ -39,7 +39,10 @@ export async function chooseTime(page: Page, label: string, timeOfDay: string) {
   await getPicker(page, label).click();
   await pressButton(page, 'toggle keyboard');
   for (const [index, digits] of timeOfDay.split(':').entries()) {
-    await page.getByRole('dialog').getByRole('textbox').nth(index).fill(digits);
+    const input = page.getByRole('dialog').getByRole('textbox').nth(index);
+// Focus removes the leading zero, which would clear the selection that fill() replaces.
+await input.click();
+await input.fill(digits);
   }
   await pressButton(page, 'Done');
 }

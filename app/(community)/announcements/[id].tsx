@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AnnouncementDetail } from '@/components/announcements/announcement-detail';
-import { RecordLoader } from '@/components/school-life/record-loader';
+import { RecordScreen } from '@/components/school/record-screen';
 import { announcementsCollection } from '@/domain/announcements/announcement';
 import { useMarkSubjectRead } from '@/hooks/notifications/use-notifications';
 import { useIdParam, useParamDocument } from '@/hooks/school-life/use-id-param';
@@ -13,8 +13,8 @@ export default function AnnouncementScreen(): ReactNode {
   useMarkSubjectRead('announcement', useIdParam() ?? '');
 
   return (
-    <RecordLoader title={t('announcements.detailTitle')} record={record} missingMessage={t('announcements.missing')}>
+    <RecordScreen title={t('announcements.detailTitle')} loadable={record} missingMessage={t('announcements.missing')}>
       {(announcement) => <AnnouncementDetail announcement={announcement} />}
-    </RecordLoader>
+    </RecordScreen>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EventDetail } from '@/components/events/event-detail';
-import { RecordLoader } from '@/components/school-life/record-loader';
+import { RecordScreen } from '@/components/school/record-screen';
 import { eventsCollection } from '@/domain/events/event';
 import { useInvitationStatus } from '@/hooks/events/use-events';
 import { useMarkSubjectRead } from '@/hooks/notifications/use-notifications';
@@ -18,8 +18,8 @@ export default function EventScreen(): ReactNode {
   useMarkSubjectRead('event', useIdParam() ?? '');
 
   return (
-    <RecordLoader title={t('events.detailTitle')} record={record}>
+    <RecordScreen title={t('events.detailTitle')} loadable={record}>
       {({ event, status }) => <EventDetail event={event} status={status} />}
-    </RecordLoader>
+    </RecordScreen>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RecordLoader } from '@/components/school-life/record-loader';
+import { RecordScreen } from '@/components/school/record-screen';
 import { BoardingPassCard } from '@/components/transport/boarding-pass-card';
 import { PrintPassesButton } from '@/components/transport/print-passes-button';
 import { StopTimeline } from '@/components/transport/stop-timeline';
@@ -26,7 +26,7 @@ export default function BoardingPassScreen(): ReactNode {
   );
 
   return (
-    <RecordLoader title={t('transport.pass.title')} record={record} missingMessage={t('transport.noRoute')}>
+    <RecordScreen title={t('transport.pass.title')} loadable={record} missingMessage={t('transport.noRoute')}>
       {({ student, boardingPass, route }) => (
         <Screen
           title={t('transport.pass.title')}
@@ -42,6 +42,6 @@ export default function BoardingPassScreen(): ReactNode {
           <StopTimeline stops={route.stops} ownStopId={boardingPass.stopId} />
         </Screen>
       )}
-    </RecordLoader>
+    </RecordScreen>
   );
 }

@@ -3,7 +3,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmCommandSheet } from '@/components/school/confirm-command';
-import { formatStop } from '@/utils/transport/format-stop';
 import { PrintPassesButton } from '@/components/transport/print-passes-button';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/row';
@@ -11,6 +10,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { formatCode } from '@/domain/codes/code';
 import type { Rider } from '@/domain/transport/riders';
 import { findStop, type Route } from '@/domain/transport/route';
+import { formatStop } from '@/utils/transport/format-stop';
 
 /** An admin's actions on one boarding pass. */
 export function RiderSheet({ route, rider, onClose }: { route: Route; rider: Rider; onClose(): void }): ReactNode {

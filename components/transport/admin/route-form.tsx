@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ConfirmCommandButton } from '@/components/school/confirm-command';
-import { FormScreen } from '@/components/school-life/form-screen';
+import { FormScreen } from '@/components/school/form-screen';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { TimeField } from '@/components/ui/date-time-fields';

@@ -1,8 +1,7 @@
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormScreen } from '@/components/school-life/form-screen';
-import { formatStop } from '@/utils/transport/format-stop';
+import { FormScreen } from '@/components/school/form-screen';
 import { FormField } from '@/components/ui/form-field';
 import { navigateBack } from '@/components/ui/header';
 import { Notice } from '@/components/ui/notice';
@@ -13,10 +12,11 @@ import { findById } from '@/domain/directory/directory';
 import { sortByName } from '@/domain/text/search';
 import { stopAssignmentFormSchema } from '@/domain/transport/commands';
 import type { Route } from '@/domain/transport/route';
-import { useSaveCommand } from '@/hooks/school/use-save-command';
 import { useGateCollection } from '@/hooks/gate/use-gate-records';
+import { useSaveCommand } from '@/hooks/school/use-save-command';
 import { useSchemaForm } from '@/hooks/ui/use-schema-form';
 import { joinDetails } from '@/utils/format';
+import { formatStop } from '@/utils/transport/format-stop';
 
 /** Every enrolled student, with their group and current route. */
 function useStudentOptions(): Option<string>[] {

@@ -7,7 +7,6 @@ import { useStudentDetails } from '@/components/gate/card/use-student-details';
 import { type Verdict, VerdictPanel } from '@/components/gate/card/verdict-panel';
 import { GateActionNotice } from '@/components/gate/gate-action-notice';
 import { RestrictionAlert } from '@/components/gate/restriction-alert';
-import { formatStop } from '@/utils/transport/format-stop';
 import { Button } from '@/components/ui/button';
 import { Notice, RefusalNotice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
@@ -18,6 +17,7 @@ import type { Student } from '@/domain/school/student';
 import type { Route } from '@/domain/transport/route';
 import { useGateAction } from '@/hooks/gate/use-gate-action';
 import { useBoardingCheck } from '@/hooks/transport/use-boarding-check';
+import { formatStop } from '@/utils/transport/format-stop';
 
 interface CardProps {
   route: Route;

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useStudentDetails } from '@/components/gate/card/use-student-details';
-import { formatStop } from '@/utils/transport/format-stop';
+import { CancelTransitionSheet } from '@/components/student-log/student-transitions';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
@@ -18,8 +18,8 @@ import { createScan, type Scan } from '@/domain/gate/scan-card';
 import { BOARDING_STATES, type BoardingState, countRiders, type Rider } from '@/domain/transport/riders';
 import { findStop } from '@/domain/transport/route';
 import type { RouteRoster } from '@/hooks/transport/use-route-rosters';
+import { formatStop } from '@/utils/transport/format-stop';
 import { BoardingCard } from './boarding-card';
-import { CancelBoardingSheet } from './cancel-boarding-sheet';
 
 /** Who has boarded and who is missing. A student with no pass at hand is identified here, by their photo. */
 export function BoardingRoster({ route, riders }: RouteRoster): ReactNode {
@@ -29,6 +29,7 @@ export function BoardingRoster({ route, riders }: RouteRoster): ReactNode {
   const [filter, setFilter] = useState<BoardingState>('missing');
   const [scan, setScan] = useState<Scan | null>(null);
   const [riderToCancel, setRiderToCancel] = useState<Rider | null>(null);
+  const transitionToCancel = riderToCancel?.status.transitions.at(-1);
 
   const counts = countRiders(riders);
   const filterOptions = BOARDING_STATES.map((value) => ({
@@ -44,7 +45,7 @@ export function BoardingRoster({ route, riders }: RouteRoster): ReactNode {
     const cancelButton = boardingState === 'boarded' && (
       <IconButton
         icon="arrow-undo-outline"
-        label={t('transport.boarding.cancel.open', { name: student.name })}
+        label={t('transport.boarding.cancel', { name: student.name })}
         onPress={() => setRiderToCancel(rider)}
       />
     );
@@ -96,7 +97,7 @@ export function BoardingRoster({ route, riders }: RouteRoster): ReactNode {
         }
       />
       {scan && <BoardingCard route={route} scan={scan} onClose={() => setScan(null)} />}
-      {riderToCancel && <CancelBoardingSheet rider={riderToCancel} onClose={() => setRiderToCancel(null)} />}
+      {riderToCancel && transitionToCancel && <CancelTransitionSheet student={riderToCancel.student} transition={transitionToCancel} onClose={() => setRiderToCancel(null)} />}
     </Screen>
   );
 }

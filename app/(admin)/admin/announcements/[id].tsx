@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AnnouncementForm } from '@/components/announcements/announcement-form';
-import { RecordLoader } from '@/components/school-life/record-loader';
+import { RecordScreen } from '@/components/school/record-screen';
 import { announcementsCollection } from '@/domain/announcements/announcement';
 import { useParamDocument } from '@/hooks/school-life/use-id-param';
 
@@ -10,8 +10,8 @@ export default function EditAnnouncementScreen(): ReactNode {
   const { t } = useTranslation();
 
   return (
-    <RecordLoader title={t('announcements.edit')} record={useParamDocument(announcementsCollection)}>
+    <RecordScreen title={t('announcements.edit')} loadable={useParamDocument(announcementsCollection)}>
       {(announcement) => <AnnouncementForm announcement={announcement} />}
-    </RecordLoader>
+    </RecordScreen>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EventForm } from '@/components/events/event-form';
-import { RecordLoader } from '@/components/school-life/record-loader';
+import { RecordScreen } from '@/components/school/record-screen';
 import { eventsCollection } from '@/domain/events/event';
 import { useParamDocument } from '@/hooks/school-life/use-id-param';
 
@@ -10,8 +10,8 @@ export default function EditEventScreen(): ReactNode {
   const { t } = useTranslation();
 
   return (
-    <RecordLoader title={t('events.edit')} record={useParamDocument(eventsCollection)}>
+    <RecordScreen title={t('events.edit')} loadable={useParamDocument(eventsCollection)}>
       {(event) => <EventForm event={event} />}
-    </RecordLoader>
+    </RecordScreen>
   );
 }

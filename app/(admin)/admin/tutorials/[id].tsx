@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TutorialForm } from '@/components/help/tutorial-form';
-import { RecordLoader } from '@/components/school-life/record-loader';
+import { RecordScreen } from '@/components/school/record-screen';
 import { tutorialsCollection } from '@/domain/help/tutorial';
 import { useParamDocument } from '@/hooks/school-life/use-id-param';
 
@@ -10,8 +10,8 @@ export default function EditTutorialScreen(): ReactNode {
   const { t } = useTranslation();
 
   return (
-    <RecordLoader title={t('help.edit')} record={useParamDocument(tutorialsCollection)}>
+    <RecordScreen title={t('help.edit')} loadable={useParamDocument(tutorialsCollection)}>
       {(tutorial) => <TutorialForm tutorial={tutorial} />}
-    </RecordLoader>
+    </RecordScreen>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RecordLoader } from '@/components/school-life/record-loader';
+import { RecordScreen } from '@/components/school/record-screen';
 import { BoardingRoster } from '@/components/transport/boarding/boarding-roster';
 import { useIdParam } from '@/hooks/school-life/use-id-param';
 import { useRouteRoster } from '@/hooks/transport/use-route-rosters';
@@ -10,8 +10,8 @@ export default function BoardingRosterScreen(): ReactNode {
   const { t } = useTranslation();
 
   return (
-    <RecordLoader title={t('home.menu.boarding')} record={useRouteRoster(useIdParam())}>
+    <RecordScreen title={t('home.menu.boarding')} loadable={useRouteRoster(useIdParam())}>
       {({ route, riders }) => <BoardingRoster route={route} riders={riders} />}
-    </RecordLoader>
+    </RecordScreen>
   );
 }

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RecordScreen } from '@/components/school/record-screen';
 import { CheckpointScanner } from '@/components/school-life/checkpoint-scanner';
-import { RecordLoader } from '@/components/school-life/record-loader';
 import { BoardingCard } from '@/components/transport/boarding/boarding-card';
 import { BoardingProgressRow } from '@/components/transport/boarding/boarding-progress-row';
 import { useIdParam } from '@/hooks/school-life/use-id-param';
@@ -13,12 +13,12 @@ export default function BoardingScanScreen(): ReactNode {
   const { t } = useTranslation();
 
   return (
-    <RecordLoader title={t('home.menu.boarding')} record={useRouteRoster(useIdParam())}>
+    <RecordScreen title={t('home.menu.boarding')} loadable={useRouteRoster(useIdParam())}>
       {({ route, riders }) => (
         <CheckpointScanner
           title={t('home.menu.boarding')}
           hint={t('transport.boarding.hint')}
-          summary={
+          refusalInstruction={t('transport.boarding.doNotBoard')} summary={
             <BoardingProgressRow
               route={route}
               riders={riders}
@@ -28,6 +28,6 @@ export default function BoardingScanScreen(): ReactNode {
           renderCard={(scan, onClose) => <BoardingCard route={route} scan={scan} onClose={onClose} />}
         />
       )}
-    </RecordLoader>
+    </RecordScreen>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RecordLoader } from '@/components/school-life/record-loader';
+import { RecordScreen } from '@/components/school/record-screen';
 import { RouteDetail } from '@/components/transport/admin/route-detail';
 import { useIdParam } from '@/hooks/school-life/use-id-param';
 import { useRouteRoster } from '@/hooks/transport/use-route-rosters';
@@ -10,8 +10,8 @@ export default function RouteScreen(): ReactNode {
   const { t } = useTranslation();
 
   return (
-    <RecordLoader title={t('home.menu.routes')} record={useRouteRoster(useIdParam())}>
+    <RecordScreen title={t('home.menu.routes')} loadable={useRouteRoster(useIdParam())}>
       {({ route, riders }) => <RouteDetail route={route} riders={riders} />}
-    </RecordLoader>
+    </RecordScreen>
   );
 }
