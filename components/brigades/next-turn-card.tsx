@@ -31,7 +31,7 @@ export function NextTurnCard({ onSelectWeek }: { onSelectWeek(week: string): voi
         <Text testID="next-turn" variant="heading">
           {task}
         </Text>
-        <HeroDetail icon="calendar-outline" text={joinDetails(name, dateRange)} />
+        <HeroDetail icon="calendar-outline" text={`${name}\n${dateRange}`} />
       </HeroCard>
     </Touchable>
   );

@@ -46,11 +46,14 @@ export function AttendanceCard({
   }, [isRegistered, onClose]);
 
   const accessReason = checkScan(records, scan);
-  if (accessReason) return <RefusalPanel refusal={createRefusal(accessReason)} instruction={t('events.scan.doNotAdmit')} onClose={onClose} />;
+  if (accessReason)
+    return (
+      <RefusalPanel refusal={createRefusal(accessReason)} instruction={t('events.scan.doNotAdmit')} onClose={onClose} />
+    );
 
   function getVerdict(): Verdict {
     if (!isInvited(event, scan.subject, [...records.students.values()])) {
-      return { tone: 'danger', title: t('events.scan.notInvited'), subtitle: t('reasons.eventNotInvited') };
+      return { tone: 'danger', title: t('events.scan.notInvited'), subtitle: t('events.scan.doNotAdmit') };
     }
     if (earlierAttendance) {
       const subtitle = t('events.scan.registeredAt', { time: formatTime(earlierAttendance.at) });
@@ -80,6 +83,7 @@ export function AttendanceCard({
   return (
     <VerdictPanel verdict={verdict} footer={footer} onClose={onClose}>
       <PersonIdentity name={name} photoUrl={photoUrl} details={getSubjectDetails(scan.subject)} />
+      {verdict.tone === 'danger' && <Notice tone="danger" message={t('reasons.eventNotInvited')} />}
       {isAllowed && !isOnline && (
         <Notice tone="warning" icon="cloud-offline-outline" message={t('events.scan.offline')} />
       )}

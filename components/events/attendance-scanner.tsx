@@ -26,7 +26,8 @@ export function AttendanceScanner({ event, attendances }: AttendedEvent): ReactN
     <CheckpointScanner
       title={event.title}
       hint={t('events.scan.hint')}
-      refusalInstruction={t('events.scan.doNotAdmit')} summary={countRow}
+      refusalInstruction={t('events.scan.doNotAdmit')}
+      summary={countRow}
       renderCard={(scan, onClose) => (
         <AttendanceCard event={event} attendances={attendances} scan={scan} onClose={onClose} />
       )}

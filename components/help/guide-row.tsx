@@ -34,7 +34,8 @@ export function GuideRow({ guide: { name, icon, href } }: { guide: Guide }): Rea
 
   function openScreen(): void {
     setIsOpen(false);
-    router.navigate(href);
+    // navigate() would stack a second tab navigator when href is a tab.
+    router.dismissTo(href);
   }
 
   return (

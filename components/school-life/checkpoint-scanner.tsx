@@ -28,7 +28,13 @@ interface CheckpointScannerProps {
 }
 
 /** The gate's scanner with another result card, for the door of an event or a bus. */
-export function CheckpointScanner({ title, hint, refusalInstruction, summary, renderCard }: CheckpointScannerProps): ReactNode {
+export function CheckpointScanner({
+  title,
+  hint,
+  refusalInstruction,
+  summary,
+  renderCard,
+}: CheckpointScannerProps): ReactNode {
   const { t } = useTranslation();
   const { state, presentProof, presentSubject, resetScanner } = useScanner();
   const hasNfc = useNfcAvailability() !== 'unsupported';
@@ -58,12 +64,14 @@ export function CheckpointScanner({ title, hint, refusalInstruction, summary, re
         />
       }
     >
-      {summary}
       <View style={[layout.row, styles.controls]}>
-        <View style={layout.fill}>{manualCodeField}</View>
+        <View style={layout.fill}>{summary}</View>
         {hasNfc && (
           <IconButton icon="radio-outline" label={t('gate.nfc.readTag')} onPress={() => setOpenSheet('nfc')} />
         )}
+      </View>
+      <View style={[layout.row, styles.controls]}>
+        <View style={layout.fill}>{manualCodeField}</View>
         <IconButton icon="search" label={t('gate.findByName.title')} onPress={() => setOpenSheet('findByName')} />
       </View>
       {openSheet === 'nfc' && (
@@ -74,7 +82,9 @@ export function CheckpointScanner({ title, hint, refusalInstruction, summary, re
         />
       )}
       {openSheet === 'findByName' && <FindByNameSheet onConfirm={handleSubject} onClose={closeSheet} />}
-      {state.status === 'refused' && <RefusalPanel refusal={state.refusal} instruction={refusalInstruction} onClose={resetScanner} />}
+      {state.status === 'refused' && (
+        <RefusalPanel refusal={state.refusal} instruction={refusalInstruction} onClose={resetScanner} />
+      )}
       {state.status === 'identified' && renderCard(state.scan, resetScanner)}
     </ScannerLayout>
   );

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { StatusChip } from '@/components/ui/chip';
 import { LoadableView } from '@/components/ui/loadable-view';
+import { Notice } from '@/components/ui/notice';
 import { Photo } from '@/components/ui/photo';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
@@ -32,10 +32,14 @@ function AssignmentCard({ student, status, route, stop }: StudentProps & RouteAs
             {route.name}
           </Text>
         </View>
-        {getBoardingState(status, route.id) === 'boarded' && (
-          <StatusChip tone="success" label={t('transport.boardedAt', { time: formatTime(status.lastTransitionAt) })} />
-        )}
       </View>
+      {getBoardingState(status, route.id) === 'boarded' && (
+        <Notice
+          tone="success"
+          icon="bus"
+          message={t('transport.boardedAt', { time: formatTime(status.lastTransitionAt) })}
+        />
+      )}
       <Row icon="location-outline" title={stop.name} subtitle={t('transport.arrivesAt', { time: stop.time })} />
       <Button
         icon="qr-code-outline"

@@ -9,7 +9,7 @@ export const transport = {
   stops: 'Stops',
   ownStop: 'Your stop',
   arrivesAt: 'The bus arrives at {{time}}',
-  boardedAt: 'Boarded {{time}}',
+  boardedAt: 'Boarded today at {{time}}',
   noRoute: 'No bus route. Ask the school office to assign one.',
   stopCount_one: '{{count}} stop',
   stopCount_other: '{{count}} stops',

@@ -9,7 +9,7 @@ export const transport: typeof en.transport = {
   stops: 'Paradas',
   ownStop: 'Tu parada',
   arrivesAt: 'El autobús llega a las {{time}}',
-  boardedAt: 'Subió {{time}}',
+  boardedAt: 'Subió hoy a las {{time}}',
   noRoute: 'Sin ruta de autobús. Pide a la escuela que le asigne una.',
   stopCount_one: '{{count}} parada',
   stopCount_other: '{{count}} paradas',

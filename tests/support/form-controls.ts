@@ -40,9 +40,9 @@ export async function chooseTime(page: Page, label: string, timeOfDay: string) {
   await pressButton(page, 'toggle keyboard');
   for (const [index, digits] of timeOfDay.split(':').entries()) {
     const input = page.getByRole('dialog').getByRole('textbox').nth(index);
-// Focus removes the leading zero, which would clear the selection that fill() replaces.
-await input.click();
-await input.fill(digits);
+    // Focus removes the leading zero, which would clear the selection that fill() replaces.
+    await input.click();
+    await input.fill(digits);
   }
   await pressButton(page, 'Done');
 }

@@ -97,7 +97,13 @@ export function BoardingRoster({ route, riders }: RouteRoster): ReactNode {
         }
       />
       {scan && <BoardingCard route={route} scan={scan} onClose={() => setScan(null)} />}
-      {riderToCancel && transitionToCancel && <CancelTransitionSheet student={riderToCancel.student} transition={transitionToCancel} onClose={() => setRiderToCancel(null)} />}
+      {riderToCancel && transitionToCancel && (
+        <CancelTransitionSheet
+          student={riderToCancel.student}
+          transition={transitionToCancel}
+          onClose={() => setRiderToCancel(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -18,7 +18,8 @@ export default function BoardingScanScreen(): ReactNode {
         <CheckpointScanner
           title={t('home.menu.boarding')}
           hint={t('transport.boarding.hint')}
-          refusalInstruction={t('transport.boarding.doNotBoard')} summary={
+          refusalInstruction={t('transport.boarding.doNotBoard')}
+          summary={
             <BoardingProgressRow
               route={route}
               riders={riders}
