@@ -12,7 +12,7 @@ import type { ValidationProps } from './validation-question';
 const INPUT_DELAY_MS = 700;
 
 /** Approve and Deny for a pending request, or Withdraw for an unused approval. */
-export function AnswerButtons({ validation, student }: ValidationProps): ReactNode {
+export function AnswerButtons({ validation, student, onAnswered }: ValidationProps & { onAnswered?(): void }): ReactNode {
   const { t } = useTranslation();
   const { runCommand, isPending, refusal } = useCommand('answerExitValidation');
   const [sentAnswer, setSentAnswer] = useState<ExitAnswer | null>(null);
@@ -27,7 +27,9 @@ export function AnswerButtons({ validation, student }: ValidationProps): ReactNo
   async function sendAnswer(answer: ExitAnswer): Promise<void> {
     setSentAnswer(answer);
     const result = await runCommand({ validationId: validation.id, answer });
-    if (result.isAccepted) showToast(t(`exitValidations.answered.${answer}`, { name: getFirstName(student.name) }));
+    if (!result.isAccepted) return;
+    showToast(t(`exitValidations.answered.${answer}`, { name: getFirstName(student.name) }));
+    onAnswered?.();
   }
 
   return (

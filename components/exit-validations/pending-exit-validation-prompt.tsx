@@ -12,17 +12,22 @@ import { getLoadedData } from '@/utils/loadable';
 import { AnswerButtons } from './answer-buttons';
 import { ValidationQuestion } from './validation-question';
 
-function PromptSheet({ validation, onClose }: { validation: ExitValidation; onClose(): void }): ReactNode {
+interface PromptSheetProps {
+  validation: ExitValidation;
+  onAnswered(): void;
+  onClose(): void;
+}
+
+function PromptSheet({ validation, onAnswered, onClose }: PromptSheetProps): ReactNode {
   const { t } = useTranslation();
   const student = getLoadedData(useDocument(studentsCollection, validation.studentId));
-  useMarkSubjectRead('exitValidation', validation.id);
   if (!student) return null;
 
   return (
     <Sheet
       title={t('exitValidations.title')}
       onClose={onClose}
-      footer={<AnswerButtons validation={validation} student={student} />}
+      footer={<AnswerButtons validation={validation} student={student} onAnswered={onAnswered} />}
     >
       <ValidationQuestion validation={validation} student={student} />
     </Sheet>
@@ -36,13 +41,18 @@ export function PendingExitValidationPrompt(): ReactNode {
   const validation = usePendingValidations().find(
     ({ id }) => !dismissedIds.includes(id) && pathname !== `/exit-validations/${id}`,
   );
+  const [answeredId, setAnsweredId] = useState('');
+
   useAppResume(() => setDismissedIds([]));
+  // The prompt also opens while the app is locked or in the background, so only an answer marks it as read.
+  useMarkSubjectRead('exitValidation', answeredId);
   if (!validation) return null;
 
   return (
     <PromptSheet
       key={validation.id}
       validation={validation}
+      onAnswered={() => setAnsweredId(validation.id)}
       onClose={() => setDismissedIds([...dismissedIds, validation.id])}
     />
   );

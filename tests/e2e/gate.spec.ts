@@ -14,11 +14,11 @@ import {
   setOffline,
   test,
 } from '@/tests/support/browser';
+import { checkOptions, chooseOption, fillField } from '@/tests/support/form-controls';
 import {
   findStudentRow,
   pickPortrait,
   requestLoneExit,
-  selectRestrictedStudent,
 } from '@/tests/support/student-log-actions';
 import { readDocuments } from '@/tests/support/test-school';
 
@@ -68,7 +68,7 @@ test('after a denial and an unanswered second request, an admin records a phone 
 
   await pressButton(admin, 'Record a phone answer');
   await admin.getByRole('radio', { name: 'Yes, approved' }).click();
-  await admin.getByRole('textbox', { name: 'Reason' }).fill('Called Hana on her number on file');
+  await fillField(admin, 'Reason', 'Called Hana on her number on file');
   await pressButton(admin, 'Record answer');
   await expect(panel).toContainText('Exit approved');
 });
@@ -116,14 +116,14 @@ test('a visitor enters with their code and leaves from On campus', async ({ open
   await pressButton(gate, 'Visitor');
   await pickPortrait(gate);
   await expect(gate.getByRole('img', { name: /^Photo of/ })).toBeVisible();
-  await gate.getByRole('textbox', { name: 'Full name' }).fill('Peter Lang');
-  await gate.getByRole('textbox', { name: 'Person or office they are visiting' }).fill('Diana Foster');
-  await gate.getByRole('textbox', { name: 'Purpose' }).fill('Fire inspection');
+  await fillField(gate, 'Full name', 'Peter Lang');
+  await fillField(gate, 'Person or office they are visiting', 'Diana Foster');
+  await fillField(gate, 'Purpose', 'Fire inspection');
   await pressButton(gate, 'Create pass');
   const code = await gate.getByTestId('code-text').innerText();
 
   await pressButton(gate, 'Back');
-  await gate.getByRole('textbox', { name: 'Type a code' }).fill(code);
+  await fillField(gate, 'Type a code', code);
   await pressButton(gate, 'Check code');
   await expect(
     gate.getByRole('dialog', { name: 'Visitor' }).getByRole('img', { name: 'Photo of Peter Lang' }),
@@ -132,7 +132,7 @@ test('a visitor enters with their code and leaves from On campus', async ({ open
   await expect(gate.getByText(/^Entry registered/)).toBeVisible();
 
   await gate.goto('/on-campus');
-  await gate.getByRole('textbox', { name: 'Search by name' }).fill('peter lang');
+  await fillField(gate, 'Search by name', 'peter lang');
   await pressButton(gate, 'Exit of Peter Lang');
   await pressButton(gate, 'Register exit');
   await expect(gate.getByText('No matches')).toBeVisible();
@@ -145,9 +145,8 @@ test('the gate refuses an account as soon as an admin restricts it', async ({ op
   await expect(gate.getByRole('dialog', { name: 'Family' })).toBeVisible();
   const admin = await openScreen(openDevice, 'admin', '/admin/restrictions/new');
 
-  await selectRestrictedStudent(admin, 'Mateo Ruiz');
-  await pressButton(admin, 'Account, Choose');
-  await admin.getByRole('radio', { name: 'Daniel Ruiz' }).click();
+  await checkOptions(admin, 'Students to protect', ['Mateo Ruiz']);
+  await chooseOption(admin, 'Account', 'Daniel Ruiz');
   await pressButton(admin, 'Continue');
   await pressButton(admin, 'Add restriction');
 
@@ -160,8 +159,8 @@ test('a restricted person with no account is on the card until the restriction i
   await admin.getByRole('radio', { name: 'No account' }).click();
   await pickPortrait(admin);
   await expect(admin.getByRole('img', { name: /^Photo of/ })).toBeVisible();
-  await admin.getByRole('textbox', { name: 'Full name' }).fill('Ralph Stone');
-  await selectRestrictedStudent(admin, 'Mateo Ruiz');
+  await fillField(admin, 'Full name', 'Ralph Stone');
+  await checkOptions(admin, 'Students to protect', ['Mateo Ruiz']);
   await pressButton(admin, 'Continue');
   await pressButton(admin, 'Add restriction');
 

@@ -15,7 +15,8 @@ import {
   VIEWPORTS,
 } from '@/tests/support/browser';
 import { captureScreen } from '@/tests/support/capture-screen';
-import { findStudentRow, requestLoneExit, selectRestrictedStudent } from '@/tests/support/student-log-actions';
+import { checkOptions, chooseOption } from '@/tests/support/form-controls';
+import { findStudentRow, requestLoneExit } from '@/tests/support/student-log-actions';
 import { readDocument, readDocuments, saveDocument } from '@/tests/support/test-school';
 
 test.beforeAll(seedEmulators);
@@ -110,11 +111,9 @@ test('restrictions and phone answer', async ({ openDevice }) => {
   await pressButton(page, 'Continue');
   await captureScreen(page, 'restrictions/form-errors');
   await page.getByRole('radio', { name: 'Has an account' }).click();
-  await selectRestrictedStudent(page, 'Mateo Ruiz');
-  await pressButton(page, 'Account, Choose');
-  await page.getByRole('radio', { name: 'Elena Ruiz' }).click();
-  await pressButton(page, 'New master relative, Choose');
-  await page.getByRole('radio', { name: 'Daniel Ruiz' }).click();
+  await checkOptions(page, 'Students to protect', ['Mateo Ruiz']);
+  await chooseOption(page, 'Account', 'Elena Ruiz');
+  await chooseOption(page, 'New master relative', 'Daniel Ruiz');
   await captureScreen(page, 'restrictions/form-master');
   await pressButton(page, 'Continue');
   await captureScreen(page, 'restrictions/confirm');

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { drawPortrait } from '@/dev/seed/portrait';
 import { expect, pressButton } from './browser';
+import { pickFile } from './pick-file';
 
 /** Searches the open student log, and returns the student's row. */
 export async function findStudentRow(page: Page, name: string) {
@@ -19,14 +20,5 @@ export async function requestLoneExit(page: Page, name: string) {
 
 export async function pickPortrait(page: Page) {
   const buffer = Buffer.from(drawPortrait('picked', { hasLongHair: false, age: 'adult' }));
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'From gallery');
-  await (await fileChooser).setFiles({ name: 'portrait.png', mimeType: 'image/png', buffer });
-}
-
-export async function selectRestrictedStudent(page: Page, name: string) {
-  await pressButton(page, /^Students to protect/);
-  await page.getByRole('textbox', { name: 'Search', exact: true }).fill(name);
-  await page.getByRole('checkbox', { name }).click();
-  await pressButton(page, 'Done');
+  await pickFile(page, 'From gallery', { name: 'portrait.png', mimeType: 'image/png', buffer });
 }
