@@ -12,7 +12,11 @@ import type { ValidationProps } from './validation-question';
 const INPUT_DELAY_MS = 700;
 
 /** Approve and Deny for a pending request, or Withdraw for an unused approval. */
-export function AnswerButtons({ validation, student, onAnswered }: ValidationProps & { onAnswered?(): void }): ReactNode {
+export function AnswerButtons({
+  validation,
+  student,
+  onAnswered,
+}: ValidationProps & { onAnswered?(): void }): ReactNode {
   const { t } = useTranslation();
   const { runCommand, isPending, refusal } = useCommand('answerExitValidation');
   const [sentAnswer, setSentAnswer] = useState<ExitAnswer | null>(null);

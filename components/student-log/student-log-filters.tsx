@@ -10,9 +10,9 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { layout } from '@/constants/layout';
 import { SPACING } from '@/constants/theme';
-import { logStateSchema, sortExitSchedules, type StudentLogFilter } from '@/domain/student-log/student-log';
-import { sortByName } from '@/domain/text/search';
+import { logStateSchema, type StudentLogFilter } from '@/domain/student-log/student-log';
 import { useGateCollection } from '@/hooks/gate/use-gate-records';
+import { useExitSchedules, useSortedByName } from '@/hooks/school/use-school-records';
 import { useGateRecord } from '@/hooks/student-log/use-gate-record';
 import { joinDetails } from '@/utils/format';
 
@@ -26,7 +26,7 @@ interface FilterProps {
 
 export function ScheduleFilter({ filter, onChange }: FilterProps): ReactNode {
   const { t } = useTranslation();
-  const exitSchedules = sortExitSchedules(useGateCollection('exitSchedules').values());
+  const exitSchedules = useExitSchedules();
   if (exitSchedules.length === 0) return null;
   return (
     <SegmentedControl
@@ -63,7 +63,7 @@ export function ActiveFilters({ filter, onChange }: FilterProps): ReactNode {
 
 export function FilterSheet({ filter, onChange, onClose }: FilterProps & { onClose(): void }): ReactNode {
   const { t } = useTranslation();
-  const groups = sortByName([...useGateCollection('groups').values()]);
+  const groups = useSortedByName(useGateCollection('groups'));
   const allOption = { value: ALL, label: t('studentLog.filters.all') } as const;
   return (
     <Sheet

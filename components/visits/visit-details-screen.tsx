@@ -5,13 +5,14 @@ import { GateActionNotice } from '@/components/gate/gate-action-notice';
 import { ChipRow } from '@/components/student-log/chip-row';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
+import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { useServices } from '@/contexts/services-context';
 import { SECOND_MS } from '@/domain/time/duration';
 import type { Visit } from '@/domain/visits/visit';
 import { useNow } from '@/hooks/time/use-now';
 import { useAdultAction } from '@/hooks/visits/use-adult-action';
-import { useVisitPresence } from '@/hooks/visits/use-visit';
+import { useVisitPresence } from '@/hooks/visits/use-visit-presence';
 import { showToast } from '@/stores/toast-store';
 import { EndVisitButton } from './end-visit-button';
 import { VisitPass } from './visit-pass';
@@ -49,12 +50,8 @@ export function VisitDetailsScreen({ visit }: { visit: Visit }): ReactNode {
       footer={footer}
     >
       <VisitPass ref={passRef} visit={visit} hasEnded={hasEnded} />
-      <ChipRow
-        icon="person-outline"
-        title={visit.host}
-        subtitle={visit.purpose}
-        chip={<VisitStatusChip visit={visit} />}
-      />
+      <ChipRow icon="location-outline" title={t('visits.pass.status')} chip={<VisitStatusChip visit={visit} />} />
+      <Row icon="person-outline" title={t('visits.pass.host', { host: visit.host })} subtitle={visit.purpose} />
       {!hasEnded && <EndVisitButton visit={visit} />}
     </Screen>
   );

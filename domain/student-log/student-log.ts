@@ -48,7 +48,7 @@ interface StudentLogOptions {
   now: number;
 }
 
-export function sortExitSchedules(exitSchedules: Iterable<ExitSchedule>): ExitSchedule[] {
+function sortExitSchedules(exitSchedules: Iterable<ExitSchedule>): ExitSchedule[] {
   return [...exitSchedules].sort(
     (first, second) => Number(first.time > second.time) - Number(first.time < second.time),
   );

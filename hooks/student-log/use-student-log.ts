@@ -9,8 +9,8 @@ import { useGateCollection } from '@/hooks/gate/use-gate-records';
 import { useNow } from '@/hooks/time/use-now';
 import { useSearch } from '@/hooks/ui/use-search';
 
-/** Sorted by name. */
-export function useEnrolledStudents(): Student[] {
+/** The enrolled students, by name. */
+function useSortedStudents(): Student[] {
   const students = useGateCollection('students');
   return useMemo(() => sortByName([...students.values()].filter(({ status }) => status === 'enrolled')), [students]);
 }
@@ -30,7 +30,7 @@ export function useStudentLog(query: string, filter: StudentLogFilter): StudentL
     ({ name, groupId }: Student) => `${name} ${findById(groups, groupId)?.name.replace(/\s/g, '') ?? ''}`,
     [groups],
   );
-  const matchingStudents = useSearch(useEnrolledStudents(), getSearchText, query);
+  const matchingStudents = useSearch(useSortedStudents(), getSearchText, query);
 
   return useMemo(() => {
     const records = { students, exitSchedules, dailyStudentStatuses, exitValidations };

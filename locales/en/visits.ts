@@ -32,8 +32,11 @@ export const visits = {
   },
   pass: {
     title: 'Visitor pass',
+    status: 'Status',
+    host: 'Visiting {{host}}',
     qr: 'Visitor pass QR code',
-    validity: 'Valid at {{school}} on {{date}} until {{time}}. Show it to enter and to leave. It collects no student.',
+    validity:
+      'Valid at {{school}} on {{date}} until {{time}}. Show it to enter and to leave. It does not allow collecting a student.',
     ended: 'This pass no longer works. It ended: {{time}}.',
   },
   end: {

@@ -6,7 +6,7 @@ export const studentLog: typeof en.studentLog = {
   stillHere: 'quedan {{presentCount}} de {{studentCount}}',
   noSchedule: 'Sin horario de salida',
   mayLeaveAlone: 'puede salir sin acompañante',
-  needsValidation: 'requiere validación del titular',
+  needsValidation: 'requiere validación',
   noEntry: 'sin entrada hoy',
   inLine: 'en fila',
   minutesLate: '{{count}} min de retraso',

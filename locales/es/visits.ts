@@ -35,6 +35,8 @@ export const visits: typeof en.visits = {
   },
   pass: {
     title: 'Pase de visitante',
+    status: 'Estado',
+    host: 'Visita a {{host}}',
     qr: 'Código QR del pase de visitante',
     validity:
       'Válido en {{school}} el {{date}} hasta las {{time}}. Se muestra al entrar y al salir. No sirve para recoger alumnos.',

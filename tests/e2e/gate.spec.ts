@@ -15,11 +15,7 @@ import {
   test,
 } from '@/tests/support/browser';
 import { checkOptions, chooseOption, fillField } from '@/tests/support/form-controls';
-import {
-  findStudentRow,
-  pickPortrait,
-  requestLoneExit,
-} from '@/tests/support/student-log-actions';
+import { findStudentRow, pickPortrait, requestLoneExit } from '@/tests/support/student-log-actions';
 import { readDocuments } from '@/tests/support/test-school';
 
 test.beforeAll(seedEmulators);
@@ -31,7 +27,7 @@ async function openScreen(openDevice, login, url) {
 }
 
 test('a lone exit is blocked until the master approves the push (check 6)', async ({ openDevice }) => {
-  const master = await openDevice('elena');
+  const master = await openScreen(openDevice, 'elena', '/notifications');
   const gate = await openDevice('staff');
   await openTab(gate, 'Students');
 

@@ -97,11 +97,11 @@ test('visits', async ({ openDevice }) => {
 test('restrictions and phone answer', async ({ openDevice }) => {
   const page = await openDevice('admin', { viewport: VIEWPORTS.tablet });
   await page.goto('/admin/restrictions');
-  await expect(page.getByText('Victor Crane')).toBeVisible();
+  await expect(page.getByText('Gordon Crane')).toBeVisible();
   await captureScreen(page, 'tablet/restrictions');
   await page.setViewportSize(VIEWPORTS.phone);
   await captureScreen(page, 'restrictions/list');
-  await pressButton(page, /^Victor Crane,/);
+  await pressButton(page, /^Gordon Crane,/);
   await captureScreen(page, 'restrictions/details');
   await pressButton(page, 'Lift this restriction');
   await captureScreen(page, 'restrictions/lift');
@@ -119,7 +119,7 @@ test('restrictions and phone answer', async ({ openDevice }) => {
   await captureScreen(page, 'restrictions/confirm');
 
   await page.goto('/student-log');
-  await requestLoneExit(page, 'Liam Novak');
+  await requestLoneExit(page, 'Noah Kim');
   await advanceClock([page], 16 * MINUTE_MS);
   await expect(page.getByTestId('exit-validation')).toContainText('No answer yet');
   await captureScreen(page, 'student-log/exit-unanswered');

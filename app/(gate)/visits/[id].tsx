@@ -6,12 +6,15 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { LoadableView } from '@/components/ui/loadable-view';
 import { Screen } from '@/components/ui/screen';
 import { VisitDetailsScreen } from '@/components/visits/visit-details-screen';
-import { useVisit } from '@/hooks/visits/use-visit';
+import { visitsCollection } from '@/domain/visits/visit';
+import { useGateCollection } from '@/hooks/gate/use-gate-records';
+import { useDirectoryRecord } from '@/hooks/school/use-school-records';
 import { getLoadedData } from '@/utils/loadable';
 
 export default function VisitScreen(): ReactNode {
   const { t } = useTranslation();
-  const loadableVisit = useVisit(useLocalSearchParams<{ id: string }>().id);
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const loadableVisit = useDirectoryRecord(visitsCollection, useGateCollection('visits'), id);
   const visit = getLoadedData(loadableVisit);
   if (visit) return <VisitDetailsScreen visit={visit} />;
 

@@ -11,11 +11,11 @@ export function seedRestrictions(context: SeedContext): void {
     .at(-1);
   if (!status) throw new Error('The seed has no generated student with state (onCampus)');
 
-  const id = 'victor-crane';
+  const id = 'gordon-crane';
   const person = {
     id,
     userId: null,
-    name: 'Victor Crane',
+    name: 'Gordon Crane',
     photoUrl: addPortrait(context, id, { hasLongHair: false, age: 'adult' }, { type: 'gate' }),
     note: 'Custody order 1184 is on file. Call the office at once.',
     createdBy: 'admin',
