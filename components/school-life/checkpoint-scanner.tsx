@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,11 +11,9 @@ import { ScannerLayout } from '@/components/gate/scanner-layout';
 import { IconButton } from '@/components/ui/icon-button';
 import { layout } from '@/constants/layout';
 import { SPACING } from '@/constants/theme';
-import type { Proof } from '@/domain/gate/operation';
 import type { Scan } from '@/domain/gate/scan-card';
-import type { Subject } from '@/domain/gate/subject';
+import { useAssistedScanner } from '@/hooks/gate/use-assisted-scanner';
 import { useNfcAvailability } from '@/hooks/gate/use-nfc-availability';
-import { useScanner } from '@/hooks/gate/use-scanner';
 
 interface CheckpointScannerProps {
   title: string;
@@ -36,20 +34,8 @@ export function CheckpointScanner({
   renderCard,
 }: CheckpointScannerProps): ReactNode {
   const { t } = useTranslation();
-  const { state, presentProof, presentSubject, resetScanner } = useScanner();
+  const { state, resetScanner, openSheet, setOpenSheet, closeSheet, handleProof, handleSubject } = useAssistedScanner();
   const hasNfc = useNfcAvailability() !== 'unsupported';
-  const [openSheet, setOpenSheet] = useState<'nfc' | 'findByName' | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
-
-  function handleProof(proof: Proof): void {
-    closeSheet();
-    void presentProof(proof);
-  }
-
-  function handleSubject(subject: Subject): void {
-    closeSheet();
-    presentSubject(subject);
-  }
 
   const manualCodeField = <ManualCodeField onCode={(code) => handleProof({ method: 'manual', code })} />;
 
