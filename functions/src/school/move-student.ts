@@ -3,6 +3,7 @@ import { getDailyRecordId } from '@/domain/gate/daily-record';
 import { pickupRequestsCollection } from '@/domain/pickup-requests/pickup-request';
 import { type Student, studentsCollection } from '@/domain/school/student';
 import type { SchoolContext } from '@/functions/src/commands/context';
+import { revokeLinkCode } from '@/functions/src/family/revoke-link-code';
 import { notifyMaster } from '@/functions/src/notifications/notify';
 import { closeOpenPickup } from './close-open-pickup';
 import { getStudentAddedText, getStudentRemovedText } from './messages';
@@ -24,6 +25,8 @@ export async function moveStudent(context: SchoolContext, student: Student, fami
   const movedStudent = { ...student, familyId };
   context.store.set(studentsCollection, movedStudent);
   await Promise.all([closeOpenPickup(context, movedStudent), removeFromPickupRequests(context, student)]);
+  // An unused link code would become valid again if the student were unlinked later.
+  await revokeLinkCode(context, student.id);
 
   await notifyMaster(context, familyId, {
     subject: { type: 'student', id: student.id },

@@ -4,7 +4,7 @@ import { MAX_FAMILY_STUDENT_COUNT } from '@/domain/family/family';
 import { groupsCollection } from '@/domain/school/group';
 import { DEFAULT_SCHOOL_POLICY } from '@/domain/school/school';
 import { buildEntry, buildExit, identifyStudent, identifyUser } from '@/tests/support/gate-actions';
-import { getOutput } from '@/tests/support/test-client';
+import { getOutput, signInAs } from '@/tests/support/test-client';
 import { createTestGate } from '@/tests/support/test-gate';
 import {
   createTestFamily,
@@ -107,6 +107,17 @@ describe('setStudentFamily', () => {
     await moveToNewFamily();
 
     expect(await readDocuments(office.school, exitValidationsCollection)).toMatchObject([{ status: 'closed' }]);
+  });
+
+  it('revokes the link code, also after the student is unlinked again', async () => {
+    const { id: studentId } = await createTestStudent(office.school);
+    const { code } = getOutput(await office.runCommand('issueLinkCode', { studentId }));
+
+    await office.runCommand('setStudentFamily', { studentId, familyId: office.family.id });
+    await office.runCommand('setStudentFamily', { studentId, familyId: null });
+
+    const { api } = await signInAs(office.master);
+    expect(await api.runCommand('linkStudent', { code })).toMatchObject({ reason: 'linkCodeInvalid' });
   });
 
   it('notifies the previous master', async () => {
