@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { PersonRow } from '@/components/people/person-row';
 import { FilterButton, getFilterLabel, ListSummary } from '@/components/school/list-controls';
 import { RecordList } from '@/components/school/record-list';
@@ -8,8 +9,10 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { Tile, TileGrid } from '@/components/ui/tile';
+import { layout } from '@/constants/layout';
 import { PERSON_FILTERS } from '@/domain/people/person-filter';
 import { usePeopleSearch } from '@/hooks/people/use-people-search';
+import { joinDetails } from '@/utils/format';
 
 const MIN_SHORTCUT_WIDTH = 92;
 
@@ -31,6 +34,12 @@ export default function PeopleScreen(): ReactNode {
       <Tile icon="print-outline" label={t('printing.letters.tab')} onPress={() => router.push('/admin/print')} />
     </TileGrid>
   );
+  const header = (
+    <View style={layout.tightStack}>
+      {isUnfiltered && shortcuts}
+      <ListSummary label={joinDetails(getFilterLabel(filter), String(search.matches.length))} />
+    </View>
+  );
   const addButton = <Button icon="add" label={t('people.add')} onPress={() => router.push('/admin/people/new')} />;
 
   return (
@@ -39,8 +48,7 @@ export default function PeopleScreen(): ReactNode {
         search={search}
         searchLabel={t('people.search')}
         searchAction={<FilterButton {...filter} />}
-        toolbar={<ListSummary label={`${getFilterLabel(filter)} · ${search.matches.length}`} />}
-        header={isUnfiltered ? shortcuts : undefined}
+        header={header}
         renderRecord={(user) => <PersonRow user={user} />}
         emptyState={
           <EmptyState

@@ -40,6 +40,7 @@ function PrintSheet({ kind, count, buildDocument, warning, onClose }: PrintSheet
       <Button
         variant={isBuilt ? 'primary' : 'secondary'}
         label={t(isBuilt ? 'common.done' : 'common.notNow')}
+        isDisabled={isRunning}
         onPress={onClose}
       />
     </>

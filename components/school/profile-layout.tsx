@@ -8,6 +8,7 @@ import { layout } from '@/constants/layout';
 import { RADIUS, SPACING } from '@/constants/theme';
 
 export const PROFILE_PHOTO_SIZE = 92;
+const MAX_FULL_SIZE_NAME_LENGTH = 24;
 const MIN_COLUMN_WIDTH = 330;
 
 interface ProfileCardProps {
@@ -27,13 +28,13 @@ export function ProfileCard({ leading, category, name, summary, chip }: ProfileC
         <Text variant="section" color="accent">
           {category}
         </Text>
-        <Text role="heading" variant="heading">
+        <Text role="heading" variant={name.length > MAX_FULL_SIZE_NAME_LENGTH ? 'header' : 'heading'}>
           {name}
         </Text>
         <Text variant="caption" color="secondary">
           {summary}
         </Text>
-        <View style={layout.wrap}>{chip}</View>
+        {chip ? <View style={layout.wrap}>{chip}</View> : null}
       </View>
     </HeroSurface>
   );

@@ -20,7 +20,7 @@ export function StudentSetRow({ id, studentCount, onEdit, ...row }: StudentSetRo
       subtitle={t('school.studentCount', { count: studentCount })}
       onPress={() => router.push(`/admin/students?filter=${id}`)}
       actions={
-        <IconButton icon="pencil-outline" label={t('school.editRecord', { name: row.title })} onPress={onEdit} />
+        <IconButton icon="create-outline" label={t('school.editRecord', { name: row.title })} onPress={onEdit} />
       }
     />
   );

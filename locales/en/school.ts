@@ -9,7 +9,7 @@ export const school = {
   selectAll: 'Select all',
   selectNone: 'Select none',
   editRecord: 'Edit {{name}}',
-  checkFields: 'Check the fields marked in red.',
+  checkFields: 'Check the marked fields.',
   notFound: 'Not found',
   goBack: 'Go back',
   recordId: 'ID {{id}}',
@@ -133,8 +133,7 @@ export const school = {
     move: {
       action: 'Link to this family',
       title: 'Link {{name}} to the {{family}} family?',
-      message:
-        'Only these people will be able to pick {{name}} up. Codes and pickups from any other family stop working.',
+      message: 'These people will be able to pick {{name}} up. Codes and pickups from any other family stop working.',
       done: 'Family changed',
     },
     unlink: {

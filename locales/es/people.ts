@@ -2,7 +2,7 @@ import type * as en from '@/locales/en/people';
 
 export const people: typeof en.people = {
   title: 'Persona',
-  search: 'Nombre, teléfono o ID',
+  search: 'Nombre, tel. o ID',
   add: 'Agregar persona',
   new: 'Nueva persona',
   edit: 'Editar datos',

@@ -9,7 +9,7 @@ export const school: typeof en.school = {
   selectAll: 'Marcar todos',
   selectNone: 'Desmarcar',
   editRecord: 'Editar {{name}}',
-  checkFields: 'Revisa los datos marcados en rojo.',
+  checkFields: 'Revisa los datos señalados.',
   notFound: 'No se encontró',
   goBack: 'Regresar',
   recordId: 'ID {{id}}',
@@ -101,7 +101,7 @@ export const school: typeof en.school = {
       message: 'Importa la lista de la escuela o agrega a los alumnos uno por uno.',
     },
     emptyFilter: { title: 'Aquí no hay alumnos', message: 'Ningún alumno coincide con este filtro.' },
-    statuses: { enrolled: 'Inscripción activa', withdrawn: 'De baja' },
+    statuses: { enrolled: 'Inscrito', withdrawn: 'De baja' },
     record: 'Expediente',
     showAll: 'Ver todos los alumnos',
     select: 'Seleccionar',
@@ -137,7 +137,7 @@ export const school: typeof en.school = {
       action: 'Vincular a esta familia',
       title: '¿Vincular a {{name}} con la familia {{family}}?',
       message:
-        'Solo estas personas podrán recoger a {{name}}. Los códigos y entregas de cualquier otra familia dejan de servir.',
+        'Estas personas podrán recoger a {{name}}. Los códigos y entregas de cualquier otra familia dejan de servir.',
       done: 'Familia cambiada',
     },
     unlink: {

@@ -4,13 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useExitScheduleOptions, useGroupOptions } from '@/components/school/use-record-options';
 import { Button } from '@/components/ui/button';
+import { ColorDot } from '@/components/ui/chip';
+import { RadioRow } from '@/components/ui/choice-rows';
 import { RefusalNotice } from '@/components/ui/notice';
-import { type Option, SegmentedControl } from '@/components/ui/segmented-control';
+import type { Option } from '@/components/ui/segmented-control';
 import { Sheet } from '@/components/ui/sheet';
+import { TileGrid } from '@/components/ui/tile';
 import { layout } from '@/constants/layout';
 import { type AssignmentCommand, useBulkAssignment } from '@/hooks/school/use-bulk-assignment';
 import { showToast } from '@/stores/toast-store';
 
+const MIN_OPTION_WIDTH = 170;
 const ASSIGNMENT_COMMANDS: readonly AssignmentCommand[] = ['assignGroup', 'assignExitSchedule'];
 const LIST_HREFS: Record<AssignmentCommand, string> = {
   assignGroup: '/admin/groups',
@@ -62,7 +66,17 @@ function AssignmentSheet({ command, options, studentIds, onAssigned, onClose }: 
 
   return (
     <Sheet title={title} footer={footer} onClose={onClose}>
-      <SegmentedControl overflow="wrap" label={title} options={options} value={selectedId} onChange={setSelectedId} />
+      <TileGrid minTileWidth={MIN_OPTION_WIDTH}>
+        {options.map(({ value, label, colorHex }) => (
+          <RadioRow
+            key={value}
+            title={label}
+            leading={colorHex ? <ColorDot colorHex={colorHex} size={16} /> : undefined}
+            isChecked={value === selectedId}
+            onChange={() => setSelectedId(value)}
+          />
+        ))}
+      </TileGrid>
     </Sheet>
   );
 }

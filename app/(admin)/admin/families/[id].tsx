@@ -14,6 +14,7 @@ import { IconTile } from '@/components/ui/icon';
 import { Notice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
+import { useAccount } from '@/contexts/account-context';
 import { familiesCollection, type Family } from '@/domain/family/family';
 import { sortByName } from '@/domain/text/search';
 import { useGateCollection } from '@/hooks/gate/use-gate-records';
@@ -33,7 +34,7 @@ function ManageSection({ family }: { family: Family }): ReactNode {
       <SheetRow icon="swap-horizontal-outline" title={t('people.transfer.title')}>
         {(closeSheet) => <TransferMasterSheet family={family} onClose={closeSheet} />}
       </SheetRow>
-      <SheetRow icon="pencil-outline" title={t('people.families.rename')}>
+      <SheetRow icon="create-outline" title={t('people.families.rename')}>
         {(closeSheet) => <RenameFamilySheet family={family} onClose={closeSheet} />}
       </SheetRow>
       <ConfirmCommandButton
@@ -49,8 +50,11 @@ function ManageSection({ family }: { family: Family }): ReactNode {
 
 function FamilyProfileScreen({ family }: { family: Family }): ReactNode {
   const { t } = useTranslation();
+  const { school } = useAccount();
   const members = useFamilyMembers(family);
   const students = [...useGateCollection('students').values()].filter(({ familyId }) => familyId === family.id);
+  const enrolledStudents = sortByName(students.filter(({ status }) => status === 'enrolled'));
+  const withdrawnStudents = sortByName(students.filter(({ status }) => status === 'withdrawn'));
   const hasActiveMaster = members.some(({ role, status }) => role === 'master' && status === 'active');
   const addRelativeButton = (
     <Button
@@ -64,10 +68,10 @@ function FamilyProfileScreen({ family }: { family: Family }): ReactNode {
     <Screen title={t('people.families.title')} footer={addRelativeButton}>
       <ProfileCard
         leading={<IconTile name="people" size={68} />}
-        category={t('people.families.title')}
-        name={family.name}
+        category={school.name}
+        name={t('common.familyName', { name: family.name })}
         summary={joinDetails(
-          t('school.studentCount', { count: students.filter(({ status }) => status === 'enrolled').length }),
+          t('school.studentCount', { count: enrolledStudents.length }),
           t('people.families.relativeCount', { count: members.length }),
         )}
       />
@@ -86,7 +90,7 @@ function FamilyProfileScreen({ family }: { family: Family }): ReactNode {
           ))}
         </Section>
         <Section label={t('home.menu.students')}>
-          {sortByName(students).map((student) => (
+          {[...enrolledStudents, ...withdrawnStudents].map((student) => (
             <StudentRow key={student.id} student={student} />
           ))}
           <Button

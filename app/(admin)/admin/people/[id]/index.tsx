@@ -25,9 +25,10 @@ function PersonProfileScreen({ user }: { user: User }): ReactNode {
   const { t } = useTranslation();
   const { status, label, tone } = usePersonStatus(user);
   const hasAccess = status === 'active' || status === 'notRegistered';
+  const isRelativeWithoutApp = status === 'notRegistered' && user.familyId !== null;
   const editButton = (
     <Button
-      icon="pencil-outline"
+      icon="create-outline"
       label={t('people.edit')}
       onPress={() => router.push(`/admin/people/${user.id}/edit`)}
     />
@@ -53,7 +54,7 @@ function PersonProfileScreen({ user }: { user: User }): ReactNode {
           onPress={() => router.push('/admin/restrictions')}
         />
       )}
-      {status === 'notRegistered' && user.familyId !== null && (
+      {isRelativeWithoutApp && !(user.photoUrl && user.nfcTagId) && (
         <Notice tone="muted" message={t('people.noAppNeeded')} />
       )}
       <SectionGrid>

@@ -42,7 +42,7 @@ function EnrolledStudentScreen({ student }: { student: Student }): ReactNode {
   const { t } = useTranslation();
   const editButton = (
     <Button
-      icon="pencil-outline"
+      icon="create-outline"
       label={t('school.students.edit')}
       onPress={() => router.push(`/admin/students/${student.id}/edit`)}
     />
