@@ -24,9 +24,9 @@ export function DayCard({ records }: { records: GateRecords }): ReactNode {
     <Card>
       <StatRow
         stats={[
-          { label: t('gate.states.onCampus'), value: studentCounts.onCampus },
+          { label: t('dashboard.onCampus'), value: studentCounts.onCampus },
           { label: t('gate.states.queued'), value: studentCounts.queued, color: 'accent' },
-          { label: t('home.goneHome'), value: studentCounts.released, color: 'success' },
+          { label: t('dashboard.released'), value: studentCounts.released, color: 'success' },
           { label: t('dashboard.visitors'), value: visitorCount },
         ]}
       />

@@ -43,7 +43,11 @@ function ContactRows({ table, mapping, onChange }: MappingProps): ReactNode {
         <SheetRow
           key={contactIndex}
           title={t('roster.columns.contact', { number: contactIndex + 1 })}
-          subtitle={describeColumns(table, columns.name) || t('roster.columns.unused')}
+          subtitle={
+            describeColumns(table, columns.name) ||
+            describeColumns(table, columns.mayPickUp) ||
+            t('roster.columns.unused')
+          }
         >
           {CONTACT_FIELDS.map((field) => (
             <ColumnRow

@@ -48,11 +48,6 @@ export function RosterPreview({ file: { name, table }, onChangeFile, onImport }:
         {() => draft && <PlanSummary draft={draft} />}
       </LoadableView>
       <SectionLabel>{t('roster.columns.title')}</SectionLabel>
-      <MappingRows
-        table={table}
-        mapping={settings.mapping}
-        onChange={(mapping) => setSettings({ ...settings, mapping })}
-      />
       {draft && draft.plan.categories.length > 0 && (
         <CollectorsRow
           categories={draft.plan.categories}
@@ -60,6 +55,11 @@ export function RosterPreview({ file: { name, table }, onChangeFile, onImport }:
           onChange={(categoryOverrides) => setSettings({ ...settings, categoryOverrides })}
         />
       )}
+      <MappingRows
+        table={table}
+        mapping={settings.mapping}
+        onChange={(mapping) => setSettings({ ...settings, mapping })}
+      />
       {draft && <PlanIssues plan={draft.plan} />}
     </Screen>
   );

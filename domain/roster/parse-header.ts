@@ -27,13 +27,14 @@ const ATTRIBUTE_PATTERNS = [
   ],
   [
     'mustNotPickUp',
-    /^(no|donot|cannot|cant|maynot|mustnot|unauthorized).*(pickup|collect|release|recoger)|(pickup|recoger)(restrict|denied|prohib)|(restric|prohib).*(pickup|recoger)/,
+    /^(no(?!mbre|tes?|tas|tif)|donot|cannot|cant|maynot|mustnot|unauthorized).*(pickup|collect|release|recoger)|(pickup|recoger)(restrict|denied|prohib|notallowed|notauthori)|(restric|prohib).*(pickup|recoger)/,
   ],
   [
     'mayPickUp',
     /^(can|may|is|ok|allow|approved|authori|permi|puede|autoriza).*(pickup|collect|release|recoger|retirar)/,
   ],
   ['mayPickUp', /^(has|school)?(pickup|recoger?)(ok|allowed|authori\w*|permi\w*|rights|flag|yn|yesno|sino)?$/],
+  ['otherPickup', /pickup|collect|recog/],
 ] as const;
 
 export type HeaderAttribute = (typeof ATTRIBUTE_PATTERNS)[number][0];

@@ -69,11 +69,19 @@ describe('suggestMapping', () => {
     ['¿Puede recoger?', 'no'],
     ['Autorizado para recoger', 'NO'],
     ['Do not release', 'Yes'],
+    ['Pickup not allowed', 'X'],
     ['No puede recoger', 'Sí'],
   ])('reads "%s: %s" as a denial', (header, answer) => {
     const plan = planCsv(`Student ID,Name,Father,${header}\n1,Sofía Ruiz,Daniel Ruiz,${answer}`);
 
     expect(plan.omittedContacts).toMatchObject([{ name: 'Daniel Ruiz', cause: 'denied' }]);
+  });
+
+  it.each([
+    ['Weekday pickup', 'No', { reason: 'rosterUnassignedPickupColumn' }],
+    ['Pickup time', '14:30', { isAccepted: true }],
+  ])('answers the unknown column "%s: %s" with %j', (header, value, expected) => {
+    expect(tryPlanCsv(`Student ID,Name,Father,${header}\n1,Sofía Ruiz,Daniel Ruiz,${value}`)).toMatchObject(expected);
   });
 
   it('joins the grade with a group that is only a letter', () => {

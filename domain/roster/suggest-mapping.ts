@@ -101,6 +101,9 @@ function parseColumns({ headers, rows }: RosterTable): Column[] {
     if (!parsedHeader) return [];
     const sampleValues = rows.slice(0, SAMPLE_ROW_COUNT).flatMap(({ cells }) => cells[index] || []);
     const column = { ...parsedHeader, index, sampleValues };
+    // "Pickup time" holds no yes or no.
+    const holdsAnswers = sampleValues.some((value) => parseAnswer(value) !== null);
+    if (column.attribute === 'otherPickup' && !holdsAnswers) return [];
     // "Primary contact" holds either a flag or a name.
     const holdsNames = sampleValues.some((value) => value.includes(' ') && parseAnswer(value) === null);
     return column.attribute === 'isPrimary' && column.subject === 'contact' && holdsNames
@@ -110,7 +113,13 @@ function parseColumns({ headers, rows }: RosterTable): Column[] {
 }
 
 export function suggestMapping(table: RosterTable): ColumnMapping {
-  const columns = parseColumns(table);
+  const allColumns = parseColumns(table);
+  const columns = allColumns.filter(({ attribute }) => attribute !== 'otherPickup');
+  // A yes or no about pickups must not be guessed or ignored. With no name column, `validateMapping` reports it.
+  const unassignedContacts = findIndexes(allColumns, 'otherPickup').map((index) => ({
+    headerRole: '',
+    columns: { mayPickUp: [index] },
+  }));
   const sourcedIdIndexes = findFirstIndex(columns, 'sourcedId');
   if (sourcedIdIndexes.length > 0) {
     const student = {
@@ -119,7 +128,7 @@ export function suggestMapping(table: RosterTable): ColumnMapping {
       role: findFirstIndex(columns, 'role'),
       agentIds: findFirstIndex(columns, 'agentIds'),
     };
-    return { layout: 'oneRoster', student, contacts: [createContactMapping(columns)] };
+    return { layout: 'oneRoster', student, contacts: [createContactMapping(columns), ...unassignedContacts] };
   }
 
   const studentColumns: Column[] = [];
@@ -134,6 +143,6 @@ export function suggestMapping(table: RosterTable): ColumnMapping {
   return {
     layout: 'contactColumns',
     student: createStudentMapping(studentColumns),
-    contacts: contacts.map(createContactMapping),
+    contacts: [...contacts.map(createContactMapping), ...unassignedContacts],
   };
 }

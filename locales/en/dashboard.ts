@@ -1,4 +1,6 @@
 export const dashboard = {
+  onCampus: 'At school',
+  released: 'Gone home',
   visitors: 'Visitors',
   chart: 'Handovers every 5 min',
   chartDescription: 'Handovers from {{startTime}} to {{endTime}}. The most was {{peakCount}}, at {{peakTime}}.',

@@ -60,7 +60,7 @@ export const roster = {
     more: 'Family and status',
     contacts: 'Contacts',
     contact: 'Contact {{number}}',
-    addContact: 'Add contact columns',
+    addContact: 'Add a contact',
     student: {
       id: 'Student ID',
       name: 'Student name',
@@ -169,7 +169,7 @@ export const rosterReasons: Record<RosterReason, string> = {
   rosterNoNameColumn: 'No column was found for the student name. Name one “Student name”, or choose it under Columns.',
   rosterNoRoleColumn: 'This OneRoster file has no role column. Export users.csv from OneRoster 1.1.',
   rosterUnassignedPickupColumn:
-    'It is not clear which contact the column “{{header}}” is about. Name it like “Contact 1 may pick up”, or choose it under Columns.',
+    'It is not clear which contact the column “{{header}}” is about. Name it like “Contact 1 may pick up”, or change it under Contacts.',
   rosterImportIncomplete:
     'No one was withdrawn, because part of the roster is missing. Fix its rows and import it again.',
   rosterStudentListed:

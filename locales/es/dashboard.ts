@@ -1,6 +1,8 @@
 import type * as en from '@/locales/en/dashboard';
 
 export const dashboard: typeof en.dashboard = {
+  onCampus: 'Dentro',
+  released: 'Salieron',
   visitors: 'Visitas',
   chart: 'Entregas cada 5 min',
   chartDescription: 'Entregas de {{startTime}} a {{endTime}}. El máximo fue {{peakCount}}, a las {{peakTime}}.',

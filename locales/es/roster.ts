@@ -59,7 +59,7 @@ export const roster: typeof en.roster = {
     more: 'Familia y estatus',
     contacts: 'Contactos',
     contact: 'Contacto {{number}}',
-    addContact: 'Agregar columnas de contacto',
+    addContact: 'Agregar contacto',
     student: {
       id: 'Matrícula',
       name: 'Nombre del alumno',
@@ -172,7 +172,7 @@ export const rosterReasons: typeof en.rosterReasons = {
   rosterNoNameColumn: 'No se encontró la columna del nombre. Nombra una “Nombre del alumno” o elígela en Columnas.',
   rosterNoRoleColumn: 'Este archivo de OneRoster no tiene la columna role. Exporta users.csv de OneRoster 1.1.',
   rosterUnassignedPickupColumn:
-    'No queda claro a qué contacto se refiere la columna “{{header}}”. Nómbrala como “Contacto 1 puede recoger” o elígela en Columnas.',
+    'No queda claro a qué contacto se refiere la columna “{{header}}”. Nómbrala como “Contacto 1 puede recoger” o cámbiala en Contactos.',
   rosterImportIncomplete:
     'No se dio de baja a nadie porque falta parte de la lista. Corrige sus filas e impórtala de nuevo.',
   rosterStudentListed:
