@@ -1,10 +1,7 @@
-import pLimit from 'p-limit';
 import { createRefusal, type Result } from '@/domain/commands/result';
 import { getMediaId } from '@/domain/media/media';
 import type { FileStore } from '@/services/files/file-store';
 import type { MediaStore } from './media-store';
-
-const DOWNLOAD_CONCURRENCY = 4;
 
 /** Keeps downloaded files on the device, so that photos display without a request. */
 export interface MediaCache {
@@ -16,24 +13,20 @@ export interface MediaCache {
 }
 
 export function createMediaCache(mediaStore: MediaStore, files: FileStore): MediaCache {
-  const limitDownloads = pLimit(DOWNLOAD_CONCURRENCY);
   const uriByUrl = new Map<string, string>();
   const pendingByUrl = new Map<string, Promise<Result<string>>>();
 
   async function downloadFile(url: string): Promise<Result<string>> {
-    // `clear` empties pendingByUrl. A download that outlives it must not write the previous account's file.
-    if (!pendingByUrl.has(url)) return createRefusal('sessionEnded');
     const download = await mediaStore.get(url);
     if (!download.isAccepted) return download;
+    // `clear` empties pendingByUrl. A download that outlives it must not write the previous account's file.
     if (!pendingByUrl.has(url)) return createRefusal('sessionEnded');
     return { isAccepted: true, output: await files.writeFile(getMediaId(url), download.output.bytes) };
   }
 
   async function resolveUri(url: string): Promise<Result<string>> {
     const storedUri = uriByUrl.get(url) ?? (await files.findUri(getMediaId(url)));
-    const result: Result<string> = storedUri
-      ? { isAccepted: true, output: storedUri }
-      : await limitDownloads(downloadFile, url);
+    const result: Result<string> = storedUri ? { isAccepted: true, output: storedUri } : await downloadFile(url);
     if (result.isAccepted) uriByUrl.set(url, result.output);
     return result;
   }

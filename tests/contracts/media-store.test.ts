@@ -31,6 +31,16 @@ describe.each([
     expect(bytes.equals(getOutput(await mediaStore.get(url)).bytes)).toBe(true);
   });
 
+  it('matches concurrent downloads to their URLs, past a missing file and the response size limit', async () => {
+    const files = [100, 6 * MEGABYTE, 5 * MEGABYTE].map(createPdfBytes);
+    const urls = [];
+    for (const bytes of files) urls.push(getOutput(await mediaStore.put('document', bytes, 'application/pdf')));
+
+    const [, ...results] = await Promise.all(['media://unknown', ...urls].map((url) => mediaStore.get(url)));
+
+    expect(results.map((result, index) => files[index].equals(getOutput(result).bytes))).toEqual([true, true, true]);
+  });
+
   it('takes the type from the bytes', async () => {
     const url = getOutput(
       await mediaStore.put('photo', drawPortrait('test', { hasLongHair: true, age: 'adult' }), 'image/jpeg'),

@@ -3,7 +3,8 @@ import { z } from 'zod';
 import type { User } from '@/domain/account/user';
 import { createRefusal, type Result } from '@/domain/commands/result';
 import { idSchema } from '@/domain/database/fields';
-import { type MediaFile, mediaKindSchema, validateMedia } from '@/domain/media/media';
+import { mediaKindSchema, MEGABYTE, validateMedia } from '@/domain/media/media';
+import { encodeMediaBatch, MAX_MEDIA_BATCH_SIZE } from '@/domain/media/media-batch';
 import { generateId } from '@/functions/src/codes/generate-code';
 import { loadCaller } from '@/functions/src/commands/caller';
 import { parseRequest } from '@/functions/src/commands/parse-request';
@@ -14,6 +15,16 @@ import { mediaCollection } from './media-metadata';
 import { readMediaBytes, writeMedia } from './media-storage';
 
 type Response = Parameters<HttpsFunction>[1];
+
+/** Fits the largest file, and is below the 32 MB response limit of Cloud Functions. */
+const MAX_RESPONSE_BYTE_COUNT = 10 * MEGABYTE;
+
+const downloadQuerySchema = z.object({
+  ids: z
+    .string()
+    .transform((ids) => ids.split(','))
+    .pipe(z.array(idSchema).max(MAX_MEDIA_BATCH_SIZE)),
+});
 
 async function authenticateRequest({ auth, firestore }: ServerServices, request: Request): Promise<User> {
   const idToken = request.get('Authorization')?.replace(/^Bearer /, '') ?? '';
@@ -55,18 +66,26 @@ async function downloadMedia(
   request: Request,
   caller: User,
   now: number,
-): Promise<MediaFile> {
-  const { id } = parseRequest(z.object({ id: idSchema }), request.query);
+): Promise<Uint8Array[]> {
+  const { ids } = parseRequest(downloadQuerySchema, request.query);
   const reader = openReader(firestore, caller.schoolId);
-  const metadata = await reader.get(mediaCollection, id);
-  // One status for both cases, so that a caller cannot test whether an id exists.
-  if (!metadata || !(await canReadMedia(reader, caller, metadata, now))) {
-    throw new HttpsError('not-found', `No readable file has the id "${id}"`);
-  }
-  return { mime: metadata.mime, bytes: await readMediaBytes(reader, metadata) };
+  // A missing file and a forbidden one give the same answer, so that a caller cannot test whether an id exists.
+  const files = await Promise.all(
+    ids.map(async (id) => {
+      const metadata = await reader.get(mediaCollection, id);
+      return metadata && (await canReadMedia(reader, caller, metadata, now)) ? metadata : null;
+    }),
+  );
+
+  let totalByteCount = 0;
+  const includedFiles = files.filter((metadata) => {
+    totalByteCount += metadata?.byteCount ?? 0;
+    return totalByteCount <= MAX_RESPONSE_BYTE_COUNT;
+  });
+  return Promise.all(includedFiles.map((metadata) => (metadata ? readMediaBytes(reader, metadata) : new Uint8Array())));
 }
 
-/** `POST ?kind=` uploads the request body. `GET ?id=` downloads a file. Errors use the callable protocol's format. */
+/** `POST ?kind=` uploads the request body. `GET ?ids=` downloads files. Errors use the callable protocol's format. */
 export async function handleMediaRequest(
   services: ServerServices,
   request: Request,
@@ -78,10 +97,14 @@ export async function handleMediaRequest(
       response.json(await uploadMedia(services, request, caller, now));
       return;
     }
-    const { mime, bytes } = await downloadMedia(services, request, caller, now);
+    const files = await downloadMedia(services, request, caller, now);
     response
-      .set({ 'Content-Type': mime, 'Cache-Control': 'no-store', 'X-Content-Type-Options': 'nosniff' })
-      .send(bytes);
+      .set({
+        'Content-Type': 'application/octet-stream',
+        'Cache-Control': 'no-store',
+        'X-Content-Type-Options': 'nosniff',
+      })
+      .send(Buffer.from(encodeMediaBatch(files)));
   } catch (error) {
     if (!(error instanceof HttpsError)) throw error;
     response.status(error.httpErrorCode.status).json({ error: error.toJSON() });
