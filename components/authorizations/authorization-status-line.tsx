@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { StatusChip } from '@/components/ui/chip';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { layout } from '@/constants/layout';
 import { getFirstName } from '@/domain/text/names';
 import type { AuthorizationDetails } from '@/hooks/authorizations/use-authorization-details';
-import { AuthorizationChip } from './authorization-chip';
+import { useStatusChipProps } from './use-status-chip-props';
 
 export function AuthorizationStatusLine({
   authorization,
@@ -15,6 +16,7 @@ export function AuthorizationStatusLine({
   isInForce,
 }: AuthorizationDetails): ReactNode {
   const { t } = useTranslation();
+  const statusChip = useStatusChipProps(authorization);
   const otherCreatorKey =
     authorization.kind === 'standing' ? 'authorizations.createdBySchool' : 'authorizations.createdByFormerRelative';
   return (
@@ -23,7 +25,7 @@ export function AuthorizationStatusLine({
         <Text variant="caption" color="muted" style={layout.fill}>
           {creatorName ? t('authorizations.createdBy', { name: creatorName }) : t(otherCreatorKey)}
         </Text>
-        <AuthorizationChip authorization={authorization} />
+        <StatusChip {...statusChip} />
       </View>
       {status === 'expired' && isInForce && (
         <Notice

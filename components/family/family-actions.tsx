@@ -7,7 +7,7 @@ import { canCreateAuthorization } from '@/domain/authorizations/permissions';
 import { useActiveFamilyAuthorizations } from '@/hooks/authorizations/use-authorizations';
 import { getLoadedData } from '@/utils/loadable';
 
-const MIN_TILE_WIDTH = 110;
+const MIN_TILE_WIDTH = 98;
 
 export function FamilyActions(): ReactNode {
   const { t } = useTranslation();

@@ -1,23 +1,30 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Switch } from '@/components/ui/choice-rows';
 import { Icon } from '@/components/ui/icon';
 import { Photo } from '@/components/ui/photo';
 import { Row } from '@/components/ui/row';
+import { Touchable } from '@/components/ui/touchable';
+import { SPACING } from '@/constants/theme';
 import { useAccount } from '@/contexts/account-context';
 import type { User } from '@/domain/account/user';
 import { useNotificationToggle } from '@/hooks/family/use-notification-toggle';
 import { joinDetails } from '@/utils/format';
 import { RelativeChip } from './relative-chip';
 
-function NotificationSwitch({ relative }: { relative: User }): ReactNode {
+function RelativeControls({ relative, onOpen }: { relative: User; onOpen(): void }): ReactNode {
   const { t } = useTranslation();
   const toggle = useNotificationToggle(relative);
   return (
     <>
       <Icon name={toggle.isChecked ? 'notifications' : 'notifications-off-outline'} size={18} color="muted" />
       <Switch {...toggle} label={t('family.relative.notificationsFor', { name: relative.name })} />
+      {/* Hidden from screen readers, because it repeats the action of the row. */}
+      <Touchable aria-hidden tabIndex={-1} label={relative.name} onPress={onOpen} style={styles.chevron}>
+        <Icon name="chevron-forward" color="muted" />
+      </Touchable>
     </>
   );
 }
@@ -26,6 +33,7 @@ export function RelativeRow({ relative }: { relative: User }): ReactNode {
   const { t } = useTranslation();
   const { user } = useAccount();
   const isActiveRelative = relative.role === 'relative' && relative.status === 'active';
+  const openRelative = (): void => router.push(`/relatives/${relative.id}`);
   return (
     <Row
       testID="relative"
@@ -36,8 +44,12 @@ export function RelativeRow({ relative }: { relative: User }): ReactNode {
         relative.id === user.id && t('family.you'),
       )}
       trailing={isActiveRelative ? undefined : <RelativeChip relative={relative} />}
-      actions={user.role === 'master' && isActiveRelative && <NotificationSwitch relative={relative} />}
-      onPress={() => router.push(`/relatives/${relative.id}`)}
+      actions={user.role === 'master' && isActiveRelative && <RelativeControls relative={relative} onOpen={openRelative} />}
+      onPress={openRelative}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  chevron: { alignSelf: 'stretch', justifyContent: 'center', marginRight: -SPACING.gap, paddingRight: SPACING.tight },
+});

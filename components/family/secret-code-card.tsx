@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { CodeText } from '@/components/ui/code-text';
@@ -43,18 +43,20 @@ export function SecretCodeCard({ label, code, expiresAt, message, children }: Se
       <Text color="secondary" isCentered>
         {t('family.codeExpiry', { date: formatDateTime(expiresAt) })}
       </Text>
-      <View style={layout.row}>
+      <View style={layout.wrap}>
         <Button
           isCompact
           variant="secondary"
           icon="copy-outline"
           label={t('common.copy')}
           onPress={copyCode}
-          style={layout.fill}
+          style={styles.button}
         />
-        <Button isCompact icon="share-outline" label={t('common.share')} onPress={shareMessage} style={layout.fill} />
+        <Button isCompact icon="share-outline" label={t('common.share')} onPress={shareMessage} style={styles.button} />
       </View>
       {children}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

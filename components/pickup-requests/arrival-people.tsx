@@ -21,8 +21,9 @@ function RequestedStudent({ student, status }: CardStudent): ReactNode {
   return (
     <View style={styles.student}>
       <Photo name={student.name} url={student.photoUrl} size={28} />
-      <View style={layout.fill}>
-        <Text variant="label">{joinDetails(student.name, group?.name)}</Text>
+      <View style={[layout.fill, layout.wrap, styles.studentText]}>
+        <Text variant="label">{student.name}</Text>
+        {group && <Text variant="caption" color="muted">{group.name}</Text>}
         {status.state === 'notArrived' && (
           <Text variant="caption" color="warning">
             {t('gate.noEntryToday')}
@@ -61,5 +62,6 @@ export function ArrivalPeople({ arrival: { request, user, students } }: { arriva
 
 const styles = StyleSheet.create({
   people: { alignItems: 'flex-start' },
+  studentText: { rowGap: 0 },
   student: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tight, marginTop: 6 },
 });

@@ -45,7 +45,7 @@ export const authorizations = {
     },
     name: 'Their full name',
     photo: 'Their photo',
-    photoHint: 'Gate staff compare it with the person. Use a clear, recent one.',
+    photoHint: 'Gate staff compare it with the person.',
     hasErrors: 'Check the fields marked in red.',
     submit: 'Create code',
     created: 'Code created',

@@ -104,7 +104,7 @@ export const family = {
     leavesWithAdult: 'Leaves with an adult',
     schoolTakesPhoto: 'The school takes {{name}}’s photo.',
     addPhoto: 'With a photo, gate staff can recognize {{name}}.',
-    emptyHistory: { title: 'No entries or exits yet', message: 'Each one appears here as the gate registers it.' },
+    emptyHistory: { title: 'No entries or exits yet', message: 'They appear as the gate registers them.' },
   },
 };
 

@@ -63,7 +63,7 @@ export const family: typeof en.family = {
     rowHint: 'Tu pareja, los abuelos o quien recoja seguido',
     keyLabel: 'Clave de invitación',
     create: 'Crear una clave',
-    createAnother: 'Crear una clave para alguien más',
+    createAnother: 'Crear otra clave',
     message:
       'Únete a nuestra familia en Bellgate para recoger en {{school}}. Abre la app, toca “Tengo una clave de invitación” y escribe {{key}}. La clave sirve una vez y vence el {{date}}.',
     cancel: {

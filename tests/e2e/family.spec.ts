@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { PALETTE } from '@/constants/theme';
 import { buildAuthorization, deriveCredentialId } from '@/dev/seed/builders';
 import { SAMPLE_PICKUP_CODES } from '@/dev/seed/features/authorizations';
@@ -18,7 +19,7 @@ import {
 } from '@/tests/support/browser';
 import { launchBrowserFilming } from '@/tests/support/fake-webcam';
 import { fillPickupCodeForm, selectOption, toggleStudent } from '@/tests/support/family-screens';
-import { createTestUser, readDocument, readDocuments, saveDocument } from '@/tests/support/test-school';
+import { createTestFamily, createTestUser, readDocument, readDocuments, saveDocument } from '@/tests/support/test-school';
 
 /** Tall enough for a virtualized list to render every row. */
 const TALL_VIEWPORT = { width: 390, height: 2200 };
@@ -36,6 +37,16 @@ async function openArrivals(openDevice) {
   await openTab(gate, 'Carousel');
   await gate.getByRole('radio', { name: /^Arriving/ }).click();
   return gate;
+}
+
+/** Returns a browser whose camera shows the image that the button shares. */
+async function filmSharedImage(page, buttonName: string) {
+  const download = page.waitForEvent('download');
+  await pressButton(page, buttonName);
+  const imageBase64 = readFileSync(await (await download).path(), 'base64');
+  const imagePage = await page.context().newPage();
+  await imagePage.setContent(`<img alt="Shared code" src="data:image/png;base64,${imageBase64}">`);
+  return launchBrowserFilming(imagePage.getByRole('img'), test.info().outputPath('qr.y4m'));
 }
 
 function formatRgb(colorHex: string) {
@@ -59,7 +70,7 @@ test('Invite shows a 6-digit key that expires 24 hours later (check 2)', async (
   ]);
 });
 
-test('a new code is active, opens the amber card and shows the badge on the viewer (checks 3 and 4)', async ({
+test('a shared code is active, opens the amber card and shows the badge on the viewer (checks 3 and 4)', async ({
   openDevice,
 }) => {
   const master = await openFamilyTab(openDevice, 'elena');
@@ -67,10 +78,7 @@ test('a new code is active, opens the amber card and shows the badge on the view
   await fillPickupCodeForm(master, 'Nina Torres', ['Sofía Ruiz', 'Mateo Ruiz']);
   await master.getByRole('radio', { name: '3 hours' }).click();
   await pressButton(master, 'Create code');
-  const browser = await launchBrowserFilming(
-    master.getByRole('img', { name: 'Pickup QR code' }),
-    test.info().outputPath('qr.y4m'),
-  );
+  const browser = await filmSharedImage(master, 'Share with Nina');
   await pressButton(master, 'Back');
   await pressButton(master, /^Codes/);
   await expect(master.getByTestId('authorization').filter({ hasText: 'Nina Torres' })).toHaveText(
@@ -179,6 +187,19 @@ test('staff queue a pickup request with one tap, and the family sees the island'
 
   await expect(parent.getByTestId('pickup-request')).toContainText(/Go to \w+ island/);
   await expect(gate.getByTestId('arrival').filter({ hasText: 'Hana Kim' })).toHaveCount(0);
+});
+
+test('the master withdraws the pickup request of a relative', async ({ openDevice }) => {
+  const { master, relative } = await createTestFamily(DEMO_SCHOOL, 'Vidal');
+  const [masterPhone, relativePhone] = await Promise.all([openDevice(master), openDevice(relative)]);
+  await pressButton(relativePhone, 'Request pickup');
+  await pressButton(relativePhone, 'I’m here');
+  await expect(masterPhone.getByTestId('pickup-request')).toContainText('Daniel is at the gate');
+
+  await pressButton(masterPhone, 'Withdraw request');
+
+  await expect(masterPhone.getByTestId('pickup-request')).toBeHidden();
+  await expect(relativePhone.getByRole('button', { name: 'Request pickup' })).toBeVisible();
 });
 
 test('an arrival with a pickup restriction is queued only after staff acknowledge it', async ({ openDevice }) => {

@@ -6,7 +6,8 @@ import { authorizationsCollection } from '@/domain/authorizations/authorization'
 import { DEMO_SCHOOL, expect, openTab, pressButton, setOffline, test, VIEWPORTS } from '@/tests/support/browser';
 import { captureScreen } from '@/tests/support/capture-screen';
 import { fillPickupCodeForm, selectOption, toggleStudent } from '@/tests/support/family-screens';
-import { createTestUser, updateDocument } from '@/tests/support/test-school';
+import { chooseTime } from '@/tests/support/form-controls';
+import { createTestStudent, createTestUser, updateDocument } from '@/tests/support/test-school';
 
 const NARROW_SPANISH = { viewport: VIEWPORTS.narrow, locale: 'es-MX' };
 const LONG_NAME = 'María Guadalupe Hernández de la Torre';
@@ -29,6 +30,10 @@ test('relatives and students', async ({ openDevice }) => {
   await pressButton(page, 'Invite');
   await expect(page.getByTestId('code-text').first()).toBeVisible();
   await captureScreen(page, 'family/invite');
+  await pressButton(page, 'Cancel this key');
+  await pressButton(page, 'Cancel key');
+  await expect(page.getByTestId('code-text')).toBeHidden();
+  await captureScreen(page, 'family/invite-cancelled');
   await pressButton(page, 'Back');
   await pressButton(page, 'Sofía, 4 B');
   await captureScreen(page, 'family/student');
@@ -49,6 +54,10 @@ test('codes', async ({ openDevice }) => {
   await captureScreen(page, 'family/code-form-errors');
   await fillPickupCodeForm(page, 'Nina Torres', ['Sofía Ruiz', 'Mateo Ruiz']);
   await page.getByRole('radio', { name: 'Choose times' }).click();
+  await chooseTime(page, 'End time', '09:00');
+  await page.getByText('That time has already passed.').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'family/code-form-validity-error');
+  await chooseTime(page, 'End time', '17:30');
   await page.getByText(/up to 24 h/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'family/code-form');
   await pressButton(page, 'Create code');
@@ -139,6 +148,16 @@ test('admin', async ({ openDevice }) => {
   await selectOption(page, 'Family', 'Ruiz family');
   await pressButton(page, 'Authorize');
   await captureScreen(page, 'tablet/authorization-form');
+});
+
+test('link code', async ({ openDevice }) => {
+  const student = await createTestStudent(DEMO_SCHOOL, { name: 'Julián Soto' });
+  const page = await openDevice('admin');
+  await page.goto(`/admin/students/${student.id}`);
+  await pressButton(page, 'Issue a link code');
+  await pressButton(page, 'Create the code');
+  await expect(page.getByTestId('code-text')).toBeVisible();
+  await captureScreen(page, 'family/link-code');
 });
 
 test('narrow, in Spanish', async ({ openDevice }) => {

@@ -1,6 +1,4 @@
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusChip } from '@/components/ui/chip';
 import type { Tone } from '@/constants/theme';
 import {
   type Authorization,
@@ -18,11 +16,11 @@ const TONE_BY_STATUS: Record<AuthorizationStatus | 'scheduled', Tone> = {
   revoked: 'danger',
 };
 
-export function AuthorizationChip({ authorization }: { authorization: Authorization }): ReactNode {
+export function useStatusChipProps(authorization: Authorization): { label: string; tone: Tone } {
   const { t } = useTranslation();
   // useNow rounds down, which would put the start of a new authorization in the future.
   const now = Math.max(useNow(STATUS_RESOLUTION_MS), authorization.createdAt);
   const status = getAuthorizationStatus(authorization, now);
   const shownStatus = status === 'active' && now < authorization.validFrom ? 'scheduled' : status;
-  return <StatusChip tone={TONE_BY_STATUS[shownStatus]} label={t(`authorizations.statuses.${shownStatus}`)} />;
+  return { label: t(`authorizations.statuses.${shownStatus}`), tone: TONE_BY_STATUS[shownStatus] };
 }
