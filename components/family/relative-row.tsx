@@ -44,7 +44,9 @@ export function RelativeRow({ relative }: { relative: User }): ReactNode {
         relative.id === user.id && t('family.you'),
       )}
       trailing={isActiveRelative ? undefined : <RelativeChip relative={relative} />}
-      actions={user.role === 'master' && isActiveRelative && <RelativeControls relative={relative} onOpen={openRelative} />}
+      actions={
+        user.role === 'master' && isActiveRelative && <RelativeControls relative={relative} onOpen={openRelative} />
+      }
       onPress={openRelative}
     />
   );

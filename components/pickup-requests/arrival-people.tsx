@@ -23,7 +23,11 @@ function RequestedStudent({ student, status }: CardStudent): ReactNode {
       <Photo name={student.name} url={student.photoUrl} size={28} />
       <View style={[layout.fill, layout.wrap, styles.studentText]}>
         <Text variant="label">{student.name}</Text>
-        {group && <Text variant="caption" color="muted">{group.name}</Text>}
+        {group && (
+          <Text variant="caption" color="muted">
+            {group.name}
+          </Text>
+        )}
         {status.state === 'notArrived' && (
           <Text variant="caption" color="warning">
             {t('gate.noEntryToday')}

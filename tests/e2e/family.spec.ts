@@ -19,7 +19,13 @@ import {
 } from '@/tests/support/browser';
 import { launchBrowserFilming } from '@/tests/support/fake-webcam';
 import { fillPickupCodeForm, selectOption, toggleStudent } from '@/tests/support/family-screens';
-import { createTestFamily, createTestUser, readDocument, readDocuments, saveDocument } from '@/tests/support/test-school';
+import {
+  createTestFamily,
+  createTestUser,
+  readDocument,
+  readDocuments,
+  saveDocument,
+} from '@/tests/support/test-school';
 
 /** Tall enough for a virtualized list to render every row. */
 const TALL_VIEWPORT = { width: 390, height: 2200 };

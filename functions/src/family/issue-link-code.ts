@@ -4,6 +4,7 @@ import { computeSha256, generateCode } from '@/functions/src/codes/generate-code
 import { acceptCommand, type CommandHandler } from '@/functions/src/commands/handler';
 import type { DocumentReader } from '@/functions/src/database/document-reader';
 import { LINK_CODE_VALIDITY_MS, linkCodesCollection } from './link-code';
+import { revokeLinkCode } from './revoke-link-code';
 
 async function generateUnusedCode(reader: DocumentReader): Promise<string> {
   const code = generateCode();
@@ -16,15 +17,7 @@ export const issueLinkCode: CommandHandler<'issueLinkCode'> = async ({ store, sc
   if (student?.status !== 'enrolled') return createRefusal('notFound');
   if (student.familyId !== null) return createRefusal('studentAlreadyLinked');
 
-  const [previousCode] = await store.query(linkCodesCollection, {
-    where: [
-      ['schoolId', '==', school.id],
-      ['studentId', '==', studentId],
-    ],
-    limit: 1,
-  });
-  if (previousCode) store.delete(linkCodesCollection, previousCode.id);
-
+  await revokeLinkCode({ store, school }, studentId);
   const code = await generateUnusedCode(store);
   const expiresAt = now + LINK_CODE_VALIDITY_MS;
   store.set(linkCodesCollection, { id: computeSha256(code), schoolId: school.id, studentId, expiresAt });
