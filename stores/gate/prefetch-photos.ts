@@ -1,9 +1,7 @@
-import pLimit from 'p-limit';
+import { splitIntoBatches } from '@/domain/database/batches';
 import type { Directory } from '@/domain/directory/directory';
+import { MAX_MEDIA_BATCH_SIZE } from '@/domain/media/media-batch';
 import type { MediaCache } from '@/services/media/media-cache';
-
-/** Half of the cache's download slots, so that a visible photo never waits behind the prefetch. */
-const PREFETCH_CONCURRENCY = 2;
 
 export type PhotoSources = Pick<Directory, 'users' | 'students' | 'pickupRestrictions'>;
 
@@ -19,9 +17,19 @@ export function listPhotoUrls({ users, students, pickupRestrictions }: PhotoSour
 
 /** Downloads the photos that are not on the device. Returns a function that cancels the rest. */
 export function prefetchPhotos(mediaCache: MediaCache, sources: PhotoSources): () => void {
-  const limitConcurrency = pLimit(PREFETCH_CONCURRENCY);
-  for (const photoUrl of listPhotoUrls(sources)) {
-    if (!mediaCache.findUri(photoUrl)) void limitConcurrency(mediaCache.loadUri, photoUrl);
+  const missingUrls = listPhotoUrls(sources).filter((url) => !mediaCache.findUri(url));
+  let isCancelled = false;
+
+  // MediaStore combines concurrent downloads into one request, so each batch costs one.
+  async function downloadBatches(): Promise<void> {
+    for (const urls of splitIntoBatches(missingUrls, MAX_MEDIA_BATCH_SIZE)) {
+      if (isCancelled) return;
+      await Promise.all(urls.map((url) => mediaCache.loadUri(url)));
+    }
   }
-  return () => limitConcurrency.clearQueue();
+
+  void downloadBatches();
+  return () => {
+    isCancelled = true;
+  };
 }
