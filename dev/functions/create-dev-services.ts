@@ -3,7 +3,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { CLOCK_DOCUMENT_PATH, PROJECT_ID } from '@/dev/settings';
 import { createFirestorePushSender } from '@/functions/src/notifications/firestore-push-sender';
-import type { ServerClock, ServerServices } from '@/functions/src/services';
+import { type ServerClock, type ServerServices, systemClock } from '@/functions/src/services';
 import { devTokenSigner } from './dev-token-signer';
 
 export const RECORDED_PUSHES_PATH = 'devRecordedPushes';
@@ -15,6 +15,10 @@ export function createDevServices(): ServerServices {
 
   const app = initializeApp({ projectId: PROJECT_ID });
   const firestore = getFirestore(app);
+  const sharedServices = { firestore, auth: getAuth(app), tokenSigner: devTokenSigner };
+  // The benchmarks measure the production path, which neither reads a clock offset nor records pushes.
+  if (process.env.IS_BENCHMARK) return { ...sharedServices, clock: systemClock, pushSender: createFirestorePushSender(firestore, systemClock) };
+
   const clock: ServerClock = {
     async getTime() {
       const offsetMs = Number((await firestore.doc(CLOCK_DOCUMENT_PATH).get()).get('offsetMs') ?? 0);
@@ -24,10 +28,8 @@ export function createDevServices(): ServerServices {
   const pushSender = createFirestorePushSender(firestore, clock);
 
   return {
-    firestore,
+    ...sharedServices,
     clock,
-    auth: getAuth(app),
-    tokenSigner: devTokenSigner,
     pushSender: {
       async send(userId, title, body, data) {
         await Promise.all([

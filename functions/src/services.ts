@@ -7,6 +7,8 @@ export interface ServerClock {
   getTime(): Promise<number>;
 }
 
+export const systemClock: ServerClock = { getTime: async () => Date.now() };
+
 export interface ServerServices {
   firestore: Firestore;
   auth: Auth;
