@@ -41,7 +41,7 @@ export const common = {
   hideCharacters: 'Hide characters',
   call: 'Call {{name}}',
   callUnavailable: 'This device cannot make calls. The number is {{phone}}.',
-  offlineBanner: 'You are offline. What you see may be out of date.',
+  offlineBanner: 'You are offline. This may be out of date.',
   familyName: '{{name}} family',
   islandName: '{{name}} island',
   load: {

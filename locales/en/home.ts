@@ -23,6 +23,7 @@ export const home = {
     logs: 'Logs',
     settings: 'Settings',
   },
+  sections: { school: 'Your school', gate: 'At the gate', schoolLife: 'School life', account: 'You' },
   menu: {
     address: 'Address',
     announcements: 'Announcements',

@@ -28,6 +28,7 @@ export const home: typeof en.home = {
     logs: 'Registros',
     settings: 'Ajustes',
   },
+  sections: { school: 'Tu escuela', gate: 'En la puerta', schoolLife: 'Vida escolar', account: 'Tú' },
   menu: {
     address: 'Domicilio',
     announcements: 'Avisos',
