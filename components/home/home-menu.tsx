@@ -12,7 +12,9 @@ import { MENU_SECTIONS, type MenuItem } from './menu-items';
 
 function MenuTile({ item: { name, icon, href }, badgeCount }: { item: MenuItem; badgeCount: number }): ReactNode {
   const { t } = useTranslation();
-  return <Tile icon={icon} label={t(`home.menu.${name}`)} badgeCount={badgeCount} onPress={() => router.navigate(href)} />;
+  return (
+    <Tile icon={icon} label={t(`home.menu.${name}`)} badgeCount={badgeCount} onPress={() => router.navigate(href)} />
+  );
 }
 
 function DocumentsTile({ item }: { item: MenuItem }): ReactNode {
@@ -27,12 +29,21 @@ function AttendanceTile({ item }: { item: MenuItem }): ReactNode {
 export function HomeMenu({ unreadNotifications }: { unreadNotifications: readonly Notification[] }): ReactNode {
   const { t } = useTranslation();
   const { user } = useAccount();
-  const sections = MENU_SECTIONS.map(({ name, items }) => ({ name, items: items.filter(({ roles }) => hasRole(user, roles)) })).filter(({ items }) => items.length > 0);
+  const sections = MENU_SECTIONS.map(({ name, items }) => ({
+    name,
+    items: items.filter(({ roles }) => hasRole(user, roles)),
+  })).filter(({ items }) => items.length > 0);
 
   function renderTile(item: MenuItem): ReactNode {
     if (item.subjectType === 'document') return <DocumentsTile key={item.href} item={item} />;
     if (item.subjectType === 'attendanceNotice') return <AttendanceTile key={item.href} item={item} />;
-    return <MenuTile key={item.href} item={item} badgeCount={unreadNotifications.filter(({ subject }) => subject.type === item.subjectType).length} />;
+    return (
+      <MenuTile
+        key={item.href}
+        item={item}
+        badgeCount={unreadNotifications.filter(({ subject }) => subject.type === item.subjectType).length}
+      />
+    );
   }
 
   if (!hasRole(user, GATE_ROLES)) return <TileGrid>{sections.flatMap(({ items }) => items).map(renderTile)}</TileGrid>;

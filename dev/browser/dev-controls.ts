@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { TEST_PASSWORD } from '@/dev/seed/logins';
 import type { QrTokenType } from '@/domain/gate/qr-token';
 import type { BrowserServices } from './create-browser-services';
@@ -8,6 +9,8 @@ import { incrementServerClock } from './emulator-rest';
 export interface DevControls {
   services: BrowserServices;
   signIn(email: string): Promise<void>;
+  /** Navigates to `href` without growing the stack. */
+  openRoute(href: string): void;
   presentCredential(type: QrTokenType, id: string): Promise<void>;
   /** Survives a reload. */
   setOffline(isOffline: boolean): void;
@@ -35,6 +38,10 @@ export function createDevControls(services: BrowserServices): DevControls {
       await services.auth.signOut();
       const result = await services.auth.signIn(email, TEST_PASSWORD);
       if (!result.isAccepted) throw new Error(`Sign-in as ${email} was refused with reason (${result.reason})`);
+    },
+    openRoute(href) {
+      if (router.canDismiss()) router.replace(href);
+      else router.navigate(href);
     },
     async presentCredential(type, id) {
       const credential = (await listCredentials()).find((candidate) => candidate.type === type && candidate.id === id);

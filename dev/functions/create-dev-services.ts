@@ -17,7 +17,8 @@ export function createDevServices(): ServerServices {
   const firestore = getFirestore(app);
   const sharedServices = { firestore, auth: getAuth(app), tokenSigner: devTokenSigner };
   // The benchmarks measure the production path, which neither reads a clock offset nor records pushes.
-  if (process.env.IS_BENCHMARK) return { ...sharedServices, clock: systemClock, pushSender: createFirestorePushSender(firestore, systemClock) };
+  if (process.env.IS_BENCHMARK)
+    return { ...sharedServices, clock: systemClock, pushSender: createFirestorePushSender(firestore, systemClock) };
 
   const clock: ServerClock = {
     async getTime() {

@@ -4,7 +4,8 @@ import { createDevServices } from './create-dev-services';
 
 const services = createDevServices();
 
-export const { redeemCode, runCommand, syncScans, handleMediaRequest, processNotificationJob } = createFunctions(services);
+export const { redeemCode, runCommand, syncScans, handleMediaRequest, processNotificationJob } =
+  createFunctions(services);
 
 /** The benchmark's baseline: one write, with no check and no transaction. */
 export const writeBareDocument = onCall(async ({ data }: CallableRequest<{ path: string; document: object }>) => {

@@ -45,7 +45,8 @@ export const test = base.extend<{ openDevice: OpenDevice }>({
         if (['error', 'warning'].includes(message.type()) && !BROWSER_ONLY_MESSAGE.test(message.text()))
           loggedProblems.push(message.text());
       });
-      await page.addInitScript((flags) => Object.assign(sessionStorage, flags), {
+      // The script also runs in the PDF viewer's frame, which has no sessionStorage.
+      await page.addInitScript((flags) => window === window.top && Object.assign(sessionStorage, flags), {
         isPanelHidden: 'true',
         isWebcamEnabled: isWebcamEnabled ? 'true' : '',
       });
