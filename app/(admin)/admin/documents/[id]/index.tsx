@@ -15,7 +15,7 @@ function ReportScreen({ report }: { report: DocumentReport }): ReactNode {
 
   const editButton = (
     <IconButton
-      icon="pencil-outline"
+      icon="create-outline"
       label={t('documents.admin.edit')}
       onPress={() => router.push(`/admin/documents/${document.id}/edit`)}
     />
