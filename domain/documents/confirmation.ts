@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createRefusal, type Refusal } from '@/domain/commands/result';
 import { defineCollection } from '@/domain/database/collection';
 import { idSchema, timestampSchema } from '@/domain/database/fields';
 import { DAY_MS, MINUTE_MS } from '@/domain/time/duration';
@@ -38,6 +39,11 @@ export function getConfirmationState(confirmation: DocumentConfirmation | null, 
   if (confirmation && now < confirmation.lockedUntil) return 'locked';
   if (!confirmation?.codeExpiresAt) return 'noCode';
   return now < confirmation.codeExpiresAt ? 'codeSent' : 'codeExpired';
+}
+
+/** Rounds the time up, because the message omits the seconds and must not name a time inside the lock. */
+export function createLockRefusal({ lockedUntil }: DocumentConfirmation): Refusal {
+  return createRefusal('documentLocked', { at: Math.ceil(lockedUntil / MINUTE_MS) * MINUTE_MS });
 }
 
 /** The last allowed failure locks the document, invalidates the code and starts a new count. */

@@ -26,10 +26,10 @@ export const attendance: typeof en.attendance = {
     sendAnother: 'Enviar otro archivo',
     sent: 'Justificante enviado',
     sentAt: 'Enviado: {{date}}',
-    adminOnly: 'La familia envió un justificante. Solo la dirección puede abrirlo.',
+    adminOnly: 'La familia envió un justificante. Solo la administración puede abrirlo.',
   },
   outcome: {
-    justified: 'En espera de que la dirección lo revise.',
+    justified: 'En espera de que la administración lo revise.',
     accepted: 'La escuela aceptó este justificante.',
     rejected: 'La escuela rechazó este justificante: {{reason}}',
   },

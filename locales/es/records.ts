@@ -10,7 +10,7 @@ export const records: typeof en.records = {
   medical: {
     title: 'Ficha médica',
     privacy:
-      'La dirección puede leerla. El personal abre la sección de un alumno cuando la necesita, y queda registrado.',
+      'La administración puede leerla. El personal abre la sección de un alumno cuando la necesita, y queda registrado.',
     accessLogged: 'El registro de actividad de la escuela indica que abriste esta ficha.',
     emergencyPhone: 'Teléfono de emergencia',
     emergencyPhoneHint: 'El primer número al que llama la escuela.',
@@ -27,7 +27,7 @@ export const records: typeof en.records = {
   },
   address: {
     title: 'Domicilio',
-    privacy: 'Solo tú y la dirección de la escuela pueden ver tu domicilio.',
+    privacy: 'Solo tú y la administración de la escuela pueden ver tu domicilio.',
     street: 'Calle, número y colonia',
     city: 'Ciudad',
     zip: 'Código postal',

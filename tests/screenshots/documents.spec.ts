@@ -7,6 +7,9 @@ import { captureScreen } from '@/tests/support/capture-screen';
 import { createTestPdf, getWrongCode } from '@/tests/support/test-documents';
 import { updateDocument } from '@/tests/support/test-school';
 
+/** Chromium's PDF viewer reports no event when it has drawn a page. */
+const PDF_RENDER_DELAY_MS = 5000;
+
 test.beforeAll(seedEmulators);
 
 test('family', async ({ openDevice }) => {
@@ -30,6 +33,7 @@ test('family', async ({ openDevice }) => {
   await expect(page.getByRole('img', { name: 'Signature', exact: true })).toBeVisible();
   await captureScreen(page, 'documents/signed');
   await pressButton(page, /^Read the document/);
+  await page.waitForTimeout(PDF_RENDER_DELAY_MS);
   await captureScreen(page, 'documents/pdf');
   await pressButton(page, 'Done');
   await pressButton(page, 'Back');

@@ -7,8 +7,7 @@ import { Notice, RefusalNotice } from '@/components/ui/notice';
 import { SectionLabel } from '@/components/ui/section-label';
 import { Text } from '@/components/ui/text';
 import { layout } from '@/constants/layout';
-import { createRefusal } from '@/domain/commands/result';
-import type { ConfirmationState, DocumentConfirmation } from '@/domain/documents/confirmation';
+import { type ConfirmationState, createLockRefusal, type DocumentConfirmation } from '@/domain/documents/confirmation';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time/duration';
 import { DigitBoxes, type DigitBoxesProps } from './digit-boxes';
 
@@ -44,8 +43,7 @@ export function ConfirmationCard({
         </Text>
       );
     }
-    if (state === 'locked')
-      return <RefusalNotice refusal={createRefusal('documentLocked', { at: confirmation.lockedUntil })} />;
+    if (state === 'locked') return <RefusalNotice refusal={createLockRefusal(confirmation)} />;
     if (state === 'codeExpired') return <Notice tone="warning" message={t('reasons.confirmationCodeExpired')} />;
     return (
       <View style={[layout.row, styles.countdown]}>

@@ -1,5 +1,6 @@
 import { createRefusal, type Refusal } from '@/domain/commands/result';
 import {
+  createLockRefusal,
   type DocumentConfirmation,
   documentConfirmationsCollection,
   getConfirmationState,
@@ -11,7 +12,7 @@ import type { CommandContext } from '@/functions/src/commands/context';
 import { acceptCommand, type CommandHandler } from '@/functions/src/commands/handler';
 import { attachMedia } from '@/functions/src/media/attach-media';
 import { isLatestConfirmationCode } from './confirmation-code';
-import { createLockRefusal, loadAnswerableDocument } from './load-answerable-document';
+import { loadAnswerableDocument } from './load-answerable-document';
 
 function refuseWrongCode({ store, now }: CommandContext, previous: DocumentConfirmation): Refusal {
   const confirmation = recordFailedAttempt(previous, now);

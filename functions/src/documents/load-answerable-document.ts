@@ -1,6 +1,7 @@
-import { createRefusal, type Refusal, type Result } from '@/domain/commands/result';
+import { createRefusal, type Result } from '@/domain/commands/result';
 import {
   createInitialConfirmation,
+  createLockRefusal,
   type DocumentConfirmation,
   documentConfirmationsCollection,
   getConfirmationState,
@@ -16,10 +17,6 @@ import { MAX_FAMILY_STUDENT_COUNT } from '@/domain/family/family';
 import { studentsCollection } from '@/domain/school/student';
 import type { CommandContext } from '@/functions/src/commands/context';
 import { openReader } from '@/functions/src/database/document-reader';
-
-export function createLockRefusal({ lockedUntil }: DocumentConfirmation): Refusal {
-  return createRefusal('documentLocked', { at: lockedUntil });
-}
 
 /** Refuses unless the document is pending for the caller's family and is not locked. */
 export async function loadAnswerableDocument(
