@@ -6,7 +6,6 @@ import { RelationshipField } from '@/components/account/relationship-field';
 import { SignOutButton } from '@/components/account/sign-out-button';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { FormField } from '@/components/ui/form-field';
 import { Hero } from '@/components/ui/hero';
 import { Logo } from '@/components/ui/logo';
@@ -15,6 +14,7 @@ import { Photo } from '@/components/ui/photo';
 import { PhotoField } from '@/components/ui/photo-field';
 import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
+import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useAccount } from '@/contexts/account-context';
 import { FAMILY_ROLES, hasRole } from '@/domain/account/user';
@@ -34,6 +34,21 @@ function ProfileSetupHero(): ReactNode {
       </Text>
       <Text color="secondary">{t('signUp.profile.message')}</Text>
     </Hero>
+  );
+}
+
+function SkipPhotoSheet({ onSkip, onClose }: { onSkip(): void; onClose(): void }): ReactNode {
+  const { t } = useTranslation();
+  const footer = (
+    <>
+      <Button icon="camera-outline" label={t('account.photo.add')} onPress={onClose} />
+      <Button variant="secondary" label={t('signUp.profile.skip.action')} onPress={onSkip} />
+    </>
+  );
+  return (
+    <Sheet title={t('signUp.profile.skip.title')} footer={footer} onClose={onClose}>
+      <Text color="secondary">{t('signUp.profile.skip.message')}</Text>
+    </Sheet>
   );
 }
 
@@ -87,16 +102,7 @@ export default function ProfileSetupScreen(): ReactNode {
         <OwnPhoneField control={control} name="phone" />
       </Card>
       <SignOutButton />
-      {isConfirmingSkip && (
-        <ConfirmSheet
-          variant="primary"
-          title={t('signUp.profile.skip.title')}
-          message={t('signUp.profile.skip.message')}
-          confirmLabel={t('signUp.profile.skip.action')}
-          onConfirm={skipPhoto}
-          onClose={() => setIsConfirmingSkip(false)}
-        />
-      )}
+      {isConfirmingSkip && <SkipPhotoSheet onSkip={skipPhoto} onClose={() => setIsConfirmingSkip(false)} />}
     </Screen>
   );
 }

@@ -20,7 +20,7 @@ export const signUp = {
     heading: 'Set a new password',
     message: 'You need your registration code and the e-mail that you sign in with.',
     codeHint: 'Lost it? The school office can give you a new one.',
-    effects: 'This signs out your other phones, and the school office is told.',
+    effects: 'Your other phones are signed out at once, and the school office gets a notice.',
     action: 'Reset my password',
   },
   join: {

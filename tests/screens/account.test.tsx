@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { AppState } from 'react-native';
 import { usersCollection } from '@/domain/account/user';
@@ -78,6 +78,17 @@ it('shows no linked screen and no toast after the prompt is cancelled', async ()
   expect(screen.getByLabelText('Password')).toBeVisible();
   expect(screen.queryByText('Elena Ruiz')).toBeNull();
   expect(screen.queryByText('Sofía left with Daniel')).toBeNull();
+});
+
+it('keeps the credential on screen when the connection returns after an offline launch', async () => {
+  screen.unmount();
+  services.network.setMode('offline');
+  await renderApp({ services });
+  fireEvent.press(await screen.findByRole('button', { name: 'Open my credential' }));
+
+  await act(async () => services.network.setMode('online'));
+
+  expect(await screen.findByRole('button', { name: 'Edit phone' })).toBeVisible();
 });
 
 it('erases the cached QR tokens when the account is suspended', async () => {

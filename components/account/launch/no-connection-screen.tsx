@@ -1,4 +1,5 @@
-import { type ReactNode, useContext, useState } from 'react';
+import { router } from 'expo-router';
+import { type ReactNode, useContext, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CredentialCard } from '@/components/credential/credential-card';
 import { Button } from '@/components/ui/button';
@@ -8,10 +9,23 @@ import { Notice } from '@/components/ui/notice';
 import { AccountContext } from '@/contexts/account-context';
 import { useAppStores } from '@/contexts/stores-context';
 import { GATE_ROLES, hasRole } from '@/domain/account/user';
+import { useScreenAwake } from '@/hooks/ui/use-screen-awake';
 import { BlockingScreen } from './blocking-screen';
 
 function CachedCredentialScreen({ onClose }: { onClose(): void }): ReactNode {
   const { t } = useTranslation();
+  const { connection } = useAppStores();
+  useScreenAwake();
+
+  // This screen closes when the connection returns, which can happen while staff are scanning the QR.
+  useEffect(
+    () =>
+      connection.subscribe(({ isOnline }) => {
+        if (isOnline) router.navigate('/credential');
+      }),
+    [connection],
+  );
+
   return (
     <BlockingScreen
       isTab
