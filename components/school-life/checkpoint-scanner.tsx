@@ -3,17 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RefusalPanel } from '@/components/gate/card/refusal-panel';
-import { FindByNameSheet } from '@/components/gate/find-by-name-sheet';
 import { ManualCodeField } from '@/components/gate/manual-code-field';
-import { NfcReadSheet } from '@/components/gate/nfc/nfc-read-sheet';
 import { QrScanner } from '@/components/gate/qr-scanner';
 import { ScannerLayout } from '@/components/gate/scanner-layout';
+import { ScannerSheets } from '@/components/gate/scanner-sheets';
 import { IconButton } from '@/components/ui/icon-button';
 import { layout } from '@/constants/layout';
 import { SPACING } from '@/constants/theme';
 import type { Scan } from '@/domain/gate/scan-card';
-import { useAssistedScanner } from '@/hooks/gate/use-assisted-scanner';
 import { useNfcAvailability } from '@/hooks/gate/use-nfc-availability';
+import { useScanner } from '@/hooks/gate/use-scanner';
 
 interface CheckpointScannerProps {
   title: string;
@@ -34,10 +33,9 @@ export function CheckpointScanner({
   renderCard,
 }: CheckpointScannerProps): ReactNode {
   const { t } = useTranslation();
-  const { state, resetScanner, openSheet, setOpenSheet, closeSheet, handleProof, handleSubject } = useAssistedScanner();
+  const scanner = useScanner();
+  const { state, presentProof, openSheet, resetScanner } = scanner;
   const hasNfc = useNfcAvailability() !== 'unsupported';
-
-  const manualCodeField = <ManualCodeField onCode={(code) => handleProof({ method: 'manual', code })} />;
 
   return (
     <ScannerLayout
@@ -45,29 +43,22 @@ export function CheckpointScanner({
         <QrScanner
           title={title}
           hint={state.status === 'resolving' ? t('gate.hints.resolving') : hint}
-          isPaused={openSheet !== null || state.status !== 'idle'}
-          onCode={(qrToken) => handleProof({ method: 'qr', qrToken })}
+          isPaused={state.status !== 'idle'}
+          onCode={(qrToken) => presentProof({ method: 'qr', qrToken })}
         />
       }
     >
       <View style={[layout.row, styles.controls]}>
         <View style={layout.fill}>{summary}</View>
-        {hasNfc && (
-          <IconButton icon="radio-outline" label={t('gate.nfc.readTag')} onPress={() => setOpenSheet('nfc')} />
-        )}
+        {hasNfc && <IconButton icon="radio-outline" label={t('gate.nfc.readTag')} onPress={() => openSheet('nfc')} />}
       </View>
       <View style={[layout.row, styles.controls]}>
-        <View style={layout.fill}>{manualCodeField}</View>
-        <IconButton icon="search" label={t('gate.findByName.title')} onPress={() => setOpenSheet('findByName')} />
+        <View style={layout.fill}>
+          <ManualCodeField onCode={(code) => presentProof({ method: 'manual', code })} />
+        </View>
+        <IconButton icon="search" label={t('gate.findByName.title')} onPress={() => openSheet('findByName')} />
       </View>
-      {openSheet === 'nfc' && (
-        <NfcReadSheet
-          fallback={manualCodeField}
-          onTag={(tagId) => handleProof({ method: 'nfc', tagId })}
-          onClose={closeSheet}
-        />
-      )}
-      {openSheet === 'findByName' && <FindByNameSheet onConfirm={handleSubject} onClose={closeSheet} />}
+      <ScannerSheets scanner={scanner} />
       {state.status === 'refused' && (
         <RefusalPanel refusal={state.refusal} instruction={refusalInstruction} onClose={resetScanner} />
       )}
