@@ -49,7 +49,7 @@ export const printing = {
       install: { title: 'Install Bellgate', body: 'Get the app on your phone from the App Store or Google Play.' },
       register: {
         title: 'Register with your code',
-        body: 'Open the app, choose to register, type the code above and set your password.',
+        body: 'Open the app, tap “$t(signUp.register.link)”, type the code above and set your password.',
       },
       photo: {
         title: 'Check your credential',

@@ -53,7 +53,7 @@ export const printing: typeof en.printing = {
       install: { title: 'Instala Bellgate', body: 'Descarga la app en tu teléfono desde App Store o Google Play.' },
       register: {
         title: 'Regístrate con tu código',
-        body: 'Abre la app, elige registrarte, escribe el código de arriba y crea tu contraseña.',
+        body: 'Abre la app, toca “$t(signUp.register.link)”, escribe el código de arriba y crea tu contraseña.',
       },
       photo: {
         title: 'Revisa tu credencial',

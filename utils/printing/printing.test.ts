@@ -21,6 +21,12 @@ describe('renderRegistrationLetters', () => {
     expect(renderRegistrationLetters([{ ...letter, language: 'es' }], options)).toContain('Hola, Elena Ruiz:');
   });
 
+  it('quotes the label of the registration button', () => {
+    const html = renderRegistrationLetters([{ ...letter, language: 'es' }], options);
+
+    expect(html).toContain('“Tengo un código de registro”');
+  });
+
   it('escapes every name', () => {
     const letters = [{ ...letter, name: MARKUP, studentNames: [MARKUP] }];
 
