@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineCollection } from '@/domain/database/collection';
-import { idSchema } from '@/domain/database/fields';
+import { idSchema, timestampSchema } from '@/domain/database/fields';
 import { DAY_MS } from '@/domain/time/duration';
 import { computeSha256 } from '@/functions/src/codes/generate-code';
 
@@ -26,6 +26,8 @@ export const rosterBatchesCollection = defineCollection(
   z.object({
     id: idSchema,
     batchCount: z.number(),
+    /** When the import found the school with no student and no family. Null if it had any. */
+    emptySchoolAt: timestampSchema.nullable(),
     listedStudentIds: z.array(idSchema),
     hasUnidentifiedRow: z.boolean(),
   }),

@@ -9,6 +9,7 @@ import { acceptCommand, type CommandHandler } from '@/functions/src/commands/han
 import type { DocumentStore } from '@/functions/src/database/document-store';
 import { revokeUserAccess } from '@/functions/src/family/revoke-access';
 import { getBatchId, getLinkId, rosterBatchesCollection, rosterLinksCollection } from './collections';
+import { loadEmptySchoolTime } from './load-empty-school-time';
 import { loadSchoolSnapshot } from './load-school-snapshot';
 import { type ImportContext, type RosterLink, writeFamilyChanges } from './write-family-changes';
 
@@ -38,8 +39,9 @@ function writeLinks({ store, school, snapshot }: ImportContext, links: readonly 
 export const importRosterBatch: CommandHandler<'importRosterBatch'> = async (context, batch) => {
   const { store } = context;
   const plannedStudents = batch.families.flatMap(({ students }) => students);
+  const emptySchoolAt = await loadEmptySchoolTime(context, batch);
   const [snapshot, groupIdsByKey] = await Promise.all([
-    loadSchoolSnapshot(context, batch.families),
+    loadSchoolSnapshot(context, batch.families, emptySchoolAt !== null),
     createMissingGroups(store, plannedStudents),
   ]);
   const importContext = { ...context, snapshot, groupIdsByKey };
@@ -59,6 +61,7 @@ export const importRosterBatch: CommandHandler<'importRosterBatch'> = async (con
   store.set(rosterBatchesCollection, {
     id: getBatchId(batch.importId, batch.batchIndex),
     batchCount: batch.batchCount,
+    emptySchoolAt,
     listedStudentIds: [...new Set([...writtenStudentIds, ...knownStudentIds, ...batch.skippedStudentIds])],
     hasUnidentifiedRow: batch.hasUnidentifiedRow || writtenStudentIds.length < plannedStudents.length,
   });

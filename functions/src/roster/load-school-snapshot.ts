@@ -66,20 +66,24 @@ function addUserLinks(links: Map<string, string[]>, users: readonly User[]): voi
       links.set(key, [...(links.get(key) ?? []), user.id]);
 }
 
+/** With `isInitialLoad`, every stored person came from this import and has a link, so no query searches for others. */
 export async function loadSchoolSnapshot(
   context: SchoolContext,
   families: readonly PlannedFamily[],
+  isInitialLoad: boolean,
 ): Promise<SchoolSnapshot> {
   const { store } = context;
   const plannedStudents = families.flatMap(({ students }) => students);
-  const externalIds = plannedStudents.map(({ externalId }) => externalId);
-  const masterNames = families.flatMap(({ relatives }) => relatives[0]?.name ?? []);
-  const [students, namedUsers, userLinks, familyLinks, studentLinks, restrictions] = await Promise.all([
+  const studentLinks = await loadLinks(context, plannedStudents.map(getStudentKey));
+  const externalIds = plannedStudents
+    .filter((student) => !isInitialLoad || studentLinks.has(getStudentKey(student)))
+    .map(({ externalId }) => externalId);
+  const masterNames = isInitialLoad ? [] : families.flatMap(({ relatives }) => relatives[0]?.name ?? []);
+  const [students, namedUsers, userLinks, familyLinks, restrictions] = await Promise.all([
     queryByValues(store, studentsCollection, 'externalId', externalIds),
     queryByValues(store, usersCollection, 'name', masterNames),
     loadLinks(context, families.flatMap(({ relatives }) => relatives).flatMap(getIdentityKeys)),
     loadLinks(context, plannedStudents.flatMap(getFamilyKeys)),
-    loadLinks(context, plannedStudents.map(getStudentKey)),
     // No limit: a restriction that is not loaded would not be enforced.
     store.query(pickupRestrictionsCollection, {}),
   ]);

@@ -4,6 +4,7 @@ import { activityLogsCollection } from '@/domain/commands/activity-log';
 import { createRefusal } from '@/domain/commands/result';
 import { familiesCollection } from '@/domain/family/family';
 import { MAX_BATCH_STUDENT_COUNT } from '@/domain/roster/commands';
+import { createImportBatches } from '@/domain/roster/import-batches';
 import { groupsCollection } from '@/domain/school/group';
 import { studentsCollection } from '@/domain/school/student';
 import { signInAs } from '@/tests/support/test-client';
@@ -79,6 +80,16 @@ describe('a first import', () => {
     await school.importRows([{ ...mateo, ...elena, email: master.email }]);
 
     expect((await school.readStudent(mateo)).familyId).toBe(family.id);
+  });
+
+  it('duplicates nothing when a batch is repeated with another requestId', async () => {
+    const { importId, plan, comparison } = prepareRosterImport(school.client, buildRosterCsv([sofia]));
+    const [batch] = createImportBatches(importId, plan, comparison);
+    await school.client.api.runCommand('importRosterBatch', batch);
+
+    await school.client.api.runCommand('importRosterBatch', batch);
+
+    expect(await readDocuments(school, studentsCollection)).toHaveLength(1);
   });
 
   it('resumes after a lost response with the right counts', async () => {
