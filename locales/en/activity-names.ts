@@ -1,4 +1,6 @@
-export const activityNames: Record<string, string> = {
+import type { ActivityAction } from '@/domain/logs/activity-action';
+
+export const activityNames: Record<ActivityAction, string> = {
   acceptDocument: 'Document accepted',
   answerExitValidation: 'Exit validation answered',
   assignExitSchedule: 'Exit schedule assigned',
@@ -102,6 +104,8 @@ export const activityNames: Record<string, string> = {
   updatePerson: 'Person edited',
   updatePhone: 'Phone changed',
   updatePreferences: 'Settings changed',
+  updatePrivacyNotice: 'Privacy notice changed',
+  updateSchoolSettings: 'Policies changed',
   updateStudent: 'Student edited',
   withdrawAnnouncement: 'Announcement withdrawn',
   withdrawDeletionRequest: 'Deletion request withdrawn',

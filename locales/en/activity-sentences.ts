@@ -1,4 +1,6 @@
-export const activitySentences: Record<string, string> = {
+import type { ActivityAction } from '@/domain/logs/activity-action';
+
+export const activitySentences: Record<ActivityAction, string> = {
   acceptDocument: '{{actor}} accepted the document “{{label}}”',
   answerExitValidation: '{{actor}} answered whether {{students}} may leave alone',
   assignExitSchedule: '{{actor}} changed the exit schedule of {{students}}',
@@ -102,6 +104,8 @@ export const activitySentences: Record<string, string> = {
   updatePerson: '{{actor}} edited {{person}}',
   updatePhone: '{{actor}} changed the phone of {{person}}',
   updatePreferences: '{{actor}} changed their settings',
+  updatePrivacyNotice: '{{actor}} changed the privacy notice',
+  updateSchoolSettings: '{{actor}} changed the school’s policies',
   updateStudent: '{{actor}} edited {{students}}',
   withdrawAnnouncement: '{{actor}} withdrew the announcement “{{label}}”',
   withdrawDeletionRequest: '{{actor}} withdrew their deletion request',

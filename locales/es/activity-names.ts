@@ -1,4 +1,6 @@
-export const activityNames: Record<string, string> = {
+import type { ActivityAction } from '@/domain/logs/activity-action';
+
+export const activityNames: Record<ActivityAction, string> = {
   acceptDocument: 'Documento aceptado',
   answerExitValidation: 'Validación de salida respondida',
   assignExitSchedule: 'Horario de salida asignado',
@@ -102,6 +104,8 @@ export const activityNames: Record<string, string> = {
   updatePerson: 'Persona editada',
   updatePhone: 'Teléfono cambiado',
   updatePreferences: 'Ajustes cambiados',
+  updatePrivacyNotice: 'Aviso de privacidad cambiado',
+  updateSchoolSettings: 'Políticas cambiadas',
   updateStudent: 'Alumno editado',
   withdrawAnnouncement: 'Aviso retirado',
   withdrawDeletionRequest: 'Solicitud de eliminación retirada',

@@ -1,4 +1,6 @@
-export const activitySentences: Record<string, string> = {
+import type { ActivityAction } from '@/domain/logs/activity-action';
+
+export const activitySentences: Record<ActivityAction, string> = {
   acceptDocument: '{{actor}} aceptó el documento “{{label}}”',
   answerExitValidation: '{{actor}} respondió si {{students}} puede salir sin acompañante',
   assignExitSchedule: '{{actor}} cambió el horario de salida de {{students}}',
@@ -102,6 +104,8 @@ export const activitySentences: Record<string, string> = {
   updatePerson: '{{actor}} editó a {{person}}',
   updatePhone: '{{actor}} cambió el teléfono de {{person}}',
   updatePreferences: '{{actor}} cambió sus ajustes',
+  updatePrivacyNotice: '{{actor}} cambió el aviso de privacidad',
+  updateSchoolSettings: '{{actor}} cambió las políticas de la escuela',
   updateStudent: '{{actor}} editó a {{students}}',
   withdrawAnnouncement: '{{actor}} retiró el aviso “{{label}}”',
   withdrawDeletionRequest: '{{actor}} retiró su solicitud de eliminación',
