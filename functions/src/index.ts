@@ -5,19 +5,18 @@ import { defineSecret } from 'firebase-functions/params';
 import { createFunctions } from './create-functions';
 import { createTokenSigner } from './credential/token-signer';
 import { createFirestorePushSender } from './notifications/firestore-push-sender';
-import type { ServerClock } from './services';
+import { systemClock } from './services';
 
 const qrSigningKey = defineSecret('QR_SIGNING_KEY');
 const app = initializeApp();
 const firestore = getFirestore(app);
-const clock: ServerClock = { getTime: async () => Date.now() };
 
 export const { redeemCode, runCommand, syncScans, handleMediaRequest, processNotificationJob } = createFunctions(
   {
     firestore,
     auth: getAuth(app),
-    clock,
-    pushSender: createFirestorePushSender(firestore, clock),
+    clock: systemClock,
+    pushSender: createFirestorePushSender(firestore, systemClock),
     tokenSigner: createTokenSigner(() => qrSigningKey.value()),
   },
   { secrets: [qrSigningKey] },

@@ -129,14 +129,11 @@ function processOperation(request: SyncRequest, operation: GateOperation): Promi
   });
 }
 
-const transientErrorSchema = z.object({
-  code: z.literal([
-    GrpcStatus.ABORTED,
-    GrpcStatus.DEADLINE_EXCEEDED,
-    GrpcStatus.RESOURCE_EXHAUSTED,
-    GrpcStatus.UNAVAILABLE,
-  ]),
-});
+/** The errors after which the Firestore SDK itself retries a transaction. */
+const transientErrorSchema = z.union([
+  z.object({ code: z.literal([GrpcStatus.ABORTED, GrpcStatus.CANCELLED, GrpcStatus.DEADLINE_EXCEEDED, GrpcStatus.INTERNAL, GrpcStatus.RESOURCE_EXHAUSTED, GrpcStatus.UNAUTHENTICATED, GrpcStatus.UNAVAILABLE, GrpcStatus.UNKNOWN]) }),
+  z.object({ code: z.literal(GrpcStatus.INVALID_ARGUMENT), message: z.string().regex(/transaction has expired/) }),
+]);
 
 /**
  * A refused caller or a transient Firestore error fails the request, so that the gate repeats the batch in order.
@@ -151,7 +148,7 @@ function handleOperationError(error: unknown, { requestId }: GateOperation): Ope
 /** Applies the operations in order, each in its own transaction, and returns one result per operation. */
 export async function syncScans(
   services: ServerServices,
-  request: CallableRequest<unknown>,
+  request: Pick<CallableRequest<unknown>, 'auth' | 'data'>,
   now: number,
 ): Promise<OperationResult[]> {
   // Null data is a connection check. It reads nothing, and it keeps this function's instance running.
