@@ -23,7 +23,10 @@ export function identifyStudent(student: StoredDocument, scannedAt = Date.now())
   return { subjectType: 'student', subjectId: student.id, scannedAt, proof: { method: 'manual', code: null } };
 }
 
-export function identifyAuthorization(authorization: Pick<Authorization, 'id' | 'code'>, scannedAt = Date.now()): Identification {
+export function identifyAuthorization(
+  authorization: Pick<Authorization, 'id' | 'code'>,
+  scannedAt = Date.now(),
+): Identification {
   return {
     subjectType: 'authorization',
     subjectId: authorization.id,
@@ -36,7 +39,11 @@ export function buildEntry(identification: Identification, students: readonly St
   return { type: 'entry', identification, studentIds: students.map(({ id }) => id) };
 }
 
-export function buildExit(identification: Identification, students: readonly StoredDocument[], fields = {}): GateAction {
+export function buildExit(
+  identification: Identification,
+  students: readonly StoredDocument[],
+  fields = {},
+): GateAction {
   return {
     type: 'exit',
     identification,
@@ -47,7 +54,11 @@ export function buildExit(identification: Identification, students: readonly Sto
   };
 }
 
-export function buildEnqueue(identification: Identification, students: readonly StoredDocument[], fields = {}): GateAction {
+export function buildEnqueue(
+  identification: Identification,
+  students: readonly StoredDocument[],
+  fields = {},
+): GateAction {
   return buildExit(identification, students, { type: 'enqueue', islandId: 'blue', ...fields });
 }
 
@@ -59,7 +70,10 @@ export function buildBoard(identification: Identification, routeId: string): Gat
   return { type: 'board', identification, routeId, acknowledgedIds: [] };
 }
 
-export function buildCancelQueued(entry: Pick<CarouselEntry, 'id' | 'studentId'>, reason = 'The adult left'): GateAction {
+export function buildCancelQueued(
+  entry: Pick<CarouselEntry, 'id' | 'studentId'>,
+  reason = 'The adult left',
+): GateAction {
   return { type: 'cancelQueued', entryId: entry.id, studentId: entry.studentId, reason };
 }
 
@@ -67,7 +81,11 @@ export function buildCancelEvent(student: StoredDocument, accessEventId: string)
   return { type: 'cancelEvent', studentId: student.id, accessEventId, reason: 'Wrong student' };
 }
 
-export function buildOperation(staff: StoredDocument, action: GateAction, fields: Partial<GateOperation> = {}): GateOperation {
+export function buildOperation(
+  staff: StoredDocument,
+  action: GateAction,
+  fields: Partial<GateOperation> = {},
+): GateOperation {
   const confirmedAt = 'identification' in action ? action.identification.scannedAt : Date.now();
   return { requestId: randomUUID(), staffId: staff.id, confirmedAt, isAcceptedOffline: false, action, ...fields };
 }

@@ -131,7 +131,18 @@ function processOperation(request: SyncRequest, operation: GateOperation): Promi
 
 /** The errors after which the Firestore SDK itself retries a transaction. */
 const transientErrorSchema = z.union([
-  z.object({ code: z.literal([GrpcStatus.ABORTED, GrpcStatus.CANCELLED, GrpcStatus.DEADLINE_EXCEEDED, GrpcStatus.INTERNAL, GrpcStatus.RESOURCE_EXHAUSTED, GrpcStatus.UNAUTHENTICATED, GrpcStatus.UNAVAILABLE, GrpcStatus.UNKNOWN]) }),
+  z.object({
+    code: z.literal([
+      GrpcStatus.ABORTED,
+      GrpcStatus.CANCELLED,
+      GrpcStatus.DEADLINE_EXCEEDED,
+      GrpcStatus.INTERNAL,
+      GrpcStatus.RESOURCE_EXHAUSTED,
+      GrpcStatus.UNAUTHENTICATED,
+      GrpcStatus.UNAVAILABLE,
+      GrpcStatus.UNKNOWN,
+    ]),
+  }),
   z.object({ code: z.literal(GrpcStatus.INVALID_ARGUMENT), message: z.string().regex(/transaction has expired/) }),
 ]);
 
