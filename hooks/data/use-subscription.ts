@@ -21,7 +21,7 @@ export function useSubscription<T>(
   subscriptionKey: string,
   subscribe: (observer: Observer<T>) => Unsubscribe,
 ): Loadable<T> {
-  const { connection } = useAppStores();
+  const { connection, session } = useAppStores();
   const isOnline = useIsOnline();
   const [attemptCount, setAttemptCount] = useState(0);
   const [latestUpdate, setLatestUpdate] = useState<Update<T> | null>(null);
@@ -38,13 +38,17 @@ export function useSubscription<T>(
         if (isConfirmed) clearTimeout(timer);
         setLatestUpdate({ key, type: 'value', data, isFromCache, isConfirmed });
       },
-      onError: () => setLatestUpdate({ key, type: 'error' }),
+      onError() {
+        setLatestUpdate({ key, type: 'error' });
+        // Deleting or suspending the account denies this listener, which can hold back the user document's update.
+        session.reloadAccount();
+      },
     });
     return () => {
       clearTimeout(timer);
       unsubscribe();
     };
-  }, [key, startSubscription]);
+  }, [key, startSubscription, session]);
 
   const update = latestUpdate?.key === key ? latestUpdate : null;
   const isWaiting = isOnline && timedOutKey !== key;

@@ -5,10 +5,12 @@ import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Notice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
 import { useAccount } from '@/contexts/account-context';
-import { useOwnDeletionRequest } from '@/hooks/account/use-own-deletion-request';
+import { deletionRequestsCollection } from '@/domain/account/deletion-request';
 import { useCommand } from '@/hooks/data/use-command';
+import { useDocument } from '@/hooks/data/use-document';
 import { useFormatters } from '@/hooks/time/use-formatters';
 import { showToast } from '@/stores/toast-store';
+import { getLoadedData } from '@/utils/loadable';
 
 const COMMAND_BY_ACTION = { request: 'requestAccountDeletion', withdraw: 'withdrawDeletionRequest' } as const;
 type DeletionAction = keyof typeof COMMAND_BY_ACTION;
@@ -46,7 +48,7 @@ function DeletionActionSheet({ action, onClose }: { action: DeletionAction; onCl
 export function DeletionRequestRow(): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
-  const request = useOwnDeletionRequest();
+  const request = getLoadedData(useDocument(deletionRequestsCollection, useAccount().user.id));
   const [action, setAction] = useState<DeletionAction | null>(null);
   const isDeclined = request?.status === 'declined';
 
