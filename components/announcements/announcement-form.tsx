@@ -16,7 +16,7 @@ export function AnnouncementForm({ announcement }: { announcement: Announcement 
   const { t } = useTranslation();
   const publishCommand = useSaveCommand('publishAnnouncement', navigateBack, t('announcements.form.published'));
   const editCommand = useSaveCommand('editAnnouncement', navigateBack);
-  const { control, handleSubmit, formState } = useSchemaForm(announcementFormSchema, {
+  const { control, handleSubmit, formState, setFocus } = useSchemaForm(announcementFormSchema, {
     title: announcement?.title ?? '',
     body: announcement?.body ?? '',
     isNotifiedAgain: false,
@@ -36,7 +36,14 @@ export function AnnouncementForm({ announcement }: { announcement: Announcement 
       refusal={publishCommand.refusal ?? editCommand.refusal}
       onSubmit={submitForm}
     >
-      <FormTextField control={control} name="title" label={t('announcements.form.title')} />
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('announcements.form.title')}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('body')}
+      />
       <FormTextField control={control} name="body" label={t('announcements.form.body')} multiline numberOfLines={8} />
       {announcement ? (
         <FormField control={control} name="isNotifiedAgain">

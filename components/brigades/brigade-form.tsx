@@ -53,7 +53,13 @@ export function BrigadeForm({ brigade, initialWeek }: { brigade: Brigade | null;
       refusal={refusal}
       onSubmit={submitForm}
     >
-      <FormTextField control={control} name="task" label={t('brigades.form.task')} hint={t('brigades.form.taskHint')} />
+      <FormTextField
+        control={control}
+        name="task"
+        label={t('brigades.form.task')}
+        hint={t('brigades.form.taskHint')}
+        returnKeyType="done"
+      />
       <FormField control={control} name="week">
         {(field) => <SelectField {...field} label={t('brigades.form.week')} options={weekOptions} />}
       </FormField>

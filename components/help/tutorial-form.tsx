@@ -16,7 +16,7 @@ import { useSchemaForm } from '@/hooks/ui/use-schema-form';
 export function TutorialForm({ tutorial }: { tutorial: Tutorial | null }): ReactNode {
   const { t } = useTranslation();
   const { runCommand, refusal } = useSaveCommand('saveTutorial', navigateBack, t('help.form.saved'));
-  const { control, handleSubmit, formState } = useSchemaForm(
+  const { control, handleSubmit, formState, setFocus } = useSchemaForm(
     tutorialFormSchema,
     tutorial ?? { title: '', url: '', roles: [] },
   );
@@ -40,7 +40,14 @@ export function TutorialForm({ tutorial }: { tutorial: Tutorial | null }): React
       refusal={refusal}
       onSubmit={submitForm}
     >
-      <FormTextField control={control} name="title" label={t('help.form.title')} />
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('help.form.title')}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('url')}
+      />
       <FormTextField
         control={control}
         name="url"
@@ -49,6 +56,7 @@ export function TutorialForm({ tutorial }: { tutorial: Tutorial | null }): React
         keyboardType="url"
         autoCapitalize="none"
         autoCorrect={false}
+        returnKeyType="done"
       />
       <FormField control={control} name="roles">
         {(field) => (

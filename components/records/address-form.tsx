@@ -37,6 +37,7 @@ export function AddressForm({ address }: { address: Address | null }): ReactNode
           control={control}
           name="city"
           label={t('records.address.city')}
+          autoComplete="postal-address-locality"
           textContentType="addressCity"
           autoCapitalize="words"
           returnKeyType="next"

@@ -52,6 +52,7 @@ export function MedicalRecordForm({ record, students: initialStudents }: Medical
           hint={t('records.medical.emergencyPhoneHint')}
           keyboardType="phone-pad"
           autoComplete="tel"
+          returnKeyType="done"
         />
       </Card>
       {students.length === 0 && (

@@ -55,6 +55,7 @@ export function PickerField({ valueText, placeholder, icon, onPress, ...field }:
     <Field {...field}>
       <Touchable
         label={`${field.label}, ${valueText ?? placeholder}`}
+        accessibilityHint={field.error ?? field.hint}
         onPress={onPress}
         style={[
           layout.row,

@@ -19,7 +19,8 @@ export function FormTextField<Values extends FieldValues, Output>({
   name,
   ...props
 }: ControlProps<Values, FieldPath<Values>, Output> & TextFieldProps): ReactNode {
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState, formState } = useController({ control, name });
+  const { isSubmitting } = formState;
   return (
     <TextField
       {...props}
@@ -27,6 +28,10 @@ export function FormTextField<Values extends FieldValues, Output>({
       value={field.value}
       onChangeText={field.onChange}
       onBlur={field.onBlur}
+      // The return key stays enabled while the submit button is disabled.
+      onSubmitEditing={(event) => {
+        if (!isSubmitting) props.onSubmitEditing?.(event);
+      }}
       error={useErrorText(fieldState.error) ?? props.error}
     />
   );

@@ -1,6 +1,6 @@
 import { NavigationContext, useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useContext, useEffect, useId } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useContext, useEffect, useId, useLayoutEffect } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useStore } from 'zustand';
 import { layout } from '@/constants/layout';
@@ -18,6 +18,8 @@ function OverlayLayer({ label, onClose, children }: OverlayProps): ReactNode {
   const isCovered = useStore(overlayStore, ({ overlayIds }) => overlayIds.slice(0, -1).includes(overlayId));
 
   useEffect(() => registerOverlay(overlayId), [overlayId]);
+  // A covered field must not keep the keyboard. This runs before the portal mounts a field with autoFocus.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   useAndroidBack(onClose);
 
   return (

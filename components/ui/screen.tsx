@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type ReactNode, useContext } from 'react';
+import { type ReactNode, useContext, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,11 +7,12 @@ import { layout } from '@/constants/layout';
 import { SPACING } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme-context';
 import { ConnectionBanner } from './connection-banner';
+import { Entrance } from './entrance';
 import { Header, type HeaderProps } from './header';
 import { LightStatusBar } from './light-status-bar';
 
-/** Keeps a focused field and its error above a one-button footer. */
-const KEYBOARD_CLEARANCE = 110;
+/** The space between the caret and the footer or keyboard, for the rest of the field and its error. */
+const CARET_CLEARANCE = 48;
 
 interface ScreenProps extends Partial<HeaderProps> {
   /** A `Hero`, in place of the header. It scrolls with the content. */
@@ -39,6 +40,9 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
+  const [footerHeight, setFooterHeight] = useState(0);
+  const [isHeroScrolled, setIsHeroScrolled] = useState(false);
+
   const content = (
     <View
       style={[
@@ -69,7 +73,10 @@ export function Screen({
       {title !== undefined && <Header title={title} isTab={isTab} action={action} />}
       {isScrollable ? (
         <KeyboardAwareScrollView
-          bottomOffset={KEYBOARD_CLEARANCE}
+          bottomOffset={CARET_CLEARANCE + (footer ? footerHeight : 0)}
+          // An overscroll would show the light background above the hero.
+          bounces={!hero}
+          onScroll={hero ? ({ nativeEvent }) => setIsHeroScrolled(nativeEvent.contentOffset.y > 0) : undefined}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.scrollContainer}
         >
@@ -82,12 +89,16 @@ export function Screen({
       {footer ? (
         <KeyboardStickyView
           offset={{ opened: tabBarHeight ?? bottomInset }}
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
           style={{ backgroundColor: colors.background }}
         >
           <View style={[layout.column, styles.footer]}>{footer}</View>
         </KeyboardStickyView>
       ) : null}
       {hero ? <LightStatusBar /> : null}
+      {isHeroScrolled && (
+        <Entrance style={[styles.statusBarBackground, { height: insets.top, backgroundColor: colors.heroStart }]} />
+      )}
     </View>
   );
 }
@@ -96,6 +107,7 @@ const styles = StyleSheet.create({
   scrollContainer: { flexGrow: 1 },
   content: { gap: SPACING.gap, paddingTop: SPACING.tight },
   scrollableContent: { flexGrow: 1, paddingBottom: SPACING.gutter },
+  statusBarBackground: { position: 'absolute', top: 0, left: 0, right: 0 },
   belowHero: { paddingTop: SPACING.gutter },
   footer: { gap: SPACING.gap, paddingTop: SPACING.tight, paddingBottom: SPACING.gutter },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '@/constants/layout';
@@ -18,7 +18,7 @@ export interface SheetProps {
   footer?: ReactNode;
   /** Pass false for a `List`: the sheet then takes the full height. */
   isScrollable?: boolean;
-  /** When true, a tap on the backdrop does not discard the input. */
+  /** When true, a tap on the backdrop only dismisses the keyboard. */
   hasUnsavedInput?: boolean;
   children: ReactNode;
 }
@@ -28,12 +28,17 @@ function SheetPanel({ title, onClose, footer, isScrollable = true, hasUnsavedInp
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" style={[layout.fill, { backgroundColor: colors.backdrop }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset, which the panel already has as padding.
+      keyboardVerticalOffset={-insets.bottom}
+      style={[layout.fill, { backgroundColor: colors.backdrop }]}
+    >
       <Pressable
         aria-hidden
         tabIndex={-1}
-        disabled={hasUnsavedInput}
-        onPress={onClose}
+        accessible={false}
+        onPress={hasUnsavedInput ? () => Keyboard.dismiss() : onClose}
         style={[isScrollable && layout.fill, { minHeight: insets.top + SIZE.touchTarget }]}
       />
       <Entrance

@@ -28,7 +28,7 @@ export function TextField({
   ...props
 }: TextFieldProps): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const [isRevealed, setIsRevealed] = useState(false);
   const revealAction: TextFieldProps['action'] = {
     icon: isRevealed ? 'eye-off-outline' : 'eye-outline',
@@ -43,6 +43,8 @@ export function TextField({
         <TextInput
           mode="outlined"
           aria-label={label}
+          accessibilityHint={error ?? hint}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
           placeholder={isLabelHidden ? label : undefined}
           placeholderTextColor={colors.muted}
           {...(secureTextEntry && { secureTextEntry: !isRevealed, autoCapitalize: 'none', autoCorrect: false })}

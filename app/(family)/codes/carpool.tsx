@@ -35,6 +35,7 @@ function CarpoolForm({ title, students }: { title: string; students: Student[] }
         hint={t('authorizations.carpool.credentialIdHint')}
         icon="id-card-outline"
         keyboardType="number-pad"
+        autoComplete="off"
         returnKeyType="done"
       />
       <FormField control={control} name="studentIds">

@@ -65,6 +65,7 @@ function PickupCodeForm({ title, students }: { title: string; students: Student[
         control={control}
         name="personName"
         label={t('authorizations.form.name')}
+        autoComplete="off"
         autoCapitalize="words"
         autoCorrect={false}
         returnKeyType="done"

@@ -44,6 +44,7 @@ export function JoinDetailsStep({ invitationKey, onJoined }: JoinDetailsStepProp
           autoComplete="name"
           autoCapitalize="words"
           autoCorrect={false}
+          returnKeyType="done"
         />
         <FormField control={control} name="relationship">
           {(field) => <RelationshipField {...field} label={t('signUp.relationship')} />}

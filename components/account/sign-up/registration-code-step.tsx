@@ -36,7 +36,13 @@ export function RegistrationCodeStep({ onChecked }: { onChecked(checkedCode: Che
         title={t('signUp.register.codeTitle')}
         message={t('signUp.register.codeMessage')}
       >
-        <RegistrationCodeField control={control} name="code" autoFocus onSubmitEditing={submitForm} />
+        <RegistrationCodeField
+          control={control}
+          name="code"
+          autoFocus
+          returnKeyType="go"
+          onSubmitEditing={submitForm}
+        />
       </IntroCard>
     </StepScreen>
   );
