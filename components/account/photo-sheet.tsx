@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
+import { InputSheet } from '@/components/ui/input-sheet';
 import { PhotoField } from '@/components/ui/photo-field';
-import { Sheet } from '@/components/ui/sheet';
 import type { PhotoSubjectType } from '@/domain/account/photo-permission';
 import type { User } from '@/domain/account/user';
 import type { Student } from '@/domain/school/student';
@@ -36,7 +36,7 @@ export function PhotoSheet({ subjectType, subject, onClose }: PhotoSubjectProps 
     />
   );
   return (
-    <Sheet title={t('account.photo.title')} onClose={onClose} hasUnsavedInput={file !== null} footer={footer}>
+    <InputSheet title={t('account.photo.title')} onClose={onClose} isDirty={file !== null} footer={footer}>
       <PhotoField
         label={subject.name}
         hint={t(subject.photoUrl ? 'account.photo.replaceHint' : 'account.photo.hint')}
@@ -46,6 +46,6 @@ export function PhotoSheet({ subjectType, subject, onClose }: PhotoSubjectProps 
         onChange={setFile}
       />
       <PhotoSaveStatus photoSave={photoSave} />
-    </Sheet>
+    </InputSheet>
   );
 }

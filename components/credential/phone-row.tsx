@@ -2,9 +2,9 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, TextButton } from '@/components/ui/button';
 import { FormTextField } from '@/components/ui/form-field';
+import { InputSheet } from '@/components/ui/input-sheet';
 import { RefusalNotice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
-import { Sheet } from '@/components/ui/sheet';
 import type { User } from '@/domain/account/user';
 import { phoneFormSchema } from '@/domain/credential/commands';
 import { useCommand } from '@/hooks/data/use-command';
@@ -24,10 +24,10 @@ function PhoneSheet({ user, onClose }: { user: User; onClose(): void }): ReactNo
   });
 
   return (
-    <Sheet
+    <InputSheet
       title={t('credential.phone.edit')}
       onClose={onClose}
-      hasUnsavedInput={formState.isDirty}
+      isDirty={formState.isDirty}
       footer={<Button label={t('common.save')} isLoading={isPending} onPress={submitForm} />}
     >
       <FormTextField
@@ -42,7 +42,7 @@ function PhoneSheet({ user, onClose }: { user: User; onClose(): void }): ReactNo
         onSubmitEditing={submitForm}
       />
       <RefusalNotice refusal={refusal} />
-    </Sheet>
+    </InputSheet>
   );
 }
 

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { FormTextField } from '@/components/ui/form-field';
+import { InputSheet } from '@/components/ui/input-sheet';
 import { RefusalNotice } from '@/components/ui/notice';
-import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { linkStudentSchema } from '@/domain/family/commands';
 import { useCommand } from '@/hooks/data/use-command';
@@ -23,10 +23,10 @@ export function LinkStudentSheet({ onClose }: { onClose(): void }): ReactNode {
   });
 
   return (
-    <Sheet
+    <InputSheet
       title={t('family.link.title')}
       onClose={onClose}
-      hasUnsavedInput={formState.isDirty}
+      isDirty={formState.isDirty}
       footer={<Button label={t('family.link.submit')} isLoading={isPending} onPress={submitForm} />}
     >
       <Text color="secondary">{t('family.link.explanation')}</Text>
@@ -44,6 +44,6 @@ export function LinkStudentSheet({ onClose }: { onClose(): void }): ReactNode {
         onSubmitEditing={submitForm}
       />
       <RefusalNotice refusal={refusal} />
-    </Sheet>
+    </InputSheet>
   );
 }

@@ -7,9 +7,9 @@ import { reasonTextSchema } from '@/domain/database/fields';
 import { useSchemaForm } from '@/hooks/ui/use-schema-form';
 import { Button, type ButtonProps } from './button';
 import { FormTextField } from './form-field';
+import { InputSheet } from './input-sheet';
 import { RefusalNotice } from './notice';
 import { SegmentedControl } from './segmented-control';
-import { Sheet } from './sheet';
 import { Text } from './text';
 
 const reasonFormSchema = z.object({ reason: reasonTextSchema });
@@ -45,10 +45,10 @@ export function ReasonSheet({
   const submitForm = handleSubmit((values) => onConfirm(values.reason));
 
   return (
-    <Sheet
+    <InputSheet
       title={title}
       onClose={onClose}
-      hasUnsavedInput={reason !== ''}
+      isDirty={reason !== '' && !suggestions.includes(reason)}
       footer={<Button variant={variant} label={confirmLabel} isLoading={isPending} onPress={submitForm} />}
     >
       <Text color="secondary">{message}</Text>
@@ -61,6 +61,6 @@ export function ReasonSheet({
       />
       <FormTextField control={control} name="reason" label={t('common.reason')} returnKeyType="done" />
       <RefusalNotice refusal={refusal} />
-    </Sheet>
+    </InputSheet>
   );
 }

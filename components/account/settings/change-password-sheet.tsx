@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CurrentPasswordField, NewPasswordField } from '@/components/account/account-fields';
 import { AccountSubmitButton } from '@/components/account/account-submit-button';
-import { Sheet } from '@/components/ui/sheet';
+import { InputSheet } from '@/components/ui/input-sheet';
 import { Text } from '@/components/ui/text';
 import { useServices } from '@/contexts/services-context';
 import { changePasswordFormSchema } from '@/domain/account/sign-in-form';
@@ -29,10 +29,10 @@ export function ChangePasswordSheet({ onClose }: { onClose(): void }): ReactNode
   });
 
   return (
-    <Sheet
+    <InputSheet
       title={t('account.settings.password.title')}
       onClose={onClose}
-      hasUnsavedInput={formState.isDirty}
+      isDirty={formState.isDirty}
       footer={<AccountSubmitButton label={t('common.save')} request={request} onPress={submitForm} />}
     >
       <Text color="secondary">{t('account.settings.password.message')}</Text>
@@ -45,6 +45,6 @@ export function ChangePasswordSheet({ onClose }: { onClose(): void }): ReactNode
         onSubmitEditing={() => setFocus('newPassword')}
       />
       <NewPasswordField control={control} name="newPassword" onSubmitEditing={submitForm} />
-    </Sheet>
+    </InputSheet>
   );
 }

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccountSubmitButton } from '@/components/account/account-submit-button';
@@ -8,12 +9,15 @@ import { Screen } from '@/components/ui/screen';
 import { useServices } from '@/contexts/services-context';
 import type { RedemptionOutput } from '@/domain/account/redemption';
 import { useAccountRequest } from '@/hooks/account/use-account-request';
+import { showToast } from '@/stores/toast-store';
 
 /** Shows a new relative their registration code before the sign-in, which closes this route group. */
 export function JoinedScreen({ customToken, registrationCode }: RedemptionOutput<'joinFamily'>): ReactNode {
   const { t } = useTranslation();
   const { auth } = useServices();
   const request = useAccountRequest();
+  // A back gesture would lose the code. After a refused sign-in, it leads to the password form.
+  usePreventRemove(request.refusal === null, () => showToast(t('account.ownCode.shownOnce'), 'warning'));
 
   const footer = (
     <AccountSubmitButton
