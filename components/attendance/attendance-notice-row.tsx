@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChipRow } from '@/components/documents/chip-row';
+import { StatusChip } from '@/components/ui/chip';
+import { ChipRow } from '@/components/ui/chip-row';
 import { Photo } from '@/components/ui/photo';
 import type { Tone } from '@/constants/theme';
 import type { NoticeStatus, NoticeSummary } from '@/domain/attendance/attendance-notice';
@@ -24,13 +25,14 @@ interface AttendanceNoticeRowProps {
 export function AttendanceNoticeRow({ notice, status, photoUrl }: AttendanceNoticeRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatDay } = useFormatters();
+  const statusLabel = t(`attendance.statuses.${status}`);
   return (
     <ChipRow
       title={notice.studentName}
       subtitle={joinDetails(t(`attendance.kinds.${notice.kind}`), formatDay(notice.date))}
       leading={<Photo name={notice.studentName} url={photoUrl} />}
-      chipLabel={t(`attendance.statuses.${status}`)}
-      chipTone={NOTICE_STATUS_TONES[status]}
+      chip={<StatusChip label={statusLabel} tone={NOTICE_STATUS_TONES[status]} />}
+      chipLabel={statusLabel}
       onPress={() => router.push(`/attendance/${notice.id}`)}
     />
   );

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StatusChip } from '@/components/ui/chip';
+import { ChipRow } from '@/components/ui/chip-row';
 import { type IconName, IconTile } from '@/components/ui/icon';
 import type { Tone } from '@/constants/theme';
 import { useAccount } from '@/contexts/account-context';
@@ -8,7 +10,6 @@ import type { Group } from '@/domain/school/group';
 import { getSchoolDay } from '@/domain/time/school-time';
 import { useFormatters } from '@/hooks/time/use-formatters';
 import { joinDetails } from '@/utils/format';
-import { ChipRow } from './chip-row';
 import { formatGroups } from './format-groups';
 
 const STATUS_STYLES: Record<DocumentStatus, { icon: IconName; tone: Tone }> = {
@@ -35,13 +36,14 @@ export function DocumentRow({
   const { formatDay } = useFormatters();
   const { timeZone } = useAccount().school;
   const { icon, tone } = STATUS_STYLES[status];
+  const statusLabel = t(`documents.chips.${status}`);
   return (
     <ChipRow
       title={title}
       subtitle={joinDetails(formatGroups(groupIds, groups, t), formatDay(getSchoolDay(at, timeZone)))}
       leading={<IconTile name={icon} tone={tone} size={44} />}
-      chipLabel={t(`documents.chips.${status}`)}
-      chipTone={tone}
+      chip={<StatusChip label={statusLabel} tone={tone} />}
+      chipLabel={statusLabel}
       onPress={onPress}
     />
   );

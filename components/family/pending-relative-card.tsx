@@ -44,7 +44,7 @@ export function PendingRelativeCard({ relative }: { relative: User }): ReactNode
           style={layout.fill}
         />
       </View>
-      {openSheet === 'confirm' && photoUrl && (
+      {openSheet === 'confirm' && photoUrl !== null && (
         <ConfirmRelativeSheet relative={relative} photoUrl={photoUrl} onClose={closeSheet} />
       )}
       {openSheet === 'decline' && (

@@ -6,6 +6,7 @@ import { PhoneRow } from '@/components/credential/phone-row';
 import { Button } from '@/components/ui/button';
 import { CallButton } from '@/components/ui/call-button';
 import { Card } from '@/components/ui/card';
+import { StatusChip } from '@/components/ui/chip';
 import { SwitchRow } from '@/components/ui/choice-rows';
 import { navigateBack } from '@/components/ui/header';
 import { Row } from '@/components/ui/row';
@@ -17,7 +18,7 @@ import { useNotificationToggle } from '@/hooks/family/use-notification-toggle';
 import { joinDetails } from '@/utils/format';
 import { DeleteRelativeSheet } from './delete-relative-sheet';
 import { PersonPortrait } from './person-portrait';
-import { RelativeChip } from './relative-chip';
+import { describeRelativeStatus } from './relative-status';
 
 function NotificationsRow({ relative }: { relative: User }): ReactNode {
   const { t } = useTranslation();
@@ -48,6 +49,7 @@ export function RelativeDetails({ relative }: { relative: User }): ReactNode {
   const { user } = useAccount();
   const [isDeleting, setIsDeleting] = useState(false);
   const { relationship, role, status, credentialId } = relative;
+  const statusChip = describeRelativeStatus(relative, t);
   const isOwnAccount = relative.id === user.id;
   const canManage = user.role === 'master' && !isOwnAccount;
 
@@ -58,9 +60,9 @@ export function RelativeDetails({ relative }: { relative: User }): ReactNode {
           person={relative}
           details={joinDetails(relationship && t(`common.relationships.${relationship}`), t(`common.roles.${role}`))}
         />
-        {status !== 'active' && (
+        {status !== 'active' && statusChip && (
           <View style={layout.centered}>
-            <RelativeChip relative={relative} />
+            <StatusChip {...statusChip} />
           </View>
         )}
         <TakePhotoButton subjectType="user" subject={relative} />

@@ -2,17 +2,18 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { StatusChip } from '@/components/ui/chip';
+import { ChipRow } from '@/components/ui/chip-row';
 import { Switch } from '@/components/ui/choice-rows';
 import { Icon } from '@/components/ui/icon';
 import { Photo } from '@/components/ui/photo';
-import { Row } from '@/components/ui/row';
 import { Touchable } from '@/components/ui/touchable';
 import { SPACING } from '@/constants/theme';
 import { useAccount } from '@/contexts/account-context';
 import type { User } from '@/domain/account/user';
 import { useNotificationToggle } from '@/hooks/family/use-notification-toggle';
 import { joinDetails } from '@/utils/format';
-import { RelativeChip } from './relative-chip';
+import { describeRelativeStatus } from './relative-status';
 
 function RelativeControls({ relative, onOpen }: { relative: User; onOpen(): void }): ReactNode {
   const { t } = useTranslation();
@@ -22,7 +23,14 @@ function RelativeControls({ relative, onOpen }: { relative: User; onOpen(): void
       <Icon name={toggle.isChecked ? 'notifications' : 'notifications-off-outline'} size={18} color="muted" />
       <Switch {...toggle} label={t('family.relative.notificationsFor', { name: relative.name })} />
       {/* Hidden from screen readers, because it repeats the action of the row. */}
-      <Touchable aria-hidden tabIndex={-1} label={relative.name} onPress={onOpen} style={styles.chevron}>
+      <Touchable
+        aria-hidden
+        accessible={false}
+        tabIndex={-1}
+        label={relative.name}
+        onPress={onOpen}
+        style={styles.chevron}
+      >
         <Icon name="chevron-forward" color="muted" />
       </Touchable>
     </>
@@ -33,9 +41,10 @@ export function RelativeRow({ relative }: { relative: User }): ReactNode {
   const { t } = useTranslation();
   const { user } = useAccount();
   const isActiveRelative = relative.role === 'relative' && relative.status === 'active';
+  const statusChip = describeRelativeStatus(relative, t);
   const openRelative = (): void => router.push(`/relatives/${relative.id}`);
   return (
-    <Row
+    <ChipRow
       testID="relative"
       leading={<Photo name={relative.name} url={relative.photoUrl} />}
       title={relative.name}
@@ -43,7 +52,8 @@ export function RelativeRow({ relative }: { relative: User }): ReactNode {
         t(`common.relationships.${relative.relationship ?? 'other'}`),
         relative.id === user.id && t('family.you'),
       )}
-      trailing={isActiveRelative ? undefined : <RelativeChip relative={relative} />}
+      chip={statusChip && <StatusChip {...statusChip} />}
+      chipLabel={statusChip?.label}
       actions={
         user.role === 'master' && isActiveRelative && <RelativeControls relative={relative} onOpen={openRelative} />
       }

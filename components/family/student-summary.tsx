@@ -2,24 +2,21 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TakePhotoButton } from '@/components/account/take-photo-button';
 import { Card } from '@/components/ui/card';
-import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { useAccount } from '@/contexts/account-context';
 import { canTakeFirstPhoto } from '@/domain/school/photo-policy';
 import { getFirstName } from '@/domain/text/names';
 import { useGroupName } from '@/hooks/family/use-group-name';
 import type { StudentToday } from '@/hooks/family/use-students-today';
-import { useTodayText } from '@/hooks/family/use-today-text';
 import { joinDetails } from '@/utils/format';
 import { PersonPortrait } from './person-portrait';
-import { StudentTodayChip } from './student-today-chip';
+import { StudentTodayRow } from './student-today-row';
 
 export function StudentSummary({ today }: { today: StudentToday }): ReactNode {
   const { t } = useTranslation();
   const { user, school } = useAccount();
   const { student } = today;
   const groupName = useGroupName(student);
-  const todayText = useTodayText(today);
   const exitRule = t(student.mayLeaveAlone ? 'gate.mayLeaveAlone' : 'family.student.leavesWithAdult');
   const photoHintKey = canTakeFirstPhoto(user.role, school.policy)
     ? 'family.student.addPhoto'
@@ -34,7 +31,7 @@ export function StudentSummary({ today }: { today: StudentToday }): ReactNode {
         </Text>
       )}
       <TakePhotoButton subjectType="student" subject={student} />
-      <Row title={t('common.today')} subtitle={todayText} trailing={<StudentTodayChip today={today} />} />
+      <StudentTodayRow title={t('common.today')} today={today} />
     </Card>
   );
 }

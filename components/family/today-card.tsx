@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { PickupRequestPanel } from '@/components/pickup-requests/pickup-request-panel';
 import { Card } from '@/components/ui/card';
 import { LoadableView } from '@/components/ui/loadable-view';
+import { Photo } from '@/components/ui/photo';
 import { SectionLabel } from '@/components/ui/section-label';
+import { getFirstName } from '@/domain/text/names';
 import { type StudentToday, useStudentsToday } from '@/hooks/family/use-students-today';
 import { NoStudents } from './no-students';
 import { StudentTodayRow } from './student-today-row';
@@ -16,7 +18,10 @@ function TodayContent({ studentsToday }: { studentsToday: StudentToday[] }): Rea
       {studentsToday.map((today) => (
         <StudentTodayRow
           key={today.student.id}
+          testID="student-today"
           today={today}
+          leading={<Photo name={today.student.name} url={today.student.photoUrl} />}
+          title={getFirstName(today.student.name)}
           onPress={() => router.push(`/my-students/${today.student.id}`)}
         />
       ))}

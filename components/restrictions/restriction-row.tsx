@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChipRow } from '@/components/student-log/chip-row';
 import { StatusChip } from '@/components/ui/chip';
+import { ChipRow } from '@/components/ui/chip-row';
 import { Photo } from '@/components/ui/photo';
 import type { RestrictionListItem } from '@/domain/restrictions/restriction-list';
 import { formatList } from '@/utils/format';

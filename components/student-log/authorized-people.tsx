@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { CallButton } from '@/components/ui/call-button';
 import { WarningChip } from '@/components/ui/chip';
+import { ChipRow } from '@/components/ui/chip-row';
 import { Notice, RefusalNotice } from '@/components/ui/notice';
 import { Photo } from '@/components/ui/photo';
 import type { Student } from '@/domain/school/student';
@@ -11,7 +12,6 @@ import { useCommand } from '@/hooks/data/use-command';
 import { useGateRecord } from '@/hooks/student-log/use-gate-record';
 import { useFormatters } from '@/hooks/time/use-formatters';
 import { joinDetails } from '@/utils/format';
-import { ChipRow } from './chip-row';
 
 function AuthorizedPersonRow({ person }: { person: AuthorizedPerson }): ReactNode {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { WarningChip } from '@/components/ui/chip';
+import { ChipRow, type ChipRowProps } from '@/components/ui/chip-row';
 import { Photo } from '@/components/ui/photo';
 import type { Student } from '@/domain/school/student';
 import { useGateRecord } from '@/hooks/student-log/use-gate-record';
 import { joinDetails } from '@/utils/format';
-import { ChipRow, type ChipRowProps } from './chip-row';
 import type { StudentSheetTarget } from './student-sheets';
 
 export interface StudentRowTarget {

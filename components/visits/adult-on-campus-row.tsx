@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChipRow } from '@/components/student-log/chip-row';
 import { Button } from '@/components/ui/button';
+import { ChipRow } from '@/components/ui/chip-row';
 import { Photo } from '@/components/ui/photo';
 import { MINUTE_MS } from '@/domain/time/duration';
 import type { AdultOnCampus } from '@/domain/visits/on-campus';

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChipRow } from '@/components/student-log/chip-row';
 import { StatusChip } from '@/components/ui/chip';
+import { ChipRow } from '@/components/ui/chip-row';
 import { Photo } from '@/components/ui/photo';
 import type { Visit } from '@/domain/visits/visit';
 import { useFormatters } from '@/hooks/time/use-formatters';

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusChip } from '@/components/ui/chip';
+import { ChipRow } from '@/components/ui/chip-row';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Notice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
@@ -55,11 +56,12 @@ export function DeletionRequestRow(): ReactNode {
   return (
     <>
       {request?.status === 'pending' ? (
-        <Row
+        <ChipRow
           icon="trash-outline"
           title={t('deletion.row.requested')}
           subtitle={formatDateTime(request.requestedAt)}
-          trailing={<StatusChip tone="warning" label={t('deletion.row.pending')} />}
+          chipLabel={t('deletion.row.pending')}
+          chip={<StatusChip tone="warning" label={t('deletion.row.pending')} />}
           onPress={() => setAction('withdraw')}
         />
       ) : (

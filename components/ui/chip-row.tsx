@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Row, type RowProps } from '@/components/ui/row';
 import { layout } from '@/constants/layout';
+import { Row, type RowProps } from './row';
 
 const MIN_INLINE_CHIP_WIDTH = 370;
 
@@ -10,14 +10,17 @@ export interface ChipRowProps extends Omit<RowProps, 'trailing' | 'children'> {
   chip?: ReactNode;
   /** Always below the subtitle. */
   lowerChip?: ReactNode;
+  /** The text of the chips. A screen reader reads only the label of a pressable row. */
+  chipLabel?: string;
 }
 
-export function ChipRow({ chip, lowerChip, ...props }: ChipRowProps): ReactNode {
+export function ChipRow({ chip, lowerChip, chipLabel, touchableProps, ...props }: ChipRowProps): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const isInline = width / fontScale >= MIN_INLINE_CHIP_WIDTH;
   const movedChip = isInline ? null : chip;
+  const label = [props.title, props.subtitle, chipLabel].filter(Boolean).join(', ');
   return (
-    <Row {...props} trailing={isInline ? chip : undefined}>
+    <Row {...props} trailing={isInline ? chip : undefined} touchableProps={{ label, ...touchableProps }}>
       {movedChip || lowerChip ? (
         <View style={[layout.wrap, styles.chips]}>
           {movedChip}
