@@ -16,7 +16,6 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useAccount } from '@/contexts/account-context';
 import { useServices } from '@/contexts/services-context';
-import { joinDetails } from '@/utils/format';
 
 export default function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -30,8 +29,12 @@ export default function SettingsScreen(): ReactNode {
       <Row
         leading={<Photo name={user.name} url={user.photoUrl} size={56} />}
         title={user.name}
-        subtitle={joinDetails(t(`common.roles.${user.role}`), user.email)}
-      />
+        subtitle={t(`common.roles.${user.role}`)}
+      >
+        <Text variant="caption" color="muted" numberOfLines={1} ellipsizeMode="middle">
+          {user.email}
+        </Text>
+      </Row>
       <TakePhotoButton subjectType="user" subject={user} />
 
       <SectionLabel>{t('account.settings.sections.security')}</SectionLabel>

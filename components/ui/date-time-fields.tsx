@@ -1,13 +1,18 @@
 import dayjs from 'dayjs';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { DatePickerModal, en, es, registerTranslation, TimePickerModal } from 'react-native-paper-dates';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useIsBlocked } from '@/contexts/blocked-context';
 import { useFormatters } from '@/hooks/time/use-formatters';
 import { type FieldProps, PickerField } from './field';
 
 registerTranslation('en', en);
 registerTranslation('es', es);
+
+/** The dialog with the clock face has a fixed minimum size. */
+const MIN_CLOCK_WINDOW_SIZE = { width: 340, height: 540 };
 
 interface DateTimeFieldProps extends FieldProps {
   /** Empty or null for none. */
@@ -29,6 +34,7 @@ export function DateField({
 }: DateTimeFieldProps & { minDay?: string; maxDay?: string }): ReactNode {
   const { t, i18n } = useTranslation();
   const { formatDay } = useFormatters();
+  const isMotionReduced = useReducedMotion();
   const isBlocked = useIsBlocked();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -52,6 +58,9 @@ export function DateField({
           mode="single"
           locale={i18n.language}
           label={field.label}
+          animationType={isMotionReduced ? 'none' : undefined}
+          uppercase={false}
+          saveLabel={t('common.done')}
           inputEnabled={false}
           startWeekOnMonday
           date={convertToDate(value)}
@@ -69,6 +78,8 @@ export function TimeField({ value, onChange, ...field }: DateTimeFieldProps): Re
   const { t, i18n } = useTranslation();
   const isBlocked = useIsBlocked();
   const [isOpen, setIsOpen] = useState(false);
+  const { width, height } = useWindowDimensions();
+  const hasRoomForClock = width >= MIN_CLOCK_WINDOW_SIZE.width && height >= MIN_CLOCK_WINDOW_SIZE.height;
   const [hours, minutes] = (value || '12:00').split(':').map(Number);
 
   function confirmTime(time: { hours: number; minutes: number }): void {
@@ -89,6 +100,7 @@ export function TimeField({ value, onChange, ...field }: DateTimeFieldProps): Re
         <TimePickerModal
           visible={!isBlocked}
           use24HourClock
+          defaultInputType={hasRoomForClock ? 'picker' : 'keyboard'}
           locale={i18n.language}
           label={field.label}
           hours={hours}

@@ -33,7 +33,7 @@ export function SegmentedControl<const Value extends string | number>({
 }: SegmentedControlProps<Value>): ReactNode {
   const { colors } = useTheme();
   const segments = (
-    <View role="radiogroup" aria-label={label} style={[styles.group, overflow === 'wrap' && layout.wrap]}>
+    <View role="radiogroup" aria-label={label} style={overflow === 'wrap' ? layout.wrap : styles.group}>
       {options.map((option) => {
         const isSelected = option.value === value;
         const colorStyle = isSelected
@@ -49,7 +49,7 @@ export function SegmentedControl<const Value extends string | number>({
             style={[layout.centered, styles.segment, colorStyle]}
           >
             {option.colorHex ? <ColorDot colorHex={option.colorHex} size={10} /> : null}
-            <Text variant="label" color={isSelected ? 'accent' : 'muted'}>
+            <Text variant="label" color={isSelected ? 'accent' : 'muted'} isCentered style={styles.label}>
               {option.label}
             </Text>
           </Touchable>
@@ -58,7 +58,7 @@ export function SegmentedControl<const Value extends string | number>({
     </View>
   );
 
-  if (overflow === 'wrap') return <View>{segments}</View>;
+  if (overflow === 'wrap') return segments;
   return (
     <ScrollView
       horizontal
@@ -75,6 +75,7 @@ export function SegmentedControl<const Value extends string | number>({
 const styles = StyleSheet.create({
   scroll: { flexGrow: 0, flexShrink: 0 },
   group: { flexDirection: 'row', flexGrow: 1, gap: SPACING.tight },
+  label: { flexShrink: 1 },
   segment: {
     flexDirection: 'row',
     flexGrow: 1,
@@ -82,6 +83,7 @@ const styles = StyleSheet.create({
     minHeight: SIZE.touchTarget,
     minWidth: 56,
     paddingHorizontal: SPACING.gap,
+    paddingVertical: 4,
     borderRadius: RADIUS.input,
     borderWidth: 1,
   },

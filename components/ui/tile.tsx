@@ -9,7 +9,7 @@ import { type IconName, IconTile } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-const MIN_TILE_WIDTH = 116;
+const MIN_TILE_WIDTH = 112;
 const MAX_COLUMN_COUNT = 4;
 const HALF_GAP = 5;
 
@@ -78,5 +78,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.row,
     borderWidth: 1,
   },
-  label: { fontSize: 13, letterSpacing: -0.2 },
+  // "Announcements" must fit one of three columns on a phone 375 points wide.
+  label: { fontSize: 12.5, letterSpacing: -0.2 },
 });
