@@ -15,7 +15,7 @@ export default function HelpScreen(): ReactNode {
   const { t } = useTranslation();
   const { user } = useAccount();
   const addButton = user.role === 'admin' && (
-    <Button icon="add" label={t('help.add')} onPress={() => router.push('/admin/tutorials/new')} />
+    <Button icon="add" label={t('help.add')} onPress={() => router.navigate('/admin/tutorials/new')} />
   );
 
   return (

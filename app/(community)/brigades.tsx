@@ -26,7 +26,7 @@ export default function BrigadesScreen(): ReactNode {
     <IconButton icon="today-outline" label={t('brigades.weeks.showCurrent')} onPress={() => setWeek(currentWeek)} />
   );
   const addButton = isEditable && (
-    <Button icon="add" label={t('brigades.add')} onPress={() => router.push(`/admin/brigades/new?week=${week}`)} />
+    <Button icon="add" label={t('brigades.add')} onPress={() => router.navigate(`/admin/brigades/new?week=${week}`)} />
   );
 
   return (

@@ -22,7 +22,7 @@ function AdminActions({ announcement: { id, title } }: { announcement: Announcem
       <Button
         icon="create-outline"
         label={t('announcements.edit')}
-        onPress={() => router.push(`/admin/announcements/${id}`)}
+        onPress={() => router.navigate(`/admin/announcements/${id}`)}
       />
       <ConfirmCommandButton
         command="withdrawAnnouncement"

@@ -22,7 +22,7 @@ export function AnnouncementRow({ announcement }: { announcement: ListedAnnounce
   return (
     <Touchable
       label={joinDetails(isUnread && t('announcements.unread'), title, time)}
-      onPress={() => router.push(`/announcements/${id}`)}
+      onPress={() => router.navigate(`/announcements/${id}`)}
     >
       <Card borderColor={isUnread ? 'accent' : 'border'} style={styles.card}>
         <View style={[layout.row, styles.heading]}>

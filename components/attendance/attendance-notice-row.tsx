@@ -33,7 +33,7 @@ export function AttendanceNoticeRow({ notice, status, photoUrl }: AttendanceNoti
       leading={<Photo name={notice.studentName} url={photoUrl} />}
       chip={<StatusChip label={statusLabel} tone={NOTICE_STATUS_TONES[status]} />}
       chipLabel={statusLabel}
-      onPress={() => router.push(`/attendance/${notice.id}`)}
+      onPress={() => router.navigate(`/attendance/${notice.id}`)}
     />
   );
 }

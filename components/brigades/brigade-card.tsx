@@ -32,7 +32,7 @@ export function BrigadeCard({ brigade, isEditable }: { brigade: Brigade; isEdita
           <IconButton
             icon="create-outline"
             label={t('schoolLife.editNamed', { name: task })}
-            onPress={() => router.push(`/admin/brigades/${brigade.id}`)}
+            onPress={() => router.navigate(`/admin/brigades/${brigade.id}`)}
           />
         )}
       </View>

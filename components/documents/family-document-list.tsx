@@ -32,7 +32,7 @@ export function FamilyDocumentList({
       items={summaries.filter(({ groupIds }) => groupId === null || groupIds.includes(groupId))}
       getKey={({ docId }) => docId}
       renderItem={(summary) => (
-        <DocumentRow summary={summary} groups={groups} onPress={() => router.push(`/documents/${summary.docId}`)} />
+        <DocumentRow summary={summary} groups={groups} onPress={() => router.navigate(`/documents/${summary.docId}`)} />
       )}
       emptyState={
         <EmptyState

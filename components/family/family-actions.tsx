@@ -16,20 +16,20 @@ export function FamilyActions(): ReactNode {
   return (
     <TileGrid minTileWidth={MIN_TILE_WIDTH}>
       {user.role === 'master' && (
-        <Tile icon="person-add-outline" label={t('family.invite.action')} onPress={() => router.push('/invite')} />
+        <Tile icon="person-add-outline" label={t('family.invite.action')} onPress={() => router.navigate('/invite')} />
       )}
       {canCreateAuthorization(user, school.policy) && (
         <Tile
           icon="time-outline"
           label={t('gate.authorizationKinds.temporary')}
-          onPress={() => router.push('/codes/new')}
+          onPress={() => router.navigate('/codes/new')}
         />
       )}
       <Tile
         icon="key-outline"
         label={t('authorizations.codes')}
         badgeCount={activeCodeCount}
-        onPress={() => router.push('/codes')}
+        onPress={() => router.navigate('/codes')}
       />
     </TileGrid>
   );

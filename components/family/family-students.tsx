@@ -18,7 +18,7 @@ export function FamilyStudents({ students }: { students: readonly Student[] }): 
   return (
     <>
       <SectionLabel>{t('family.students')}</SectionLabel>
-      <StudentGrid students={students} onPress={({ id }) => router.push(`/my-students/${id}`)} />
+      <StudentGrid students={students} onPress={({ id }) => router.navigate(`/my-students/${id}`)} />
       {isMaster && (
         <Row
           icon="link-outline"

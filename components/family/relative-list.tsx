@@ -27,7 +27,7 @@ export function RelativeList({ members }: { members: readonly User[] }): ReactNo
           icon="person-add-outline"
           title={t('family.invite.title')}
           subtitle={t('family.invite.rowHint')}
-          onPress={() => router.push('/invite')}
+          onPress={() => router.navigate('/invite')}
         />
       )}
     </>

@@ -42,7 +42,7 @@ export function RelativeRow({ relative }: { relative: User }): ReactNode {
   const { user } = useAccount();
   const isActiveRelative = relative.role === 'relative' && relative.status === 'active';
   const statusChip = describeRelativeStatus(relative, t);
-  const openRelative = (): void => router.push(`/relatives/${relative.id}`);
+  const openRelative = (): void => router.navigate(`/relatives/${relative.id}`);
   return (
     <ChipRow
       testID="relative"

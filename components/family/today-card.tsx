@@ -22,7 +22,7 @@ function TodayContent({ studentsToday }: { studentsToday: StudentToday[] }): Rea
           today={today}
           leading={<Photo name={today.student.name} url={today.student.photoUrl} />}
           title={getFirstName(today.student.name)}
-          onPress={() => router.push(`/my-students/${today.student.id}`)}
+          onPress={() => router.navigate(`/my-students/${today.student.id}`)}
         />
       ))}
       <PickupRequestPanel studentsToday={studentsToday} />

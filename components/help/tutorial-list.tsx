@@ -26,7 +26,7 @@ function TutorialRow({
     <IconButton
       icon="create-outline"
       label={t('schoolLife.editNamed', { name: title })}
-      onPress={() => router.push(`/admin/tutorials/${id}`)}
+      onPress={() => router.navigate(`/admin/tutorials/${id}`)}
     />
   );
 

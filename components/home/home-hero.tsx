@@ -36,7 +36,7 @@ export function HomeHero({ unreadCount }: { unreadCount: number }): ReactNode {
           icon="notifications-outline"
           label={t('notifications.open', { count: unreadCount })}
           badgeCount={unreadCount}
-          onPress={() => router.push('/notifications')}
+          onPress={() => router.navigate('/notifications')}
         />
       </View>
       <View style={styles.titles}>

@@ -29,7 +29,7 @@ export function ViewerSummary(): ReactNode {
           />
         )}
       </LoadableView>
-      <Button icon="tv-outline" label={t('carousel.openViewer')} onPress={() => router.push('/viewer')} />
+      <Button icon="tv-outline" label={t('carousel.openViewer')} onPress={() => router.navigate('/viewer')} />
     </Card>
   );
 }

@@ -15,7 +15,7 @@ export default function AnnouncementsScreen(): ReactNode {
   const { t } = useTranslation();
   const { documents, loadNextPage } = useAnnouncements();
   const addButton = useAccount().user.role === 'admin' && (
-    <Button icon="add" label={t('announcements.add')} onPress={() => router.push('/admin/announcements/new')} />
+    <Button icon="add" label={t('announcements.add')} onPress={() => router.navigate('/admin/announcements/new')} />
   );
 
   return (

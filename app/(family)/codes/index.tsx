@@ -27,7 +27,7 @@ export default function CodesScreen(): ReactNode {
   const emptyKey = active.length + past.length === 0 ? 'all' : section;
 
   const footer = canCreateAuthorization(user, school.policy) ? (
-    <Button icon="add" label={t('authorizations.create')} onPress={() => router.push('/codes/new')} />
+    <Button icon="add" label={t('authorizations.create')} onPress={() => router.navigate('/codes/new')} />
   ) : (
     <Notice tone="muted" message={t('reasons.relativeAuthorizationDisabled')} />
   );
@@ -50,7 +50,7 @@ export default function CodesScreen(): ReactNode {
               <AuthorizationRow
                 authorization={authorization}
                 students={students.filter(({ id }) => authorization.studentIds.includes(id))}
-                onPress={() => router.push(`/codes/${authorization.id}`)}
+                onPress={() => router.navigate(`/codes/${authorization.id}`)}
               />
             )}
             onEndReached={section === 'past' ? pastQuery.loadNextPage : undefined}

@@ -19,7 +19,7 @@ export default function AttendanceNoticesScreen(): ReactNode {
 
   // NoEntryList has its own main action.
   const footer = tab !== 'noEntry' && (
-    <Button icon="add" label={t('attendance.form.title')} onPress={() => router.push('/attendance-notices/new')} />
+    <Button icon="add" label={t('attendance.form.title')} onPress={() => router.navigate('/attendance-notices/new')} />
   );
 
   return (

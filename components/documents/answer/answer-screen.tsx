@@ -75,7 +75,7 @@ export function AnswerScreen({ document, confirmation }: Pick<FamilyDocument, 'd
     <IconButton
       icon="notifications-outline"
       label={t('documents.code.openNotifications')}
-      onPress={() => router.push('/notifications')}
+      onPress={() => router.navigate('/notifications')}
     />
   );
   const footer = (

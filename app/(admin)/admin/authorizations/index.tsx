@@ -24,7 +24,7 @@ export default function SchoolAuthorizationsScreen(): ReactNode {
         <Button
           icon="add"
           label={t('authorizations.admin.create')}
-          onPress={() => router.push('/admin/authorizations/new')}
+          onPress={() => router.navigate('/admin/authorizations/new')}
         />
       }
     >

@@ -23,7 +23,11 @@ export default function AdminDocumentsScreen(): ReactNode {
       title={t('documents.title')}
       isScrollable={false}
       footer={
-        <Button icon="add" label={t('documents.admin.create')} onPress={() => router.push('/admin/documents/new')} />
+        <Button
+          icon="add"
+          label={t('documents.admin.create')}
+          onPress={() => router.navigate('/admin/documents/new')}
+        />
       }
     >
       <LoadableView loadable={documents}>
@@ -35,7 +39,7 @@ export default function AdminDocumentsScreen(): ReactNode {
               <DocumentRow
                 summary={summary}
                 groups={groups}
-                onPress={() => router.push(`/admin/documents/${summary.docId}`)}
+                onPress={() => router.navigate(`/admin/documents/${summary.docId}`)}
               />
             )}
             onEndReached={loadNextPage}

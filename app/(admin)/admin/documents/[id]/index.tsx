@@ -17,7 +17,7 @@ function ReportScreen({ report }: { report: DocumentReport }): ReactNode {
     <IconButton
       icon="create-outline"
       label={t('documents.admin.edit')}
-      onPress={() => router.push(`/admin/documents/${document.id}/edit`)}
+      onPress={() => router.navigate(`/admin/documents/${document.id}/edit`)}
     />
   );
   const remindButton = document.isOpen && waitingFamilies.length > 0 && (
