@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BrandHero } from '@/components/account/brand-hero';
-import { PendingRelativeCard } from '@/components/account/pending-relative-card';
+import { PendingAccountCard } from '@/components/account/pending-account-card';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import type { IconName } from '@/components/ui/icon';
@@ -32,7 +32,7 @@ export default function AccountStatusScreen(): ReactNode {
       <LoadableView loadable={inactiveStatus}>
         {(status) =>
           status === 'pending' ? (
-            session.status === 'signedIn' && <PendingRelativeCard user={session.user} />
+            session.status === 'signedIn' && <PendingAccountCard user={session.user} />
           ) : (
             <EmptyState
               icon={ICON_BY_STATUS[status]}

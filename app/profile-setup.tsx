@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OwnPhoneField } from '@/components/account/account-fields';
-import { PhotoSaveStatus } from '@/components/account/photo-save-status';
 import { RelationshipField } from '@/components/account/relationship-field';
 import { SignOutButton } from '@/components/account/sign-out-button';
 import { Button } from '@/components/ui/button';
@@ -16,6 +15,7 @@ import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
+import { UploadStatus } from '@/components/ui/upload-status';
 import { useAccount } from '@/contexts/account-context';
 import { FAMILY_ROLES, hasRole } from '@/domain/account/user';
 import { useProfileSetup } from '@/hooks/account/use-profile-setup';
@@ -66,7 +66,7 @@ export default function ProfileSetupScreen(): ReactNode {
 
   const footer = (
     <>
-      <PhotoSaveStatus photoSave={photoSave} />
+      <UploadStatus progress={photoSave.progress} refusal={photoSave.refusal} />
       <RefusalNotice refusal={refusal} />
       <Button
         label={t(photoSave.refusal || refusal ? 'common.tryAgain' : 'signUp.profile.action')}

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { InputSheet } from '@/components/ui/input-sheet';
 import { PhotoField } from '@/components/ui/photo-field';
+import { UploadStatus } from '@/components/ui/upload-status';
 import type { PhotoSubjectType } from '@/domain/account/photo-permission';
 import type { User } from '@/domain/account/user';
 import type { Student } from '@/domain/school/student';
 import { usePhotoSave } from '@/hooks/account/use-photo-save';
 import type { PickedFile } from '@/services/file-picker/file-picker';
 import { showToast } from '@/stores/toast-store';
-import { PhotoSaveStatus } from './photo-save-status';
 
 export interface PhotoSubjectProps {
   subjectType: PhotoSubjectType;
@@ -45,7 +45,7 @@ export function PhotoSheet({ subjectType, subject, onClose }: PhotoSubjectProps 
         value={file}
         onChange={setFile}
       />
-      <PhotoSaveStatus photoSave={photoSave} />
+      <UploadStatus progress={photoSave.progress} refusal={photoSave.refusal} />
     </InputSheet>
   );
 }

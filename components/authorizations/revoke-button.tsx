@@ -1,29 +1,19 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ConfirmCommandSheet } from '@/components/school/confirm-command';
 import { Button } from '@/components/ui/button';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { useAccount } from '@/contexts/account-context';
 import type { Authorization } from '@/domain/authorizations/authorization';
 import { canRevokeAuthorization } from '@/domain/authorizations/permissions';
 import { getFirstName } from '@/domain/text/names';
-import { useCommand } from '@/hooks/data/use-command';
-import { showToast } from '@/stores/toast-store';
 
 /** Renders nothing for an account that may not revoke `authorization`. */
 export function RevokeButton({ authorization }: { authorization: Authorization }): ReactNode {
   const { t } = useTranslation();
   const { user } = useAccount();
-  const { runCommand, isPending, refusal } = useCommand('revokeAuthorization');
   const [isConfirming, setIsConfirming] = useState(false);
   const name = getFirstName(authorization.personName);
   if (!canRevokeAuthorization(user, authorization)) return null;
-
-  async function revokeAuthorization(): Promise<void> {
-    const result = await runCommand({ authorizationId: authorization.id });
-    if (!result.isAccepted) return;
-    showToast(t('authorizations.revoke.done'));
-    setIsConfirming(false);
-  }
 
   return (
     <>
@@ -33,13 +23,10 @@ export function RevokeButton({ authorization }: { authorization: Authorization }
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
-        <ConfirmSheet
-          title={t('authorizations.revoke.title', { name })}
-          message={t('authorizations.revoke.message', { name })}
-          confirmLabel={t('authorizations.revoke.confirm')}
-          isPending={isPending}
-          refusal={refusal}
-          onConfirm={revokeAuthorization}
+        <ConfirmCommandSheet
+          command="revokeAuthorization"
+          input={{ authorizationId: authorization.id }}
+          text={t('authorizations.revoke', { returnObjects: true, name })}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -5,23 +5,19 @@ import { FormTextField } from '@/components/ui/form-field';
 import { InputSheet } from '@/components/ui/input-sheet';
 import { RefusalNotice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
+import { useAccount } from '@/contexts/account-context';
 import type { User } from '@/domain/account/user';
 import { phoneFormSchema } from '@/domain/credential/commands';
-import { useCommand } from '@/hooks/data/use-command';
+import { useSaveCommand } from '@/hooks/school/use-save-command';
 import { useSchemaForm } from '@/hooks/ui/use-schema-form';
-import { showToast } from '@/stores/toast-store';
 
 function PhoneSheet({ user, onClose }: { user: User; onClose(): void }): ReactNode {
   const { t } = useTranslation();
-  const { runCommand, isPending, refusal } = useCommand('updatePhone');
+  const { runCommand, isPending, refusal } = useSaveCommand('updatePhone', onClose, t('credential.phone.saved'));
+  const isOwnPhone = useAccount().user.id === user.id;
   const { control, handleSubmit, formState } = useSchemaForm(phoneFormSchema, { phone: user.phone });
 
-  const submitForm = handleSubmit(async ({ phone }) => {
-    const result = await runCommand({ userId: user.id, phone });
-    if (!result.isAccepted) return;
-    showToast(t('credential.phone.saved'));
-    onClose();
-  });
+  const submitForm = handleSubmit(({ phone }) => runCommand({ userId: user.id, phone }));
 
   return (
     <InputSheet
@@ -37,7 +33,7 @@ function PhoneSheet({ user, onClose }: { user: User; onClose(): void }): ReactNo
         hint={t('credential.phone.hint')}
         autoFocus
         keyboardType="phone-pad"
-        autoComplete="tel"
+        autoComplete={isOwnPhone ? 'tel' : 'off'}
         returnKeyType="done"
         onSubmitEditing={submitForm}
       />

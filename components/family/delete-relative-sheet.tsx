@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { ConfirmCommandSheet } from '@/components/school/confirm-command';
 import type { User } from '@/domain/account/user';
-import { useCommand } from '@/hooks/data/use-command';
-import { showToast } from '@/stores/toast-store';
 
 interface DeleteRelativeSheetProps {
   relative: User;
-  onDeleted(): void;
+  onDeleted?(): void;
   onClose(): void;
 }
 
@@ -18,24 +16,14 @@ export function DeleteRelativeSheet({
   onClose,
 }: DeleteRelativeSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { runCommand, isPending, refusal } = useCommand('deleteRelative');
   const action = status === 'pending' ? 'decline' : 'delete';
 
-  async function deleteRelative(): Promise<void> {
-    const result = await runCommand({ userId: id });
-    if (!result.isAccepted) return;
-    showToast(t(`family.${action}.done`, { name }));
-    onDeleted();
-  }
-
   return (
-    <ConfirmSheet
-      title={t(`family.${action}.title`, { name })}
-      message={t(`family.${action}.message`)}
-      confirmLabel={t(`family.${action}.confirm`)}
-      isPending={isPending}
-      refusal={refusal}
-      onConfirm={deleteRelative}
+    <ConfirmCommandSheet
+      command="deleteRelative"
+      input={{ userId: id }}
+      text={t(`family.${action}`, { returnObjects: true, name })}
+      onAccepted={onDeleted}
       onClose={onClose}
     />
   );

@@ -6,21 +6,15 @@ import { InputSheet } from '@/components/ui/input-sheet';
 import { RefusalNotice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { linkStudentSchema } from '@/domain/family/commands';
-import { useCommand } from '@/hooks/data/use-command';
+import { useSaveCommand } from '@/hooks/school/use-save-command';
 import { useSchemaForm } from '@/hooks/ui/use-schema-form';
-import { showToast } from '@/stores/toast-store';
 
 export function LinkStudentSheet({ onClose }: { onClose(): void }): ReactNode {
   const { t } = useTranslation();
-  const { runCommand, isPending, refusal } = useCommand('linkStudent');
+  const { runCommand, isPending, refusal } = useSaveCommand('linkStudent', onClose, t('family.link.done'));
   const { control, handleSubmit, formState } = useSchemaForm(linkStudentSchema, { code: '' });
 
-  const submitForm = handleSubmit(async (values) => {
-    const result = await runCommand(values);
-    if (!result.isAccepted) return;
-    showToast(t('family.link.done'));
-    onClose();
-  });
+  const submitForm = handleSubmit(runCommand);
 
   return (
     <InputSheet

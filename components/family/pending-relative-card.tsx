@@ -47,9 +47,7 @@ export function PendingRelativeCard({ relative }: { relative: User }): ReactNode
       {openSheet === 'confirm' && photoUrl !== null && (
         <ConfirmRelativeSheet relative={relative} photoUrl={photoUrl} onClose={closeSheet} />
       )}
-      {openSheet === 'decline' && (
-        <DeleteRelativeSheet relative={relative} onDeleted={closeSheet} onClose={closeSheet} />
-      )}
+      {openSheet === 'decline' && <DeleteRelativeSheet relative={relative} onClose={closeSheet} />}
     </Card>
   );
 }

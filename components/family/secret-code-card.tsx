@@ -1,10 +1,10 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { CodeText } from '@/components/ui/code-text';
+import { CopyButton } from '@/components/ui/copy-button';
 import { Text } from '@/components/ui/text';
 import { layout } from '@/constants/layout';
 import { useServices } from '@/contexts/services-context';
@@ -26,10 +26,6 @@ export function SecretCodeCard({ label, code, expiresAt, message, children }: Se
   const { sharing } = useServices();
   const { formatDateTime } = useFormatters();
 
-  async function copyCode(): Promise<void> {
-    if (await setStringAsync(code)) showToast(t('common.copied'));
-  }
-
   function shareMessage(): void {
     sharing.shareText(message).catch(() => showToast(t('family.shareFailed'), 'danger'));
   }
@@ -44,14 +40,7 @@ export function SecretCodeCard({ label, code, expiresAt, message, children }: Se
         {t('family.codeExpiry', { date: formatDateTime(expiresAt) })}
       </Text>
       <View style={layout.wrap}>
-        <Button
-          isCompact
-          variant="secondary"
-          icon="copy-outline"
-          label={t('common.copy')}
-          onPress={copyCode}
-          style={styles.button}
-        />
+        <CopyButton text={code} style={styles.button} />
         <Button isCompact icon="share-outline" label={t('common.share')} onPress={shareMessage} style={styles.button} />
       </View>
       {children}

@@ -6,10 +6,9 @@ import { Button } from '@/components/ui/button';
 import { Notice, RefusalNotice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { useCommand } from '@/hooks/data/use-command';
 import { useIsOnline } from '@/hooks/data/use-is-online';
 import type { StudentToday } from '@/hooks/family/use-students-today';
-import { showToast } from '@/stores/toast-store';
+import { useSaveCommand } from '@/hooks/school/use-save-command';
 
 interface RequestPickupSheetProps {
   /** The students who are not queued and have not left. */
@@ -20,19 +19,12 @@ interface RequestPickupSheetProps {
 export function RequestPickupSheet({ candidates, onClose }: RequestPickupSheetProps): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { runCommand, isPending, refusal } = useCommand('requestPickup');
+  const { runCommand, isPending, refusal } = useSaveCommand('requestPickup', onClose, t('pickupRequests.sent'));
   const candidateIds = candidates.map(({ student }) => student.id);
   const onCampusIds = candidates.filter(({ status }) => status.state === 'onCampus').map(({ student }) => student.id);
   const [chosenIds, setChosenIds] = useState(onCampusIds.length > 0 ? onCampusIds : candidateIds);
   // A chosen student can be queued or leave while the sheet is open.
   const studentIds = chosenIds.filter((id) => candidateIds.includes(id));
-
-  async function sendRequest(): Promise<void> {
-    const result = await runCommand({ studentIds });
-    if (!result.isAccepted) return;
-    showToast(t('pickupRequests.sent'));
-    onClose();
-  }
 
   function openCredential(): void {
     onClose();
@@ -47,7 +39,7 @@ export function RequestPickupSheet({ candidates, onClose }: RequestPickupSheetPr
         label={t('pickupRequests.send')}
         isDisabled={studentIds.length === 0}
         isLoading={isPending}
-        onPress={sendRequest}
+        onPress={() => runCommand({ studentIds })}
       />
     </>
   ) : (

@@ -14,7 +14,7 @@ export interface Option<Value> {
   colorHex?: string;
 }
 
-interface SegmentedControlProps<Value> {
+export interface SegmentedControlProps<Value> {
   label: string;
   options: readonly Option<Value>[];
   value: NoInfer<Value> | null;

@@ -39,7 +39,6 @@ export const account = {
     replace: 'Replace photo',
     hint: 'Show the whole face, in good light. Once it is saved, only the school office can replace it.',
     replaceHint: 'Gate staff see the new photo at once. The current one is deleted.',
-    uploading: 'Uploading the photo',
     save: 'Save photo',
     saved: 'Photo saved',
   },

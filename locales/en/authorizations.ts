@@ -33,7 +33,7 @@ export const authorizations = {
     authorization: 'Revoke authorization',
     title: 'Stop {{name}} from collecting?',
     message: 'The gate will refuse {{name}}, even if they are already in line. This cannot be undone.',
-    confirm: 'Revoke',
+    action: 'Revoke',
     done: 'Authorization revoked',
   },
   form: {
@@ -46,7 +46,6 @@ export const authorizations = {
     name: 'Their full name',
     photo: 'Their photo',
     photoHint: 'Gate staff compare it with the person.',
-    hasErrors: 'Check the fields marked in red.',
     submit: 'Create code',
     created: 'Code created',
   },

@@ -22,6 +22,7 @@ export const common = {
   search: 'Search',
   share: 'Share',
   tryAgain: 'Try again',
+  uploading: 'Uploading',
   reason: 'Reason',
   suggestions: 'Suggestions',
   today: 'Today',

@@ -47,7 +47,6 @@ export const documents = {
     share: 'Save or share a copy',
     shareFailed: 'This file could not be shared. Try again.',
     remove: 'Remove this file',
-    uploading: 'Uploading',
     unreadable: { title: 'This file cannot be opened', message: 'It may be damaged or protected by a password.' },
   },
   admin: {

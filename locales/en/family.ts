@@ -35,13 +35,13 @@ export const family = {
     title: 'Delete {{name}}?',
     message:
       'They can no longer collect your students or see your family. Their credential and tag stop working, and the codes they created are revoked.',
-    confirm: 'Delete',
+    action: 'Delete',
     done: '{{name}} was deleted',
   },
   decline: {
     title: 'Decline {{name}}?',
     message: 'They will not join your family. They would need a new key to ask again.',
-    confirm: 'Decline request',
+    action: 'Decline request',
     done: '{{name}} was declined',
   },
   unavailable: {
@@ -67,7 +67,7 @@ export const family = {
       open: 'Cancel this key',
       title: 'Cancel key {{key}}?',
       message: 'No one will be able to join with it.',
-      confirm: 'Cancel key',
+      action: 'Cancel key',
       done: 'Key cancelled',
     },
     howItWorks: 'How it works',

@@ -40,7 +40,6 @@ export const account: typeof en.account = {
     replace: 'Cambiar foto',
     hint: 'Que se vea toda la cara, con buena luz. Una vez guardada, solo la escuela puede cambiarla.',
     replaceHint: 'El personal de puerta verá la foto nueva de inmediato. La actual se borra.',
-    uploading: 'Subiendo la foto',
     save: 'Guardar foto',
     saved: 'Foto guardada',
   },

@@ -33,7 +33,7 @@ export const authorizations: typeof en.authorizations = {
     authorization: 'Revocar autorización',
     title: '¿Impedir que {{name}} recoja?',
     message: 'La puerta rechazará a {{name}}, aunque ya esté en la fila. No se puede deshacer.',
-    confirm: 'Revocar',
+    action: 'Revocar',
     done: 'Autorización revocada',
   },
   form: {
@@ -46,7 +46,6 @@ export const authorizations: typeof en.authorizations = {
     name: 'Su nombre completo',
     photo: 'Su foto',
     photoHint: 'En la puerta la comparan con la persona. Usa una clara y reciente.',
-    hasErrors: 'Revisa los campos marcados en rojo.',
     submit: 'Crear código',
     created: 'Código creado',
   },

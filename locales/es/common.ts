@@ -21,6 +21,7 @@ export const common: typeof en.common = {
   search: 'Buscar',
   share: 'Compartir',
   tryAgain: 'Reintentar',
+  uploading: 'Subiendo',
   reason: 'Motivo',
   suggestions: 'Sugerencias',
   today: 'Hoy',

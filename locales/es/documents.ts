@@ -50,7 +50,6 @@ export const documents: typeof en.documents = {
     share: 'Guardar o compartir copia',
     shareFailed: 'No se pudo compartir el archivo. Inténtalo de nuevo.',
     remove: 'Quitar este archivo',
-    uploading: 'Subiendo',
     unreadable: { title: 'No se puede abrir este archivo', message: 'Puede estar dañado o tener contraseña.' },
   },
   admin: {

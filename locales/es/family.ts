@@ -35,13 +35,13 @@ export const family: typeof en.family = {
     title: '¿Eliminar a {{name}}?',
     message:
       'Ya no podrá recoger a tus alumnos ni ver a tu familia. Su credencial y su tag dejarán de funcionar, y se revocarán los códigos que creó.',
-    confirm: 'Eliminar',
+    action: 'Eliminar',
     done: 'Eliminaste a {{name}}',
   },
   decline: {
     title: '¿Rechazar a {{name}}?',
     message: 'No se unirá a tu familia. Necesitará otra clave para volver a pedirlo.',
-    confirm: 'Rechazar solicitud',
+    action: 'Rechazar solicitud',
     done: 'Rechazaste a {{name}}',
   },
   unavailable: {
@@ -70,7 +70,7 @@ export const family: typeof en.family = {
       open: 'Cancelar esta clave',
       title: '¿Cancelar la clave {{key}}?',
       message: 'Nadie podrá unirse con ella.',
-      confirm: 'Cancelar clave',
+      action: 'Cancelar clave',
       done: 'Clave cancelada',
     },
     howItWorks: 'Cómo funciona',

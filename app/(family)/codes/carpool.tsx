@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AuthorizationFormGuard } from '@/components/authorizations/authorization-form-guard';
-import { FormFooter } from '@/components/authorizations/form-footer';
 import { ValidityField } from '@/components/authorizations/validity-field';
 import { getInitialStudentIds, StudentPicker } from '@/components/family/student-picker';
+import { FormScreen } from '@/components/school/form-screen';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
-import { DiscardGuard } from '@/components/ui/discard-guard';
 import { FormField, FormTextField } from '@/components/ui/form-field';
-import { Screen } from '@/components/ui/screen';
 import type { Student } from '@/domain/school/student';
 import { useCarpoolForm } from '@/hooks/authorizations/use-carpool-form';
 
@@ -17,16 +15,12 @@ function CarpoolForm({ title, students }: { title: string; students: Student[] }
   const { control, formState } = form;
 
   return (
-    <Screen
+    <FormScreen
       title={title}
-      footer={
-        <FormFooter
-          label={t('common.continue')}
-          formState={formState}
-          refusal={lookupRefusal}
-          onSubmit={lookUpHolder}
-        />
-      }
+      submitLabel={t('common.continue')}
+      formState={formState}
+      refusal={lookupRefusal}
+      onSubmit={lookUpHolder}
     >
       <FormTextField
         control={control}
@@ -56,8 +50,7 @@ function CarpoolForm({ title, students }: { title: string; students: Student[] }
           onClose={confirmation.onClose}
         />
       )}
-      <DiscardGuard hasUnsavedInput={formState.isDirty && !formState.isSubmitting} />
-    </Screen>
+    </FormScreen>
   );
 }
 

@@ -3,16 +3,13 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AuthorizationFormGuard } from '@/components/authorizations/authorization-form-guard';
-import { FormFooter } from '@/components/authorizations/form-footer';
 import { ValidityField } from '@/components/authorizations/validity-field';
 import { getInitialStudentIds, StudentPicker } from '@/components/family/student-picker';
-import { DiscardGuard } from '@/components/ui/discard-guard';
-import { Field } from '@/components/ui/field';
+import { FormScreen } from '@/components/school/form-screen';
 import { FormField, FormTextField } from '@/components/ui/form-field';
 import { PhotoField } from '@/components/ui/photo-field';
 import { Row } from '@/components/ui/row';
-import { Screen } from '@/components/ui/screen';
-import { SegmentedControl } from '@/components/ui/segmented-control';
+import { SegmentedField } from '@/components/ui/segmented-field';
 import { PICKUP_CODE_KINDS } from '@/domain/authorizations/commands';
 import type { Student } from '@/domain/school/student';
 import { usePickupCodeForm } from '@/hooks/authorizations/use-pickup-code-form';
@@ -28,16 +25,12 @@ function PickupCodeForm({ title, students }: { title: string; students: Student[
   }));
 
   return (
-    <Screen
+    <FormScreen
       title={title}
-      footer={
-        <FormFooter
-          label={t('authorizations.form.submit')}
-          formState={formState}
-          refusal={refusal}
-          onSubmit={submitForm}
-        />
-      }
+      submitLabel={t('authorizations.form.submit')}
+      formState={formState}
+      refusal={refusal}
+      onSubmit={submitForm}
     >
       <Row
         icon="car-outline"
@@ -50,15 +43,13 @@ function PickupCodeForm({ title, students }: { title: string; students: Student[
       </FormField>
       <FormField control={control} name="kind">
         {({ value, onChange }) => (
-          <Field label={t('authorizations.form.kind')} hint={t(`authorizations.form.kinds.${value}.hint`)}>
-            <SegmentedControl
-              overflow="wrap"
-              label={t('authorizations.form.kind')}
-              options={kindOptions}
-              value={value}
-              onChange={onChange}
-            />
-          </Field>
+          <SegmentedField
+            label={t('authorizations.form.kind')}
+            hint={t(`authorizations.form.kinds.${value}.hint`)}
+            options={kindOptions}
+            value={value}
+            onChange={onChange}
+          />
         )}
       </FormField>
       <FormTextField
@@ -83,8 +74,7 @@ function PickupCodeForm({ title, students }: { title: string; students: Student[
       <FormField control={control} name="validity">
         {({ value, onChange }) => <ValidityField value={value} onChange={onChange} />}
       </FormField>
-      <DiscardGuard hasUnsavedInput={formState.isDirty && !formState.isSubmitting} />
-    </Screen>
+    </FormScreen>
   );
 }
 

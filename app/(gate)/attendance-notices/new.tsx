@@ -1,16 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/button';
+import { FormScreen } from '@/components/school/form-screen';
 import { Card } from '@/components/ui/card';
 import { DateField } from '@/components/ui/date-time-fields';
-import { DiscardGuard } from '@/components/ui/discard-guard';
-import { Field } from '@/components/ui/field';
 import { FormField, FormTextField } from '@/components/ui/form-field';
 import { navigateBack } from '@/components/ui/header';
 import { LoadableView } from '@/components/ui/loadable-view';
-import { RefusalNotice } from '@/components/ui/notice';
-import { Screen } from '@/components/ui/screen';
-import { SegmentedControl } from '@/components/ui/segmented-control';
+import { SegmentedField } from '@/components/ui/segmented-field';
 import { MultiSelectField } from '@/components/ui/select-field';
 import { NOTICE_KINDS } from '@/domain/attendance/attendance-notice';
 import { noticeFormSchema } from '@/domain/attendance/commands';
@@ -33,7 +29,6 @@ export default function NewAttendanceNoticeScreen(): ReactNode {
     date: schoolDay,
     note: '',
   });
-  const { isDirty, isSubmitting } = formState;
 
   const submitForm = handleSubmit(async (fields) => {
     const result = await runCommand(fields);
@@ -42,15 +37,14 @@ export default function NewAttendanceNoticeScreen(): ReactNode {
     navigateBack();
   });
 
-  const footer = (
-    <>
-      <RefusalNotice refusal={refusal} />
-      <Button label={t('attendance.form.submit')} isLoading={isSubmitting} onPress={submitForm} />
-    </>
-  );
-
   return (
-    <Screen title={t('attendance.form.title')} footer={footer}>
+    <FormScreen
+      title={t('attendance.form.title')}
+      submitLabel={t('attendance.form.submit')}
+      formState={formState}
+      refusal={refusal}
+      onSubmit={submitForm}
+    >
       <LoadableView loadable={directoryStatus}>
         {() => (
           <Card>
@@ -61,15 +55,12 @@ export default function NewAttendanceNoticeScreen(): ReactNode {
             </FormField>
             <FormField control={control} name="kind">
               {({ value, onChange }) => (
-                <Field label={t('attendance.form.kind')}>
-                  <SegmentedControl
-                    overflow="wrap"
-                    label={t('attendance.form.kind')}
-                    options={NOTICE_KINDS.map((kind) => ({ value: kind, label: t(`attendance.kinds.${kind}`) }))}
-                    value={value}
-                    onChange={onChange}
-                  />
-                </Field>
+                <SegmentedField
+                  label={t('attendance.form.kind')}
+                  options={NOTICE_KINDS.map((kind) => ({ value: kind, label: t(`attendance.kinds.${kind}`) }))}
+                  value={value}
+                  onChange={onChange}
+                />
               )}
             </FormField>
             <FormField control={control} name="date">
@@ -79,7 +70,6 @@ export default function NewAttendanceNoticeScreen(): ReactNode {
           </Card>
         )}
       </LoadableView>
-      <DiscardGuard hasUnsavedInput={isDirty && !isSubmitting} />
-    </Screen>
+    </FormScreen>
   );
 }

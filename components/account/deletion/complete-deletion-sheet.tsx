@@ -9,21 +9,18 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import type { User } from '@/domain/account/user';
 import { useSuccession } from '@/hooks/account/use-succession';
-import { useCommand } from '@/hooks/data/use-command';
-import { showToast } from '@/stores/toast-store';
+import { useSaveCommand } from '@/hooks/school/use-save-command';
 import { joinDetails } from '@/utils/format';
 
 export function CompleteDeletionSheet({ user, onClose }: { user: User; onClose(): void }): ReactNode {
   const { t } = useTranslation();
-  const { runCommand, isPending, refusal } = useCommand('completeDeletionRequest');
+  const { runCommand, isPending, refusal } = useSaveCommand(
+    'completeDeletionRequest',
+    onClose,
+    t('deletion.complete.done'),
+  );
   const { candidates, isSuccessorRequired } = useSuccession(user);
   const [successorId, setSuccessorId] = useState<string | null>(null);
-
-  async function deleteAccount(): Promise<void> {
-    if (!(await runCommand({ userId: user.id, successorId })).isAccepted) return;
-    showToast(t('deletion.complete.done'));
-    onClose();
-  }
 
   const footer = (
     <>
@@ -33,7 +30,7 @@ export function CompleteDeletionSheet({ user, onClose }: { user: User; onClose()
         label={t('deletion.complete.action')}
         isDisabled={isSuccessorRequired && successorId === null}
         isLoading={isPending}
-        onPress={deleteAccount}
+        onPress={() => runCommand({ userId: user.id, successorId })}
       />
     </>
   );

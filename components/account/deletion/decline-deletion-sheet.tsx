@@ -2,18 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReasonSheet } from '@/components/ui/reason-sheet';
 import type { User } from '@/domain/account/user';
-import { useCommand } from '@/hooks/data/use-command';
-import { showToast } from '@/stores/toast-store';
+import { useSaveCommand } from '@/hooks/school/use-save-command';
 
 export function DeclineDeletionSheet({ user, onClose }: { user: User; onClose(): void }): ReactNode {
   const { t } = useTranslation();
-  const { runCommand, isPending, refusal } = useCommand('declineDeletionRequest');
-
-  async function declineRequest(reason: string): Promise<void> {
-    if (!(await runCommand({ userId: user.id, reason })).isAccepted) return;
-    showToast(t('deletion.decline.done'));
-    onClose();
-  }
+  const { runCommand, isPending, refusal } = useSaveCommand(
+    'declineDeletionRequest',
+    onClose,
+    t('deletion.decline.done'),
+  );
 
   return (
     <ReasonSheet
@@ -24,7 +21,7 @@ export function DeclineDeletionSheet({ user, onClose }: { user: User; onClose():
       confirmLabel={t('deletion.decline.action')}
       isPending={isPending}
       refusal={refusal}
-      onConfirm={declineRequest}
+      onConfirm={(reason) => runCommand({ userId: user.id, reason })}
       onClose={onClose}
     />
   );

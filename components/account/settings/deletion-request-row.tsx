@@ -1,16 +1,14 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ConfirmCommandSheet } from '@/components/school/confirm-command';
 import { StatusChip } from '@/components/ui/chip';
 import { ChipRow } from '@/components/ui/chip-row';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Notice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
 import { useAccount } from '@/contexts/account-context';
 import { deletionRequestsCollection } from '@/domain/account/deletion-request';
-import { useCommand } from '@/hooks/data/use-command';
 import { useDocument } from '@/hooks/data/use-document';
 import { useFormatters } from '@/hooks/time/use-formatters';
-import { showToast } from '@/stores/toast-store';
 import { getLoadedData } from '@/utils/loadable';
 
 const COMMAND_BY_ACTION = { request: 'requestAccountDeletion', withdraw: 'withdrawDeletionRequest' } as const;
@@ -19,29 +17,19 @@ type DeletionAction = keyof typeof COMMAND_BY_ACTION;
 function DeletionActionSheet({ action, onClose }: { action: DeletionAction; onClose(): void }): ReactNode {
   const { t } = useTranslation();
   const { role } = useAccount().user;
-  const { runCommand, isPending, refusal } = useCommand(COMMAND_BY_ACTION[action]);
-
-  async function confirmAction(): Promise<void> {
-    if (!(await runCommand({})).isAccepted) return;
-    showToast(t(`deletion.${action}.done`));
-    onClose();
-  }
 
   return (
-    <ConfirmSheet
-      variant={action === 'request' ? 'destructive' : 'primary'}
-      title={t(`deletion.${action}.title`)}
-      message={t(`deletion.${action}.message`)}
-      confirmLabel={t(`deletion.${action}.action`)}
-      isPending={isPending}
-      refusal={refusal}
-      onConfirm={confirmAction}
+    <ConfirmCommandSheet
+      command={COMMAND_BY_ACTION[action]}
+      input={{}}
+      text={t(`deletion.${action}`, { returnObjects: true })}
+      isDestructive={action === 'request'}
       onClose={onClose}
     >
       {action === 'request' && role === 'master' && (
         <Notice tone="warning" message={t('deletion.request.masterNote')} />
       )}
-    </ConfirmSheet>
+    </ConfirmCommandSheet>
   );
 }
 

@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { UploadStatus } from '@/components/documents/files/upload-status';
 import { Button, TextButton } from '@/components/ui/button';
 import { DiscardGuard } from '@/components/ui/discard-guard';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
+import { UploadStatus } from '@/components/ui/upload-status';
 import { useAccount } from '@/contexts/account-context';
 import type { NoticeWithOutcome } from '@/hooks/attendance/use-attendance-notices';
 import { useCommand } from '@/hooks/data/use-command';

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SelectedFilePreview } from '@/components/documents/files/selected-file-preview';
-import { UploadStatus } from '@/components/documents/files/upload-status';
 import { ReadDocumentRow } from '@/components/documents/read-document-row';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -13,6 +12,7 @@ import { navigateBack } from '@/components/ui/header';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { MultiSelectField } from '@/components/ui/select-field';
+import { UploadStatus } from '@/components/ui/upload-status';
 import { type DocumentFields, documentFieldsSchema, type SchoolDocument } from '@/domain/documents/document';
 import { useDocumentSave } from '@/hooks/documents/use-document-save';
 import { useFileSelection } from '@/hooks/documents/use-file-selection';

@@ -1,16 +1,14 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormFooter } from '@/components/authorizations/form-footer';
 import { useFamilyOptions, useHolderOptions } from '@/components/authorizations/use-standing-options';
 import { StudentPicker } from '@/components/family/student-picker';
+import { FormScreen } from '@/components/school/form-screen';
 import { DateField } from '@/components/ui/date-time-fields';
-import { DiscardGuard } from '@/components/ui/discard-guard';
 import { FormField } from '@/components/ui/form-field';
 import { navigateBack } from '@/components/ui/header';
 import { LoadableView } from '@/components/ui/loadable-view';
 import { Notice } from '@/components/ui/notice';
-import { Screen } from '@/components/ui/screen';
 import { SelectField } from '@/components/ui/select-field';
 import { standingAuthorizationSchema } from '@/domain/authorizations/commands';
 import { MAX_STANDING_DAY_COUNT } from '@/domain/authorizations/validity';
@@ -53,16 +51,12 @@ export default function NewStandingAuthorizationScreen(): ReactNode {
   });
 
   return (
-    <Screen
+    <FormScreen
       title={t('gate.authorizationKinds.standing')}
-      footer={
-        <FormFooter
-          label={t('authorizations.admin.submit')}
-          formState={formState}
-          refusal={refusal}
-          onSubmit={submitForm}
-        />
-      }
+      submitLabel={t('authorizations.admin.submit')}
+      formState={formState}
+      refusal={refusal}
+      onSubmit={submitForm}
     >
       <Notice tone="link" message={t('authorizations.admin.explanation')} />
       <LoadableView loadable={directoryStatus}>
@@ -107,7 +101,6 @@ export default function NewStandingAuthorizationScreen(): ReactNode {
           </>
         )}
       </LoadableView>
-      <DiscardGuard hasUnsavedInput={formState.isDirty && !formState.isSubmitting} />
-    </Screen>
+    </FormScreen>
   );
 }

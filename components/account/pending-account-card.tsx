@@ -8,7 +8,7 @@ import { IntroCard } from './intro-card';
 import { PhotoSheet } from './photo-sheet';
 
 /** What the master sees of a pending relative, who can add their photo here whatever the school's policy. */
-export function PendingRelativeCard({ user }: { user: User }): ReactNode {
+export function PendingAccountCard({ user }: { user: User }): ReactNode {
   const { t } = useTranslation();
   const [isAddingPhoto, setIsAddingPhoto] = useState(false);
   const hasPhoto = user.photoUrl !== null;
