@@ -7,6 +7,7 @@ import { IconTile } from '@/components/ui/icon';
 import { LoadableView } from '@/components/ui/loadable-view';
 import { Text } from '@/components/ui/text';
 import { layout } from '@/constants/layout';
+import { useAccount } from '@/contexts/account-context';
 import { usersCollection } from '@/domain/account/user';
 import type { DocResponse } from '@/domain/documents/document';
 import { summarizeResponse } from '@/domain/documents/document-summary';
@@ -25,6 +26,7 @@ function formatDigest(hexDigest: string): string {
 export function ResponseDetails({ response }: { response: DocResponse }): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
+  const isAdmin = useAccount().user.role === 'admin';
   // Empty when the signer's account was deleted or has left the family.
   const signerName = getLoadedData(useDocument(usersCollection, response.userId))?.name ?? '';
   const signatureUri = useMediaUri(response.signatureUrl);
@@ -55,14 +57,16 @@ export function ResponseDetails({ response }: { response: DocResponse }): ReactN
           )
         }
       </LoadableView>
-      <View>
-        <Text variant="label" color="secondary">
-          {t('documents.fingerprint')}
-        </Text>
-        <Text selectable variant="caption" color="muted">
-          {formatDigest(response.pdfSha256)}
-        </Text>
-      </View>
+      {isAdmin && (
+        <View>
+          <Text variant="label" color="secondary">
+            {t('documents.fingerprint')}
+          </Text>
+          <Text selectable variant="caption" color="muted">
+            {formatDigest(response.pdfSha256)}
+          </Text>
+        </View>
+      )}
     </Card>
   );
 }

@@ -12,8 +12,10 @@ export function useRefusalText(): (refusal: Pick<Refusal, 'reason' | 'details'>)
   return ({ reason, details }) => {
     const time = timeZone && typeof details.at === 'number' ? getTimeOfDay(details.at, timeZone) : '';
     const replace = { ...details, time };
-    // A refused second release always says who collected the student.
+    // A refused second release says who collected the student.
     if (details.receiverType === 'alone') return t('gate.alreadyLeftAlone', { replace });
+    // receiverName is empty for an erased receiver, and in a refusal that is replayed from the activity log.
+    if (details.receiverName === '') return t('common.alreadyLeft', { replace });
     return t(`reasons.${details.receiverType ? 'alreadyReleased' : reason}`, { replace });
   };
 }

@@ -43,6 +43,7 @@ export const common = {
   call: 'Call {{name}}',
   callUnavailable: 'This device cannot make calls. The number is {{phone}}.',
   offlineBanner: 'You are offline. This may be out of date.',
+  alreadyLeft: '{{name}} already left at {{time}}.',
   familyName: '{{name}} family',
   islandName: '{{name}} island',
   load: {

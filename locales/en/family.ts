@@ -8,7 +8,7 @@ export const family = {
   you: 'you',
   master: 'Master',
   statuses: { pending: 'To confirm', suspended: 'Not active' },
-  codeExpiry: 'Works once · expires {{date}}',
+  codeExpiry: 'Works once · Expires: {{date}}',
   shareFailed: 'Sharing did not open. Try again.',
   relative: {
     title: 'Relative',

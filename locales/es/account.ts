@@ -23,7 +23,7 @@ export const account: typeof en.account = {
   },
   status: {
     pending: {
-      title: 'Falta tu confirmación',
+      title: 'Falta que te confirmen',
       message: 'El familiar titular tiene que confirmarte primero. Bellgate se abrirá en cuanto lo haga.',
       addPhoto: 'Agrega tu foto para que el familiar titular pueda reconocerte y confirmarte.',
     },

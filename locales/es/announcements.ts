@@ -1,14 +1,14 @@
 import type * as en from '@/locales/en/announcements';
 
 export const announcements: typeof en.announcements = {
-  detailTitle: 'Aviso',
-  add: 'Nuevo aviso',
-  edit: 'Editar aviso',
+  detailTitle: 'Comunicado',
+  add: 'Nuevo comunicado',
+  edit: 'Editar comunicado',
   unread: 'Nuevo',
   editedAt: 'Editado: {{time}}',
-  missing: 'La escuela retiró este aviso.',
+  missing: 'La escuela retiró este comunicado.',
   empty: {
-    title: 'Aún no hay avisos',
+    title: 'Aún no hay comunicados',
     message: 'Aquí verás las noticias de la escuela, de la más reciente a la más antigua.',
   },
   form: {
@@ -18,12 +18,12 @@ export const announcements: typeof en.announcements = {
     notifyAgain: 'Notificar de nuevo a todos',
     notifyAgainHint: 'Déjalo apagado si es una corrección menor',
     publish: 'Publicar',
-    published: 'Aviso publicado',
+    published: 'Comunicado publicado',
   },
   withdraw: {
-    title: '¿Retirar este aviso?',
+    title: '¿Retirar este comunicado?',
     message: '“{{title}}” y sus notificaciones se borran para todos. Puede que algunas personas ya lo hayan leído.',
-    action: 'Retirar aviso',
-    done: 'Aviso retirado',
+    action: 'Retirar comunicado',
+    done: 'Comunicado retirado',
   },
 };

@@ -42,6 +42,7 @@ export const common: typeof en.common = {
   call: 'Llamar a {{name}}',
   callUnavailable: 'Este dispositivo no hace llamadas. El número es {{phone}}.',
   offlineBanner: 'No tienes conexión. Lo que ves puede no estar al día.',
+  alreadyLeft: '{{name}} ya salió a las {{time}}.',
   familyName: 'Familia {{name}}',
   islandName: 'Isla {{name}}',
   load: {

@@ -13,7 +13,7 @@ export const credential: typeof en.credential = {
     label: 'Teléfono',
     none: 'Sin teléfono',
     edit: 'Editar teléfono',
-    hint: 'La puerta llama a este número cuando necesita una respuesta.',
+    hint: 'El personal de puerta llama a este número cuando necesita una respuesta.',
     saved: 'Teléfono guardado',
   },
   tag: { label: 'Etiqueta NFC', none: 'Sin etiqueta asignada' },

@@ -8,7 +8,7 @@ export const family: typeof en.family = {
   you: 'tú',
   master: 'Titular',
   statuses: { pending: 'Por confirmar', suspended: 'Sin acceso' },
-  codeExpiry: 'Un solo uso · vence: {{date}}',
+  codeExpiry: 'Un solo uso · Vence: {{date}}',
   shareFailed: 'No se pudo compartir. Inténtalo de nuevo.',
   relative: {
     title: 'Familiar',
@@ -34,7 +34,7 @@ export const family: typeof en.family = {
   delete: {
     title: '¿Eliminar a {{name}}?',
     message:
-      'Ya no podrá recoger a tus alumnos ni ver a tu familia. Su credencial y su tag dejarán de funcionar, y se revocarán los códigos que creó.',
+      'Ya no podrá recoger a tus alumnos ni ver a tu familia. Su credencial y su etiqueta NFC dejarán de funcionar, y se revocarán los códigos que creó.',
     action: 'Eliminar',
     done: 'Eliminaste a {{name}}',
   },

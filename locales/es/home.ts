@@ -31,7 +31,7 @@ export const home: typeof en.home = {
   sections: { school: 'Tu escuela', gate: 'En la puerta', schoolLife: 'Vida escolar', account: 'Tú' },
   menu: {
     address: 'Domicilio',
-    announcements: 'Avisos',
+    announcements: 'Comunicados',
     attendance: 'Asistencia',
     boarding: 'Abordaje',
     brigades: 'Brigadas',
