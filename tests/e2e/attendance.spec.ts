@@ -48,14 +48,23 @@ test('check 9: a 2 MB photo makes a pending notice justified, and the admin acce
   await expect(master.getByRole('button', { name: 'Noah Kim, Absence · Today, Accepted' })).toBeVisible();
 });
 
-test('an 11 MB file and a renamed executable are refused with the reason', async ({ openDevice }) => {
+test('an 11 MB file is refused with the limit', async ({ openDevice }) => {
   const master = await openPendingNotice(openDevice);
-  const fileFields = { name: 'note.pdf', mimeType: 'application/pdf' };
 
-  await pickFile(master, 'Files', { ...fileFields, buffer: await createOversizedPdfBytes() });
+  await pickFile(master, 'Files', {
+    name: 'note.pdf',
+    mimeType: 'application/pdf',
+    buffer: await createOversizedPdfBytes(),
+  });
+
   await expect(master.getByRole('alert')).toContainText('The limit is 10 MB');
+});
 
-  await pickFile(master, 'Files', { ...fileFields, buffer: EXECUTABLE_BYTES });
+test('an executable renamed to .pdf cannot be sent', async ({ openDevice }) => {
+  const master = await openPendingNotice(openDevice);
+
+  await pickFile(master, 'Files', { name: 'note.pdf', mimeType: 'application/pdf', buffer: EXECUTABLE_BYTES });
+
   await expect(master.getByRole('alert')).toContainText('This type of file is not accepted');
   await expect(master.getByRole('button', { name: 'Send justification' })).toBeDisabled();
 });
