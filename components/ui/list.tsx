@@ -21,7 +21,7 @@ const SCROLL_ANCHORING = { disabled: true };
 export function List<T>({ items, getKey, renderItem, emptyState, header, ...props }: ListProps<T>): ReactNode {
   if (items.length === 0) {
     return (
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.empty}>
+      <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.empty}>
         {header}
         {emptyState}
       </ScrollView>
@@ -31,6 +31,7 @@ export function List<T>({ items, getKey, renderItem, emptyState, header, ...prop
     <View style={layout.fill}>
       <FlashList
         {...props}
+        tabIndex={0}
         data={items}
         keyExtractor={getKey}
         renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}

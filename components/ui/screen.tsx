@@ -73,6 +73,8 @@ export function Screen({
       {title !== undefined && <Header title={title} isTab={isTab} action={action} />}
       {isScrollable ? (
         <KeyboardAwareScrollView
+          // A hardware keyboard must be able to scroll content that has no control.
+          tabIndex={0}
           bottomOffset={CARET_CLEARANCE + (footer ? footerHeight : 0)}
           // An overscroll would show the light background above the hero.
           bounces={!hero}

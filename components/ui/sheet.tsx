@@ -56,7 +56,12 @@ function SheetPanel({ title, onClose, footer, isScrollable = true, hasUnsavedInp
           <IconButton icon="close" label={t('common.close')} onPress={onClose} />
         </View>
         {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" style={styles.scroll} contentContainerStyle={styles.section}>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            style={styles.scroll}
+            contentContainerStyle={styles.section}
+          >
             {children}
           </ScrollView>
         ) : (
