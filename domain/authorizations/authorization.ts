@@ -30,8 +30,9 @@ export type AuthorizationStatus = 'active' | 'used' | 'expired' | 'revoked';
 
 /** An authorization is `active` before `validFrom` too; the release rule checks that bound. */
 export function getAuthorizationStatus(authorization: Authorization, now: number): AuthorizationStatus {
-  if (authorization.revokedAt !== null) return 'revoked';
+  // A revocation after the last handover takes effect only if that handover is cancelled.
   if (authorization.studentIds.every((studentId) => authorization.usedStudentIds.includes(studentId))) return 'used';
+  if (authorization.revokedAt !== null) return 'revoked';
   return authorization.validTo <= now ? 'expired' : 'active';
 }
 

@@ -1,12 +1,15 @@
 import { usersCollection } from '@/domain/account/user';
-import { type Authorization, authorizationsCollection, isRevocable } from '@/domain/authorizations/authorization';
+import { type Authorization, authorizationsCollection } from '@/domain/authorizations/authorization';
 import type { QueryFilter } from '@/domain/database/collection';
 import { getTimestamp } from '@/domain/time/school-time';
 import type { SchoolContext } from '@/functions/src/commands/context';
 
-/** Returns the revocable authorizations that match `filter` and did not expire before today. */
+/**
+ * Returns the authorizations that match `filter`, are not revoked and did not expire before today.
+ * Includes used ones, because cancelling a handover makes its authorization usable again.
+ */
 export async function loadOpenAuthorizations(
-  { store, school, schoolDay, now }: SchoolContext,
+  { store, school, schoolDay }: SchoolContext,
   filter: QueryFilter<Authorization>,
 ): Promise<Authorization[]> {
   const matches = await store.query(authorizationsCollection, {
@@ -17,7 +20,7 @@ export async function loadOpenAuthorizations(
     authorizationsCollection,
     matches.map(({ id }) => id),
   );
-  return authorizations.filter((authorization) => isRevocable(authorization, now));
+  return authorizations.filter(({ revokedAt }) => revokedAt === null);
 }
 
 async function updateForeignPickupUntil(context: SchoolContext, holderUserId: string): Promise<void> {

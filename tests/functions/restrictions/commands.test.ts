@@ -1,12 +1,13 @@
 import { backend } from '@/dev/backend';
 import { usersCollection } from '@/domain/account/user';
 import { familiesCollection } from '@/domain/family/family';
+import { accessEventsCollection } from '@/domain/gate/access-event';
 import { invitationsCollection } from '@/domain/invitations/invitation';
 import { MAX_RESTRICTED_PERSON_COUNT, pickupRestrictionsCollection } from '@/domain/restrictions/pickup-restriction';
 import { findCodeOwnerId, issueRegistrationCode } from '@/functions/src/account/registration-code';
 import { openReader } from '@/functions/src/database/document-reader';
 import { runTransaction } from '@/functions/src/database/document-store';
-import { buildExit, identifyUser } from '@/tests/support/gate-actions';
+import { buildCancelEvent, buildExit, identifyAuthorization, identifyUser } from '@/tests/support/gate-actions';
 import { getOutput, signInAs } from '@/tests/support/test-client';
 import { readDocument, readDocuments, saveDocument } from '@/tests/support/test-school';
 import { createRestrictionCampus } from './restriction-campus';
@@ -43,6 +44,18 @@ describe('restrictAccount', () => {
     await campus.restrictAccount(campus.relative);
 
     expect(await findCodeOwnerId(openReader(backend.firestore, null), code)).toBeNull();
+  });
+
+  it('revokes a used pickup code, which a cancelled handover would restore', async () => {
+    const { school, gate, student } = campus;
+    const exit = buildExit(identifyAuthorization(await campus.saveAuthorization()), [student]);
+    getOutput(await gate.sendAction(exit));
+    const [handover] = await readDocuments(school, accessEventsCollection);
+
+    await campus.restrictAccount(campus.relative);
+
+    getOutput(await gate.sendAction(buildCancelEvent(student, handover.id)));
+    expect(await gate.sendAction(exit)).toMatchObject({ reason: 'authorizationRevoked' });
   });
 
   it("transfers a master's role to the successor", async () => {
