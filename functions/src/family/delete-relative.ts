@@ -1,7 +1,7 @@
 import { createRefusal } from '@/domain/commands/result';
 import { acceptCommand, type CommandHandler } from '@/functions/src/commands/handler';
 import { loadFamilyMember } from './family-records';
-import { revokeUserAccess } from './revoke-access';
+import { revokeUserAccess } from './revoke-user-access';
 
 /** Also declines a pending relative. */
 export const deleteRelative: CommandHandler<'deleteRelative'> = async (context, { userId }) => {

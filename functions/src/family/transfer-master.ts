@@ -5,6 +5,7 @@ import type { SchoolContext } from '@/functions/src/commands/context';
 import { notifyUser } from '@/functions/src/notifications/notify';
 import { loadFamilyMember } from './family-records';
 import { createMasterTransferredText } from './messages';
+import { revokeMasterGrants } from './revoke-master-grants';
 
 /**
  * Makes `successorId` the master of `family`, and the previous master a relative.
@@ -27,6 +28,7 @@ export async function transferMaster(
   if (previousMaster) store.set(usersCollection, { ...previousMaster, role: 'relative' });
   store.set(usersCollection, master);
   store.set(familiesCollection, { ...family, masterUserId: master.id });
+  await revokeMasterGrants(context, family.id);
   notifyUser(context, master, {
     subject: { type: 'family', id: family.id },
     text: createMasterTransferredText(family.name),

@@ -2,7 +2,7 @@ import { createRefusal } from '@/domain/commands/result';
 import { familiesCollection } from '@/domain/family/family';
 import { eraseUser } from '@/functions/src/account/deletion/erase-user';
 import { acceptCommand, type CommandHandler } from '@/functions/src/commands/handler';
-import { revokeFamilyCodes } from '@/functions/src/family/revoke-access';
+import { revokeFamilyCodes } from '@/functions/src/family/revoke-family-codes';
 import { loadFamilyMembers } from '@/functions/src/notifications/notify';
 import { detachWithdrawnStudents, findEnrolledStudent } from '@/functions/src/school/records';
 

@@ -1,8 +1,7 @@
 import { createRefusal } from '@/domain/commands/result';
 import { isLastAdmin } from '@/functions/src/account/last-admin';
 import { acceptCommand, type CommandHandler } from '@/functions/src/commands/handler';
-import { revokeUserAccess } from '@/functions/src/family/revoke-access';
-import { revokeOpenInvitations } from '@/functions/src/invitations/open-invitations';
+import { revokeUserAccess } from '@/functions/src/family/revoke-user-access';
 import { loadPerson } from './person-records';
 
 export const suspendPerson: CommandHandler<'suspendPerson'> = async (context, { userId }) => {
@@ -13,6 +12,5 @@ export const suspendPerson: CommandHandler<'suspendPerson'> = async (context, { 
   if (await isLastAdmin(context.store, user)) return createRefusal('lastAdminRequired');
 
   await revokeUserAccess(context, user, 'suspended');
-  if (user.role === 'master' && user.familyId !== null) await revokeOpenInvitations(context, user.familyId);
   return acceptCommand(null, { userId });
 };

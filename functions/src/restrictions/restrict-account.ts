@@ -6,7 +6,8 @@ import { studentsCollection } from '@/domain/school/student';
 import { generateId } from '@/functions/src/codes/generate-code';
 import type { SchoolContext } from '@/functions/src/commands/context';
 import { acceptCommand, type CommandHandler } from '@/functions/src/commands/handler';
-import { revokeFamilyCodes, revokeUserAccess } from '@/functions/src/family/revoke-access';
+import { revokeFamilyCodes } from '@/functions/src/family/revoke-family-codes';
+import { revokeUserAccess } from '@/functions/src/family/revoke-user-access';
 import { transferMaster } from '@/functions/src/family/transfer-master';
 import { prepareRestrictions } from './prepare-restrictions';
 

@@ -7,7 +7,7 @@ import { groupsCollection } from '@/domain/school/group';
 import { generateId } from '@/functions/src/codes/generate-code';
 import { acceptCommand, type CommandHandler } from '@/functions/src/commands/handler';
 import type { DocumentStore } from '@/functions/src/database/document-store';
-import { revokeUserAccess } from '@/functions/src/family/revoke-access';
+import { revokeUserAccess } from '@/functions/src/family/revoke-user-access';
 import { getBatchId, getLinkId, rosterBatchesCollection, rosterLinksCollection } from './collections';
 import { loadEmptySchoolTime } from './load-empty-school-time';
 import { loadSchoolSnapshot } from './load-school-snapshot';

@@ -10,9 +10,8 @@ import { isLastAdmin } from '@/functions/src/account/last-admin';
 import { removeUserFromBrigades } from '@/functions/src/brigades/remove-user-from-brigades';
 import type { SchoolContext } from '@/functions/src/commands/context';
 import { loadEnrolledStudents } from '@/functions/src/family/family-records';
-import { revokeUserAccess } from '@/functions/src/family/revoke-access';
+import { revokeUserAccess } from '@/functions/src/family/revoke-user-access';
 import { transferMaster } from '@/functions/src/family/transfer-master';
-import { revokeOpenInvitations } from '@/functions/src/invitations/open-invitations';
 import { mediaCollection } from '@/functions/src/media/media-metadata';
 import { deleteMedia } from '@/functions/src/media/media-storage';
 import { pushInstallationsCollection } from '@/functions/src/notifications/firestore-push-sender';
@@ -30,15 +29,11 @@ async function releaseMasterRole(
   const family = await store.get(familiesCollection, user.familyId);
   if (family?.masterUserId !== user.id) return null;
 
-  if (successorId !== null) {
-    const refusal = await transferMaster(context, family, successorId);
-    if (refusal) return refusal;
-  } else {
-    if ((await loadEnrolledStudents(store, family.id)).length > 0) return createRefusal('successorRequired');
-    store.delete(addressesCollection, family.id);
-    store.delete(medicalRecordsCollection, family.id);
-  }
-  await revokeOpenInvitations(context, family.id);
+  if (successorId !== null) return transferMaster(context, family, successorId);
+  if ((await loadEnrolledStudents(store, family.id)).length > 0) return createRefusal('successorRequired');
+
+  store.delete(addressesCollection, family.id);
+  store.delete(medicalRecordsCollection, family.id);
   return null;
 }
 

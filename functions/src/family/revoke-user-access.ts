@@ -1,17 +1,15 @@
 import { type User, usersCollection } from '@/domain/account/user';
 import type { Authorization } from '@/domain/authorizations/authorization';
-import { carouselEntriesCollection } from '@/domain/carousel/carousel-entry';
 import { familiesCollection } from '@/domain/family/family';
-import { getDailyRecordId } from '@/domain/gate/daily-record';
 import type { ReceiverRef } from '@/domain/gate/receiver';
-import { dailyStudentStatusesCollection, updateStatus } from '@/domain/gate/student-status';
 import { invalidateCredential } from '@/functions/src/account/invalidate-credential';
 import { revokeRegistrationCode } from '@/functions/src/account/registration-code';
 import { loadOpenAuthorizations, revokeAuthorizations } from '@/functions/src/authorizations/revocation';
 import type { SchoolContext } from '@/functions/src/commands/context';
-import { revokeOpenInvitations } from '@/functions/src/invitations/open-invitations';
+import { cancelCarouselEntry } from '@/functions/src/gate/open-records';
 import { clearPickupRequest } from '@/functions/src/pickup-requests/clear-pickup-request';
 import { loadEnrolledStudents } from './family-records';
+import { revokeMasterGrants } from './revoke-master-grants';
 
 async function loadUserAuthorizations(context: SchoolContext, userId: string): Promise<Authorization[]> {
   const [created, held] = await Promise.all([
@@ -20,19 +18,6 @@ async function loadUserAuthorizations(context: SchoolContext, userId: string): P
   ]);
   // A standing authorization is the school's decision, so it outlives the admin who recorded it.
   return [...created.filter(({ kind }) => kind !== 'standing'), ...held];
-}
-
-async function cancelQueuedEntry(
-  { store, schoolDay, now }: SchoolContext,
-  studentId: string,
-  isReceiverRevoked: (receiverRef: ReceiverRef) => boolean,
-): Promise<void> {
-  const status = await store.get(dailyStudentStatusesCollection, getDailyRecordId(schoolDay, studentId));
-  const entry = await store.get(carouselEntriesCollection, status?.carouselEntryId ?? null);
-  if (!status || !entry || !isReceiverRevoked(entry.receiverRef)) return;
-
-  store.set(carouselEntriesCollection, { ...entry, status: 'cancelled', closedAt: now });
-  store.set(dailyStudentStatusesCollection, updateStatus(status, { carouselEntryId: null }));
 }
 
 async function revokePickups(context: SchoolContext, user: User): Promise<void> {
@@ -47,7 +32,7 @@ async function revokePickups(context: SchoolContext, user: User): Promise<void> 
 
   await revokeAuthorizations(context, authorizations);
   await clearPickupRequest(context, user.id);
-  await Promise.all([...studentIds].map((studentId) => cancelQueuedEntry(context, studentId, isReceiverRevoked)));
+  await Promise.all([...studentIds].map((studentId) => cancelCarouselEntry(context, studentId, isReceiverRevoked)));
 }
 
 /**
@@ -64,6 +49,7 @@ export async function revokeUserAccess(
   await revokeRegistrationCode(store, user.id);
 
   const family = await store.get(familiesCollection, user.familyId);
+  if (family?.masterUserId === user.id) await revokeMasterGrants(context, family.id);
   if (family && status === 'deleted')
     store.set(familiesCollection, { ...family, memberIds: family.memberIds.filter((id) => id !== user.id) });
 
@@ -72,18 +58,4 @@ export async function revokeUserAccess(
   const revokedUser = { ...invalidateCredential(context, currentUser), status, nfcTagId: null };
   store.set(usersCollection, revokedUser);
   return revokedUser;
-}
-
-/** Revokes every code that a member of `familyId` may have seen: pickup codes, invitations and registration codes. */
-export async function revokeFamilyCodes(context: SchoolContext, familyId: string): Promise<void> {
-  const { store } = context;
-  const [family, authorizations] = await Promise.all([
-    store.get(familiesCollection, familyId),
-    loadOpenAuthorizations(context, ['familyId', '==', familyId]),
-  ]);
-  const pickupCodes = authorizations.filter(({ code }) => code !== null);
-
-  await revokeAuthorizations(context, pickupCodes);
-  await revokeOpenInvitations(context, familyId);
-  await Promise.all((family?.memberIds ?? []).map((userId) => revokeRegistrationCode(store, userId)));
 }
