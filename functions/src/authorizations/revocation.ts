@@ -44,3 +44,21 @@ export async function revokeAuthorizations(
   const holderUserIds = new Set(authorizations.flatMap(({ holderUserId }) => holderUserId ?? []));
   await Promise.all([...holderUserIds].map((holderUserId) => updateForeignPickupUntil(context, holderUserId)));
 }
+
+/** Removes `studentIds` from the open authorizations of `familyIds`, and revokes those that name no other student. */
+export async function removeFromAuthorizations(
+  context: SchoolContext,
+  familyIds: readonly string[],
+  studentIds: readonly string[],
+): Promise<void> {
+  const authorizationsByFamily = await Promise.all(
+    familyIds.map((familyId) => loadOpenAuthorizations(context, ['familyId', '==', familyId])),
+  );
+  const emptyAuthorizations: Authorization[] = [];
+  for (const authorization of authorizationsByFamily.flat()) {
+    const remainingIds = authorization.studentIds.filter((id) => !studentIds.includes(id));
+    if (remainingIds.length === 0) emptyAuthorizations.push(authorization);
+    else context.store.set(authorizationsCollection, { ...authorization, studentIds: remainingIds });
+  }
+  await revokeAuthorizations(context, emptyAuthorizations);
+}

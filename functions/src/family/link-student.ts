@@ -1,13 +1,12 @@
 import { createRefusal } from '@/domain/commands/result';
 import { MAX_FAMILY_STUDENT_COUNT } from '@/domain/family/family';
-import { getDailyRecordId } from '@/domain/gate/daily-record';
-import { dailyStudentStatusesCollection } from '@/domain/gate/student-status';
 import { type Student, studentsCollection } from '@/domain/school/student';
 import { MINUTE_MS } from '@/domain/time/duration';
 import { type AttemptLimit, loadAttemptCounter } from '@/functions/src/codes/attempt-counter';
 import { computeSha256 } from '@/functions/src/codes/generate-code';
 import type { SchoolContext } from '@/functions/src/commands/context';
 import { acceptCommand, type CommandHandler } from '@/functions/src/commands/handler';
+import { saveStudentFamily } from '@/functions/src/school/move-student';
 import { loadEnrolledStudents } from './family-records';
 import { linkCodesCollection } from './link-code';
 
@@ -22,15 +21,14 @@ async function findLinkableStudent({ store, school, now }: SchoolContext, codeHa
 }
 
 export const linkStudent: CommandHandler<'linkStudent'> = async (context, { code }) => {
-  const { store, caller, now, schoolDay } = context;
+  const { store, caller, now } = context;
   const { familyId } = caller;
   if (familyId === null) return createRefusal('forbidden');
 
   const attempts = await loadAttemptCounter(store, `linkStudent:${caller.id}`, LINK_LIMIT, now);
   if (attempts.isLimitReached) return createRefusal('rateLimited');
 
-  const codeHash = computeSha256(code);
-  const student = await findLinkableStudent(context, codeHash);
+  const student = await findLinkableStudent(context, computeSha256(code));
   if (!student) {
     attempts.recordFailure();
     return createRefusal('linkCodeInvalid');
@@ -38,10 +36,6 @@ export const linkStudent: CommandHandler<'linkStudent'> = async (context, { code
   const siblings = await loadEnrolledStudents(store, familyId);
   if (siblings.length >= MAX_FAMILY_STUDENT_COUNT) return createRefusal('linkedStudentLimitReached');
 
-  store.delete(linkCodesCollection, codeHash);
-  store.set(studentsCollection, { ...student, familyId });
-  // The rules let a family read only the statuses that have its familyId.
-  const status = await store.get(dailyStudentStatusesCollection, getDailyRecordId(schoolDay, student.id));
-  if (status) store.set(dailyStudentStatusesCollection, { ...status, familyId });
+  await saveStudentFamily(context, student, familyId);
   return acceptCommand({ studentId: student.id }, { studentIds: [student.id] });
 };

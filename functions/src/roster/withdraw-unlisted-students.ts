@@ -1,7 +1,7 @@
 import { createRefusal } from '@/domain/commands/result';
 import { studentsCollection } from '@/domain/school/student';
 import { acceptCommand, type CommandHandler } from '@/functions/src/commands/handler';
-import { withdrawStudentRecord } from '@/functions/src/school/withdraw-student-record';
+import { withdrawStudents } from '@/functions/src/school/withdrawal';
 import { getBatchId, rosterBatchesCollection } from './collections';
 
 export const withdrawUnlistedStudents: CommandHandler<'withdrawUnlistedStudents'> = async (
@@ -24,6 +24,5 @@ export const withdrawUnlistedStudents: CommandHandler<'withdrawUnlistedStudents'
     return createRefusal('rosterStudentListed');
 
   const enrolledStudents = students.filter(({ status }) => status === 'enrolled');
-  await Promise.all(enrolledStudents.map((student) => withdrawStudentRecord(context, student)));
-  return acceptCommand(null, { studentIds, recordId: importId });
+  return (await withdrawStudents(context, enrolledStudents)) ?? acceptCommand(null, { studentIds, recordId: importId });
 };

@@ -2,8 +2,14 @@ import type { LocalizedText } from '@/functions/src/notifications/notify';
 
 export function getStudentAddedText(studentName: string): LocalizedText {
   return {
-    en: { title: `${studentName} was added to your family`, body: 'You and your relatives can now pick them up.' },
-    es: { title: `Se agregó a ${studentName} a tu familia`, body: 'Tú y tus familiares ya pueden pasar a recogerle.' },
+    en: {
+      title: `${studentName} was added to your family`,
+      body: 'You and your relatives can now pick them up. Please fill in their medical record.',
+    },
+    es: {
+      title: `Se agregó a ${studentName} a tu familia`,
+      body: 'Tú y tus familiares ya pueden pasar a recogerle. Llena su ficha médica.',
+    },
   };
 }
 

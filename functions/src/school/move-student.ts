@@ -1,32 +1,27 @@
-import { familiesCollection } from '@/domain/family/family';
-import { getDailyRecordId } from '@/domain/gate/daily-record';
-import { pickupRequestsCollection } from '@/domain/pickup-requests/pickup-request';
+import { dailyStudentStatusesCollection } from '@/domain/gate/student-status';
 import { type Student, studentsCollection } from '@/domain/school/student';
 import type { SchoolContext } from '@/functions/src/commands/context';
-import { revokeLinkCode } from '@/functions/src/family/revoke-link-code';
+import { loadDailyStatus } from '@/functions/src/gate/open-records';
 import { notifyMaster } from '@/functions/src/notifications/notify';
-import { closeOpenPickup } from './close-open-pickup';
 import { getStudentAddedText, getStudentRemovedText } from './messages';
+import { revokeStudentPickups } from './revoke-student-pickups';
 
-async function removeFromPickupRequests({ store, schoolDay }: SchoolContext, student: Student): Promise<void> {
-  const family = await store.get(familiesCollection, student.familyId);
-  const requestIds = family?.memberIds.map((userId) => getDailyRecordId(schoolDay, userId)) ?? [];
-  for (const request of await store.getMany(pickupRequestsCollection, requestIds)) {
-    const studentIds = request.studentIds.filter((id) => id !== student.id);
-    store.set(pickupRequestsCollection, { ...request, studentIds });
-  }
+/** Links `student` to `familyId`, and ends every pickup that the previous family allowed. */
+export async function saveStudentFamily(
+  context: SchoolContext,
+  student: Student,
+  familyId: string | null,
+): Promise<void> {
+  await revokeStudentPickups(context, [student]);
+  context.store.set(studentsCollection, { ...student, familyId });
+  // The rules let a family read only the statuses that have its familyId.
+  const status = await loadDailyStatus(context, student.id);
+  if (status) context.store.set(dailyStudentStatusesCollection, { ...status, familyId });
 }
 
-/**
- * Moves `student` to `familyId`, and ends the pickups that the previous family started or approved today.
- * Its authorizations need no change, because the release rule compares their `familyId` with the student's.
- */
+/** Moves `student` to `familyId` for the office, and notifies the masters of both families. */
 export async function moveStudent(context: SchoolContext, student: Student, familyId: string | null): Promise<void> {
-  const movedStudent = { ...student, familyId };
-  context.store.set(studentsCollection, movedStudent);
-  await Promise.all([closeOpenPickup(context, movedStudent), removeFromPickupRequests(context, student)]);
-  // An unused link code would become valid again if the student were unlinked later.
-  await revokeLinkCode(context, student.id);
+  await saveStudentFamily(context, student, familyId);
 
   await notifyMaster(context, familyId, {
     subject: { type: 'student', id: student.id },

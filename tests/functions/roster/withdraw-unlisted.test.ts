@@ -1,6 +1,8 @@
 import { MAX_BATCH_STUDENT_COUNT } from '@/domain/roster/commands';
 import { createImportBatches } from '@/domain/roster/import-batches';
-import { signInAs } from '@/tests/support/test-client';
+import { buildEntry, identifyStudent } from '@/tests/support/gate-actions';
+import { getOutput, signInAs } from '@/tests/support/test-client';
+import { createTestGate } from '@/tests/support/test-gate';
 import { generateRosterCsv, prepareRosterImport, ROSTER_CELLS } from '@/tests/support/test-roster';
 import { createTestUser } from '@/tests/support/test-school';
 import { createRosterSchool } from './roster-school';
@@ -34,6 +36,14 @@ describe('withdrawUnlistedStudents', () => {
     ['a row with no id', { ...mateo, studentId: '' }, 'rosterImportIncomplete'],
   ])('refuses a student who has %s', async (_, row, reason) => {
     expect(await withdrawMateo(await school.importRows([sofia, row]))).toMatchObject({ reason });
+  });
+
+  it('refuses a student who is on campus', async () => {
+    const gate = await createTestGate(await createTestUser(school, { role: 'staff' }));
+    const student = await school.readStudent(mateo);
+    getOutput(await gate.sendAction(buildEntry(identifyStudent(student), [student])));
+
+    expect(await withdrawMateo(await school.importRows([sofia]))).toMatchObject({ reason: 'studentStillOnCampus' });
   });
 
   it('refuses while a batch of the import is missing', async () => {

@@ -3,7 +3,14 @@ import { exitValidationsCollection } from '@/domain/exit-validations/exit-valida
 import { MAX_FAMILY_STUDENT_COUNT } from '@/domain/family/family';
 import { groupsCollection } from '@/domain/school/group';
 import { DEFAULT_SCHOOL_POLICY } from '@/domain/school/school';
-import { buildEntry, buildExit, identifyStudent, identifyUser } from '@/tests/support/gate-actions';
+import { readCreatedAuthorization, requestPickupCode } from '@/tests/support/family-actions';
+import {
+  buildEntry,
+  buildExit,
+  identifyAuthorization,
+  identifyStudent,
+  identifyUser,
+} from '@/tests/support/gate-actions';
 import { getOutput, signInAs } from '@/tests/support/test-client';
 import { createTestGate } from '@/tests/support/test-gate';
 import {
@@ -156,6 +163,47 @@ describe('withdrawStudent', () => {
     await office.runCommand('reenrollStudent', { studentId: office.student.id });
 
     expect(await releaseStudentTo(office.master)).toMatchObject({ isAccepted: true });
+  });
+});
+
+describe.each([
+  [
+    'being unlinked',
+    async (studentId) => {
+      getOutput(await office.runCommand('setStudentFamily', { studentId, familyId: null }));
+      getOutput(await office.runCommand('setStudentFamily', { studentId, familyId: office.family.id }));
+    },
+  ],
+  [
+    'a withdrawal',
+    async (studentId) => {
+      getOutput(await office.runCommand('withdrawStudent', { studentId }));
+      getOutput(await office.runCommand('reenrollStudent', { studentId }));
+    },
+  ],
+])('a pickup code, after its student returns from %s', (_, removeAndRestoreStudent) => {
+  async function createPickupCode(students) {
+    return readCreatedAuthorization(office.school, await requestPickupCode(await signInAs(office.master), students));
+  }
+
+  it('is revoked when it names no sibling', async () => {
+    const authorization = await createPickupCode([office.student]);
+
+    await removeAndRestoreStudent(office.student.id);
+
+    const result = await gate.sendAction(buildExit(identifyAuthorization(authorization), [office.student]));
+    expect(result).toMatchObject({ reason: 'authorizationRevoked' });
+  });
+
+  it('releases only the sibling that it also names', async () => {
+    const identification = identifyAuthorization(await createPickupCode([office.student, office.sibling]));
+
+    await removeAndRestoreStudent(office.student.id);
+
+    expect(await gate.sendAction(buildExit(identification, [office.student]))).toMatchObject({
+      reason: 'notAuthorized',
+    });
+    expect(await gate.sendAction(buildExit(identification, [office.sibling]))).toMatchObject({ isAccepted: true });
   });
 });
 
