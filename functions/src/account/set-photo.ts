@@ -8,6 +8,7 @@ import type { DocumentStore } from '@/functions/src/database/document-store';
 import { attachMedia } from '@/functions/src/media/attach-media';
 import type { MediaAudience } from '@/functions/src/media/media-metadata';
 import { deleteMedia } from '@/functions/src/media/media-storage';
+import { updateRestrictedAccount } from '@/functions/src/restrictions/restriction-records';
 
 /** Deletes the file of `oldUrl`. Carousel entries copied that URL, and staff still need a photo to deliver them. */
 async function replacePhotoFile(store: DocumentStore, oldUrl: string, newUrl: string): Promise<void> {
@@ -44,6 +45,7 @@ export const setPhoto: CommandHandler<'setPhoto'> = async (context, { subjectTyp
     store.set(studentsCollection, { ...subject, photoUrl });
     return acceptCommand(null, { studentIds: [subjectId] });
   }
+  await updateRestrictedAccount(store, subject, { photoUrl });
   // A pending relative entered the rest of their profile when they joined.
   const isProfileComplete = subject.isProfileComplete || subject.status === 'pending';
   store.set(usersCollection, { ...subject, photoUrl, isProfileComplete });

@@ -8,6 +8,7 @@ import { loadOpenAuthorizations, revokeAuthorizations } from '@/functions/src/au
 import type { SchoolContext } from '@/functions/src/commands/context';
 import { cancelCarouselEntry } from '@/functions/src/gate/open-records';
 import { clearPickupRequest } from '@/functions/src/pickup-requests/clear-pickup-request';
+import { updateRestrictedAccount } from '@/functions/src/restrictions/restriction-records';
 import { loadEnrolledStudents } from './family-records';
 import { revokeMasterGrants } from './revoke-master-grants';
 
@@ -36,17 +37,21 @@ async function revokePickups(context: SchoolContext, user: User): Promise<void> 
 }
 
 /**
- * Sets `status`, and ends the user's authorizations, pickup request, queued entries, registration code, QR tokens,
+ * Sets the status, and ends the user's authorizations, pickup request, queued entries, registration code, QR tokens,
  * tag and sessions. Stores and returns the user: apply any further change to the returned value.
  */
 export async function revokeUserAccess(
   context: SchoolContext,
   user: User,
-  status: 'suspended' | 'deleted',
+  requestedStatus: 'suspended' | 'deleted',
 ): Promise<User> {
   const { store } = context;
+  // Reactivating a suspended pending relative would skip the master's confirmation.
+  const status = user.status === 'pending' ? 'deleted' : requestedStatus;
   await revokePickups(context, user);
   await revokeRegistrationCode(store, user.id);
+  // The person can return with a new account, so staff must recognize them by the photo.
+  if (status === 'deleted') await updateRestrictedAccount(store, user, { userId: null });
 
   const family = await store.get(familiesCollection, user.familyId);
   if (family?.masterUserId === user.id) await revokeMasterGrants(context, family.id);
@@ -55,7 +60,7 @@ export async function revokeUserAccess(
 
   // Read again, to keep the earlier writes of this transaction, such as the role that transferMaster set.
   const currentUser = (await store.get(usersCollection, user.id)) ?? user;
-  const revokedUser = { ...invalidateCredential(context, currentUser), status, nfcTagId: null };
+  const revokedUser: User = { ...invalidateCredential(context, currentUser), status, nfcTagId: null };
   store.set(usersCollection, revokedUser);
   return revokedUser;
 }

@@ -1,15 +1,15 @@
 import { usersCollection } from '@/domain/account/user';
 import { createRefusal } from '@/domain/commands/result';
-import { isUserRestricted, pickupRestrictionsCollection } from '@/domain/restrictions/pickup-restriction';
+import { isUserRestricted } from '@/domain/restrictions/pickup-restriction';
 import { acceptCommand, type CommandHandler } from '@/functions/src/commands/handler';
+import { loadRestrictions } from '@/functions/src/restrictions/restriction-records';
 import { loadPerson } from './person-records';
 
 export const reactivatePerson: CommandHandler<'reactivatePerson'> = async ({ store }, { userId }) => {
   const user = await loadPerson(store, userId);
   if (!user) return createRefusal('notFound');
   if (user.status !== 'suspended') return createRefusal('personNotSuspended');
-  // No limit: the restriction may be on any student of the school.
-  const restrictions = await store.query(pickupRestrictionsCollection, {});
+  const restrictions = await loadRestrictions(store);
   if (restrictions.some((restriction) => isUserRestricted(restriction, userId)))
     return createRefusal('personRestricted');
 

@@ -7,7 +7,6 @@ import { loadPerson } from './person-records';
 export const suspendPerson: CommandHandler<'suspendPerson'> = async (context, { userId }) => {
   const user = await loadPerson(context.store, userId);
   if (!user) return createRefusal('notFound');
-  // Suspending and reactivating a pending relative would skip the master's confirmation.
   if (user.status !== 'active') return createRefusal('personNotActive');
   if (await isLastAdmin(context.store, user)) return createRefusal('lastAdminRequired');
 

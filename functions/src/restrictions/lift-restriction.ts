@@ -1,6 +1,7 @@
 import { createRefusal } from '@/domain/commands/result';
 import { pickupRestrictionsCollection } from '@/domain/restrictions/pickup-restriction';
 import { acceptCommand, type CommandHandler } from '@/functions/src/commands/handler';
+import { deletePhotoUnlessRestricted } from './restriction-records';
 
 /** Leaves a restricted account suspended: restoring its access is a separate decision. */
 export const liftRestriction: CommandHandler<'liftRestriction'> = async ({ store }, { personId, studentIds }) => {
@@ -15,6 +16,7 @@ export const liftRestriction: CommandHandler<'liftRestriction'> = async ({ store
     if (people.length > 0) store.set(pickupRestrictionsCollection, { ...restriction, people });
     else store.delete(pickupRestrictionsCollection, restriction.id);
   }
+  if (person.userId === null) await deletePhotoUnlessRestricted(store, person.photoUrl);
   return acceptCommand(null, {
     studentIds: restrictions.map(({ id }) => id),
     recordId: personId,

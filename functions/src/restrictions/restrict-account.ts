@@ -1,4 +1,4 @@
-import { type User, usersCollection } from '@/domain/account/user';
+import type { User } from '@/domain/account/user';
 import { createRefusal, type Refusal } from '@/domain/commands/result';
 import { familiesCollection } from '@/domain/family/family';
 import { pickupRestrictionsCollection } from '@/domain/restrictions/pickup-restriction';
@@ -9,6 +9,7 @@ import { acceptCommand, type CommandHandler } from '@/functions/src/commands/han
 import { revokeFamilyCodes } from '@/functions/src/family/revoke-family-codes';
 import { revokeUserAccess } from '@/functions/src/family/revoke-user-access';
 import { transferMaster } from '@/functions/src/family/transfer-master';
+import { loadPerson } from '@/functions/src/people/person-records';
 import { prepareRestrictions } from './prepare-restrictions';
 
 async function replaceIfMaster(
@@ -36,11 +37,13 @@ export const restrictAccount: CommandHandler<'restrictAccount'> = async (
   const { store, caller, now } = context;
   // The caller is an active admin, so this also keeps the school's last admin active.
   if (userId === caller.id) return createRefusal('restrictionOwnAccount');
-  const user = await store.get(usersCollection, userId);
-  if (!user || user.status === 'deleted') return createRefusal('notFound');
+  const user = await loadPerson(store, userId);
+  if (!user) return createRefusal('notFound');
 
   const { name, photoUrl } = user;
-  const person = { id: generateId(), userId, name, photoUrl, note, createdBy: caller.id, createdAt: now };
+  // revokeUserAccess deletes a pending relative, who then has no account.
+  const accountId = user.status === 'pending' ? null : userId;
+  const person = { id: generateId(), userId: accountId, name, photoUrl, note, createdBy: caller.id, createdAt: now };
   const restrictions = await prepareRestrictions(store, studentIds, person);
   if (!restrictions.isAccepted) return restrictions;
   const transferRefusal = await replaceIfMaster(context, user, successorId);

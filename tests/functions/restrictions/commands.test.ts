@@ -147,6 +147,18 @@ describe('liftRestriction', () => {
     expect(await readRestrictions()).toMatchObject([{ people: [{ name: 'Victor Crane' }] }]);
   });
 
+  it.each([
+    ['deletes the photo with the last restriction', ['student'], false],
+    ["keeps the photo for a sibling's restriction", ['student', 'sibling'], true],
+  ])('%s', async (_, studentKeys, isAccepted) => {
+    await campus.restrictPerson({ studentIds: studentKeys.map((key) => campus[key].id) });
+    const [person] = (await readRestrictions())[0].people;
+
+    await campus.liftRestriction(person.id);
+
+    expect(await campus.gate.mediaStore.get(person.photoUrl)).toMatchObject({ isAccepted });
+  });
+
   it('leaves the account suspended', async () => {
     const { personId } = getOutput(await campus.restrictAccount(campus.relative));
 

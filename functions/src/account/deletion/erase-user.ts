@@ -15,6 +15,7 @@ import { transferMaster } from '@/functions/src/family/transfer-master';
 import { mediaCollection } from '@/functions/src/media/media-metadata';
 import { deleteMedia } from '@/functions/src/media/media-storage';
 import { pushInstallationsCollection } from '@/functions/src/notifications/firestore-push-sender';
+import { deletePhotoUnlessRestricted } from '@/functions/src/restrictions/restriction-records';
 import { anonymizeCopies } from './anonymize-copies';
 import { loadMatchingDocuments } from './matching-documents';
 import { closePendingRequest } from './pending-request';
@@ -46,8 +47,8 @@ async function deleteOwnRecords(context: SchoolContext, user: User): Promise<voi
   for (const { id } of notifications) store.delete(notificationsCollection, id);
   store.delete(pushInstallationsCollection, user.id);
 
-  const mediaUrls = [user.photoUrl, ...unattachedFiles.map(({ id }) => createMediaUrl(id))];
-  await Promise.all(mediaUrls.map((url) => deleteMedia(store, url)));
+  await deletePhotoUnlessRestricted(store, user.photoUrl);
+  await Promise.all(unattachedFiles.map(({ id }) => deleteMedia(store, createMediaUrl(id))));
 }
 
 /**
