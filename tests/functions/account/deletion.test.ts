@@ -6,7 +6,7 @@ import { familiesCollection } from '@/domain/family/family';
 import { accessEventsCollection } from '@/domain/gate/access-event';
 import { studentsCollection } from '@/domain/school/student';
 import { pushInstallationsCollection } from '@/functions/src/notifications/firestore-push-sender';
-import { buildDeliver, identifyUser } from '@/tests/support/gate-actions';
+import { buildDeliver, buildExit, identifyUser } from '@/tests/support/gate-actions';
 import { getOutput, signInAs } from '@/tests/support/test-client';
 import { createTestGate } from '@/tests/support/test-gate';
 import {
@@ -143,6 +143,16 @@ describe('completing the request of a relative', () => {
     expect(await readDocuments(campus.school, accessEventsCollection)).toMatchObject([
       { personId: campus.relative.id },
     ]);
+  });
+
+  it('leaves no name in the log row of a refused second release', async () => {
+    const gate = await createTestGate(campus.staff);
+    await gate.sendAction(buildExit(identifyUser(campus.relative), [campus.student]));
+    await gate.sendAction(buildExit(identifyUser(campus.master), [campus.student]));
+
+    await completeDeletion(campus.relative);
+
+    expect(await findCollectionsContaining('Daniel')).toEqual(['notifications']);
   });
 
   it('refuses the reads, commands and downloads of an unexpired ID token', async () => {

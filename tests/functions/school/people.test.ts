@@ -4,7 +4,7 @@ import { authorizationsCollection } from '@/domain/authorizations/authorization'
 import { familiesCollection } from '@/domain/family/family';
 import { pickupRestrictionsCollection } from '@/domain/restrictions/pickup-restriction';
 import { buildExit, identifyUser } from '@/tests/support/gate-actions';
-import { getOutput } from '@/tests/support/test-client';
+import { getOutput, signInAs } from '@/tests/support/test-client';
 import { createTestGate } from '@/tests/support/test-gate';
 import {
   createTestStudent,
@@ -64,6 +64,14 @@ describe('deleteFamily', () => {
 
     const erasedUser = { status: 'deleted', name: '', email: null };
     expect(await Promise.all(office.family.memberIds.map(office.readUser))).toMatchObject([erasedUser, erasedUser]);
+  });
+
+  it('erases a relative whom the master deleted', async () => {
+    getOutput(await (await signInAs(office.master)).api.runCommand('deleteRelative', { userId: office.relative.id }));
+
+    await deleteFamilyAfterWithdrawals();
+
+    expect(await office.readUser(office.relative.id)).toMatchObject({ name: '', email: null });
   });
 
   it('keeps the withdrawn students, with no family', async () => {
