@@ -25,10 +25,13 @@ export interface Functions {
 
 const JOB_PATH = 'schools/{schoolId}/notificationJobs/{jobId}';
 
+/** An instance serves 80 requests at once, which the default of 256 MiB leaves little room for. */
+const CALLABLE_MEMORY = '512MiB';
+
 export function createFunctions(services: ServerServices, callableOptions: CallableOptions = {}): Functions {
   // Every response carries the time at which the request arrived. Devices correct their clocks with it.
   const createCallable = (handler: CallableHandler): HttpsFunction =>
-    onCall(callableOptions, async (request) => {
+    onCall({ memory: CALLABLE_MEMORY, ...callableOptions }, async (request) => {
       const serverTime = await services.clock.getTime();
       return { serverTime, payload: await handler(services, request, serverTime) };
     });

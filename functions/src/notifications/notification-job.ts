@@ -1,5 +1,4 @@
 import { z } from 'zod';
-
 import { usersCollection } from '@/domain/account/user';
 import { splitIntoBatches } from '@/domain/database/batches';
 import { defineCollection } from '@/domain/database/collection';
@@ -15,6 +14,7 @@ import { loadSchoolContext, type SchoolContext } from '@/functions/src/commands/
 import { openReader } from '@/functions/src/database/document-reader';
 import { runTransaction } from '@/functions/src/database/document-store';
 import type { ServerServices } from '@/functions/src/services';
+import { deleteNotifications } from './delete-notifications';
 import { loadRecipients, type NotificationAudience, notificationAudienceSchema } from './notification-audience';
 import { type NotificationContent, notifyUser } from './notify';
 
@@ -88,20 +88,17 @@ async function deliverNotifications(services: ServerServices, schoolId: string, 
   }
 }
 
-async function deleteNotifications({ firestore }: ServerServices, schoolId: string, jobId: string): Promise<void> {
+async function retractNotifications({ firestore }: ServerServices, schoolId: string, jobId: string): Promise<void> {
   // Every user, because the audience can have changed since the delivery.
   const users = await openReader(firestore, schoolId).query(usersCollection, {});
-  for (const batch of splitIntoBatches(users, RECIPIENT_BATCH_SIZE)) {
-    await runTransaction(firestore, schoolId, async (store) => {
-      for (const { id } of batch) store.delete(notificationsCollection, getJobNotificationId(jobId, id));
-    });
-  }
+  const notificationIds = users.map(({ id }) => getJobNotificationId(jobId, id));
+  await deleteNotifications(firestore, schoolId, notificationIds);
 }
 
 /** Idempotent: notification ids derive from the job and the recipient, and existing rows are skipped. */
 export async function processNotificationJob(services: ServerServices, schoolId: string, jobId: string): Promise<void> {
   const job = await openReader(services.firestore, schoolId).get(notificationJobsCollection, jobId);
   if (!job) return;
-  if ('retractedJobId' in job) await deleteNotifications(services, schoolId, job.retractedJobId);
+  if ('retractedJobId' in job) await retractNotifications(services, schoolId, job.retractedJobId);
   else await deliverNotifications(services, schoolId, job);
 }

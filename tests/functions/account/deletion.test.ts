@@ -4,7 +4,11 @@ import { deletionRequestsCollection } from '@/domain/account/deletion-request';
 import { usersCollection } from '@/domain/account/user';
 import { familiesCollection } from '@/domain/family/family';
 import { accessEventsCollection } from '@/domain/gate/access-event';
+import { notificationsCollection } from '@/domain/notifications/notification';
 import { studentsCollection } from '@/domain/school/student';
+import { generateId } from '@/functions/src/codes/generate-code';
+import { runTransaction } from '@/functions/src/database/document-store';
+import { DELETION_BATCH_SIZE } from '@/functions/src/notifications/delete-notifications';
 import { pushInstallationsCollection } from '@/functions/src/notifications/firestore-push-sender';
 import { buildDeliver, buildExit, identifyUser } from '@/tests/support/gate-actions';
 import { getOutput, signInAs } from '@/tests/support/test-client';
@@ -129,6 +133,19 @@ describe('completing the request of a relative', () => {
 
     expect(await readNotifications(campus.relative)).toEqual([]);
     expect(await readDocument(campus.school, pushInstallationsCollection, campus.relative.id)).toBeNull();
+  });
+
+  it('deletes more notifications than one batch holds', async () => {
+    const { id: userId, schoolId } = campus.relative;
+    const fields = { userId, title: '', body: '', subject: { type: 'account', id: userId }, read: true, at: 0 };
+    await runTransaction(backend.firestore, schoolId, async (store) => {
+      for (let index = 0; index <= DELETION_BATCH_SIZE; index += 1)
+        store.set(notificationsCollection, { ...fields, id: generateId() });
+    });
+
+    await completeDeletion(campus.relative);
+
+    expect(await readNotifications(campus.relative)).toEqual([]);
   });
 
   it('leaves the id in the access log, and the name only in notifications that others received', async () => {

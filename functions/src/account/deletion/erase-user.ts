@@ -9,11 +9,13 @@ import { deleteAuthAccount } from '@/functions/src/account/auth-accounts';
 import { isLastAdmin } from '@/functions/src/account/last-admin';
 import { removeUserFromBrigades } from '@/functions/src/brigades/remove-user-from-brigades';
 import type { SchoolContext } from '@/functions/src/commands/context';
+import { openReader } from '@/functions/src/database/document-reader';
 import { loadEnrolledStudents } from '@/functions/src/family/family-records';
 import { revokeUserAccess } from '@/functions/src/family/revoke-user-access';
 import { transferMaster } from '@/functions/src/family/transfer-master';
 import { mediaCollection } from '@/functions/src/media/media-metadata';
 import { deleteMedia } from '@/functions/src/media/media-storage';
+import { deleteNotifications } from '@/functions/src/notifications/delete-notifications';
 import { pushInstallationsCollection } from '@/functions/src/notifications/firestore-push-sender';
 import { deletePhotoUnlessRestricted } from '@/functions/src/restrictions/restriction-records';
 import { anonymizeCopies } from './anonymize-copies';
@@ -38,15 +40,20 @@ async function releaseMasterRole(
   return null;
 }
 
-async function deleteOwnRecords(context: SchoolContext, user: User): Promise<void> {
-  const { store } = context;
-  const [notifications, unattachedFiles] = await Promise.all([
-    loadMatchingDocuments(context, notificationsCollection, { userId: user.id }),
-    loadMatchingDocuments(context, mediaCollection, { uploadedBy: user.id, 'audience.type': 'uploader' }),
-  ]);
-  for (const { id } of notifications) store.delete(notificationsCollection, id);
-  store.delete(pushInstallationsCollection, user.id);
+async function deleteInbox({ services: { firestore }, school }: SchoolContext, userId: string): Promise<void> {
+  const notifications = await openReader(firestore, school.id).query(notificationsCollection, {
+    where: [['userId', '==', userId]],
+  });
+  const notificationIds = notifications.map(({ id }) => id);
+  await deleteNotifications(firestore, school.id, notificationIds);
+}
 
+async function deleteOwnFiles(context: SchoolContext, user: User): Promise<void> {
+  const { store } = context;
+  const unattachedFiles = await loadMatchingDocuments(context, mediaCollection, {
+    uploadedBy: user.id,
+    'audience.type': 'uploader',
+  });
   await deletePhotoUnlessRestricted(store, user.photoUrl);
   await Promise.all(unattachedFiles.map(({ id }) => deleteMedia(store, createMediaUrl(id))));
 }
@@ -67,12 +74,15 @@ export async function eraseUser(
 
   const revokedUser = await revokeUserAccess(context, user, 'deleted');
   store.set(usersCollection, { ...revokedUser, name: '', relationship: null, email: null, phone: '', photoUrl: null });
+  store.delete(pushInstallationsCollection, user.id);
   await Promise.all([
-    deleteOwnRecords(context, user),
+    deleteOwnFiles(context, user),
     anonymizeCopies(context, user.id),
     removeUserFromBrigades(context, user.id),
     closePendingRequest(context, user.id, 'completed'),
   ]);
   store.runAfterCommit(() => deleteAuthAccount(services.auth, user.id));
+  // An admin can have more notifications than one commit can delete.
+  store.runAfterCommit(() => deleteInbox(context, user.id));
   return null;
 }
