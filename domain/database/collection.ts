@@ -21,6 +21,9 @@ export interface Collection<T extends StoredDocument> {
   isReplicated: boolean;
 }
 
+/** Firestore's limit on the values of one `in` filter. */
+export const MAX_IN_FILTER_SIZE = 30;
+
 export type FilterOperator = '==' | '<' | '<=' | '>' | '>=' | 'in' | 'array-contains' | 'array-contains-any';
 export type FilterValue = string | number | boolean | null | readonly string[];
 export type QueryFilter<T> = readonly [field: keyof T & string, operator: FilterOperator, value: FilterValue];

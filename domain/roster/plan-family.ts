@@ -29,11 +29,11 @@ export function groupSiblings(entries: readonly RosterEntry[]): RosterEntry[][] 
   });
 }
 
-function toPlannedContact({ externalId, name, relationship, email, phone }: RosterContact): PlannedContact {
+function createPlannedContact({ externalId, name, relationship, email, phone }: RosterContact): PlannedContact {
   return { externalId, name, relationship, email, phone };
 }
 
-function toPlannedStudent({
+function createPlannedStudent({
   rowNumber,
   externalId,
   name,
@@ -41,7 +41,7 @@ function toPlannedStudent({
   familyExternalId,
   contacts,
 }: RosterEntry): PlannedStudent {
-  const deniedContacts = contacts.filter(({ access }) => access === 'denied').map(toPlannedContact);
+  const deniedContacts = contacts.filter(({ access }) => access === 'denied').map(createPlannedContact);
   return { rowNumber, externalId, name, groupName, familyExternalId, deniedContacts };
 }
 
@@ -74,7 +74,7 @@ export function planFamily(siblings: readonly RosterEntry[]): {
   family: PlannedFamily;
   omittedContacts: OmittedContact[];
 } {
-  const students = siblings.map(toPlannedStudent);
+  const students = siblings.map(createPlannedStudent);
   const contacts = siblings.flatMap((sibling) => sibling.contacts);
   const omittedContacts: OmittedContact[] = [];
   const relatives: RosterContact[] = [];
@@ -105,7 +105,7 @@ export function planFamily(siblings: readonly RosterEntry[]): {
   if (!master) relatives.forEach((relative) => omitContact(relative, 'noMaster'));
   const members = master ? [master, ...relatives.filter((relative) => relative !== master)] : [];
   return {
-    family: { name: getFamilyName(siblings), students, relatives: members.map(toPlannedContact) },
+    family: { name: getFamilyName(siblings), students, relatives: members.map(createPlannedContact) },
     omittedContacts,
   };
 }

@@ -2,9 +2,9 @@ import { z } from 'zod';
 import { relationshipSchema } from '@/domain/account/user';
 import { createRequiredTextSchema, emailSchema, nameSchema, optionalPhoneSchema } from '@/domain/database/fields';
 import { MAX_FAMILY_MEMBER_COUNT, MAX_FAMILY_STUDENT_COUNT } from '@/domain/family/family';
+import { MAX_EXTERNAL_ID_LENGTH } from '@/domain/school/student';
 import { normalizeName } from './name-matching';
 
-export const MAX_EXTERNAL_ID_LENGTH = 64;
 export const externalIdSchema = createRequiredTextSchema(MAX_EXTERNAL_ID_LENGTH);
 
 const plannedContactSchema = z.object({

@@ -1,4 +1,5 @@
 import { MAX_NAME_LENGTH } from '@/domain/database/fields';
+import { MAX_EXTERNAL_ID_LENGTH } from '@/domain/school/student';
 import {
   isInactiveStatus,
   isRoundedNumber,
@@ -12,7 +13,6 @@ import {
 } from './cell-values';
 import type { ColumnMapping, ContactMapping, RosterSettings } from './column-mapping';
 import { createContactCategory, isParentOrGuardian, isPrimaryType, parseRelationship } from './contact-category';
-import { MAX_EXTERNAL_ID_LENGTH } from './planned-family';
 import type { TableRow } from './read-table';
 import type { RosterContact, RosterEntry, RowError } from './roster-entry';
 

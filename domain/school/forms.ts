@@ -4,10 +4,9 @@ import { exitScheduleSchema } from './exit-schedule';
 import { groupSchema } from './group';
 import { islandSchema } from './island';
 import { schoolPolicySchema, schoolSchema } from './school';
-import { studentSchema } from './student';
+import { MAX_EXTERNAL_ID_LENGTH, studentSchema } from './student';
 
 export const MAX_PRIVACY_NOTICE_LENGTH = 20_000;
-const MAX_EXTERNAL_ID_LENGTH = 100;
 
 export const groupFormSchema = groupSchema.omit({ id: true });
 export const exitScheduleFormSchema = exitScheduleSchema.omit({ id: true });

@@ -3,6 +3,8 @@ import { defineCollection } from '@/domain/database/collection';
 import { idSchema, nameSchema, timestampSchema } from '@/domain/database/fields';
 import { mediaUrlSchema } from '@/domain/media/media';
 
+export const MAX_EXTERNAL_ID_LENGTH = 64;
+
 export const studentSchema = z.object({
   id: idSchema,
   familyId: idSchema.nullable(),

@@ -2,6 +2,7 @@ import { isFamilyMember } from '@/domain/account/user';
 import type { Authorization } from '@/domain/authorizations/authorization';
 import { createRefusal, type Refusal } from '@/domain/commands/result';
 import { findById } from '@/domain/directory/directory';
+import { isValidationOpen } from '@/domain/exit-validations/exit-validation';
 import type { AccessMethod } from '@/domain/gate/access-event';
 import { evaluateRelease, type ReleaseRequest } from '@/domain/gate/evaluate-release';
 import type { GateChanges } from '@/domain/gate/gate-records';
@@ -26,14 +27,16 @@ function closeOpenRecords(
   const entry = findById(records.carouselEntries, status.carouselEntryId);
   const isDelivered = operation.action.type === 'deliver' && operation.action.entryId === entry?.id;
   const validation = findById(records.exitValidations, status.exitValidationId);
-  const isValidationOpen = validation?.status === 'pending' || validation?.status === 'approved';
   const isValidationUsed = validation?.status === 'approved' && request.receiver.type === 'alone';
   return {
     dailyStudentStatuses: [updateStatus(status, { carouselEntryId: null, exitValidationId: null })],
     carouselEntries: entry
       ? [{ ...entry, status: isDelivered ? 'delivered' : 'cancelled', closedAt: request.releasedAt }]
       : [],
-    exitValidations: isValidationOpen ? [{ ...validation, status: isValidationUsed ? 'used' : 'closed' }] : [],
+    exitValidations:
+      validation && isValidationOpen(validation)
+        ? [{ ...validation, status: isValidationUsed ? 'used' : 'closed' }]
+        : [],
   };
 }
 

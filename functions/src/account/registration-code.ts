@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { User } from '@/domain/account/user';
 import { defineCollection } from '@/domain/database/collection';
 import { idSchema } from '@/domain/database/fields';
-import { computeSha256, generateCode } from '@/functions/src/codes/generate-code';
+import { computeSha256, generateCode, generateUnusedValue } from '@/functions/src/codes/generate-code';
 import type { DocumentReader } from '@/functions/src/database/document-reader';
 import type { DocumentStore } from '@/functions/src/database/document-store';
 
@@ -39,14 +39,12 @@ export async function revokeRegistrationCode(store: DocumentStore, userId: strin
   store.delete(registrationCodeOwnersCollection, userId);
 }
 
-async function generateUnusedCode(reader: DocumentReader): Promise<string> {
-  const code = generateCode();
-  return (await findCodeOwnerId(reader, code)) === null ? code : generateUnusedCode(reader);
-}
-
 /** Replaces the user's code and returns the new one. Only its hash is stored, so it cannot be read again. */
 export async function issueRegistrationCode(store: DocumentStore, user: Pick<User, 'id'>): Promise<string> {
-  const [code] = await Promise.all([generateUnusedCode(store), revokeRegistrationCode(store, user.id)]);
+  const [code] = await Promise.all([
+    generateUnusedValue(generateCode, (candidate) => findCodeOwnerId(store, candidate)),
+    revokeRegistrationCode(store, user.id),
+  ]);
   saveRegistrationCode(store, user.id, code);
   return code;
 }

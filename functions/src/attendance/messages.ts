@@ -2,6 +2,7 @@ import type { NoticeKind, NoticeSummary } from '@/domain/attendance/attendance-n
 import type { Language } from '@/domain/database/fields';
 import type { NotificationText } from '@/domain/notifications/notification';
 import { getFirstName } from '@/domain/text/names';
+import { formatMonthAndDay } from '@/functions/src/notifications/format-day';
 import type { NotificationContent } from '@/functions/src/notifications/notify';
 
 type MessageKind = 'created' | 'deleted' | 'justified' | 'accepted' | 'rejected';
@@ -20,11 +21,6 @@ const TITLES: Record<MessageKind, (firstName: string) => Record<Language, string
   rejected: (name) => ({ en: `${name}'s justification was rejected`, es: `Se rechazó el justificante de ${name}` }),
 };
 
-/** A YYYY-MM-DD string parses as UTC midnight, so it is also formatted in UTC. */
-function formatDate(schoolDay: string, language: Language): string {
-  return new Date(schoolDay).toLocaleDateString(language, { month: 'long', day: 'numeric', timeZone: 'UTC' });
-}
-
 /** `comment` is the school's note or its reason for a rejection. */
 export function createAttendanceMessage(
   messageKind: MessageKind,
@@ -33,7 +29,7 @@ export function createAttendanceMessage(
 ): NotificationContent {
   const createText = (language: Language): NotificationText => ({
     title: TITLES[messageKind](getFirstName(studentName))[language],
-    body: `${studentName} · ${KIND_NAMES[kind][language]}, ${formatDate(date, language)}. ${comment ?? ''}`.trim(),
+    body: `${studentName} · ${KIND_NAMES[kind][language]}, ${formatMonthAndDay(date, language)}. ${comment ?? ''}`.trim(),
   });
   return { subject: { type: 'attendanceNotice', id }, text: { en: createText('en'), es: createText('es') } };
 }

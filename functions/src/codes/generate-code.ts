@@ -25,6 +25,15 @@ export function generateCode(): string {
   return /[A-Z]/.test(code) ? code : generateCode();
 }
 
+/** Calls `generateValue` until `findRecord` finds no record for the value. */
+export async function generateUnusedValue(
+  generateValue: () => string,
+  findRecord: (value: string) => Promise<unknown>,
+): Promise<string> {
+  const value = generateValue();
+  return (await findRecord(value)) === null ? value : generateUnusedValue(generateValue, findRecord);
+}
+
 export function computeSha256(data: string | Uint8Array): string {
   return createHash('sha256').update(data).digest('hex');
 }
@@ -32,8 +41,7 @@ export function computeSha256(data: string | Uint8Array): string {
 export const reservedCodesCollection = defineCollection('reservedCodes', z.object({ id: z.string() }));
 
 async function reserveUniqueValue(store: DocumentStore, generateValue: () => string): Promise<string> {
-  const value = generateValue();
-  if (await store.get(reservedCodesCollection, value)) return reserveUniqueValue(store, generateValue);
+  const value = await generateUnusedValue(generateValue, (candidate) => store.get(reservedCodesCollection, candidate));
   store.set(reservedCodesCollection, { id: value });
   return value;
 }

@@ -13,10 +13,9 @@ import {
   isAddressedToStudent,
   type SchoolDocument,
 } from '@/domain/documents/document';
-import { MAX_FAMILY_STUDENT_COUNT } from '@/domain/family/family';
-import { studentsCollection } from '@/domain/school/student';
 import type { CommandContext } from '@/functions/src/commands/context';
 import { openReader } from '@/functions/src/database/document-reader';
+import { loadEnrolledStudents } from '@/functions/src/family/family-records';
 
 /** Refuses unless the document is pending for the caller's family and is not locked. */
 export async function loadAnswerableDocument(
@@ -31,13 +30,7 @@ export async function loadAnswerableDocument(
     store.get(docResponsesCollection, responseId),
     store.get(documentConfirmationsCollection, responseId),
     // Outside the transaction, so that the query takes no lock on the students.
-    openReader(services.firestore, school.id).query(studentsCollection, {
-      where: [
-        ['familyId', '==', familyId],
-        ['status', '==', 'enrolled'],
-      ],
-      limit: MAX_FAMILY_STUDENT_COUNT,
-    }),
+    loadEnrolledStudents(openReader(services.firestore, school.id), familyId),
   ]);
   if (!document) return createRefusal('notFound');
   if (response) return createRefusal('documentAlreadyAnswered');

@@ -23,10 +23,6 @@ export const publishDocument: CommandHandler<'publishDocument'> = async (context
     remindedAt: null,
   };
   store.set(documentsCollection, document);
-  enqueueNotificationJob(
-    context,
-    { type: 'groups', groupIds, isMastersOnly: false },
-    createPublicationMessage(document),
-  );
+  enqueueNotificationJob(context, { type: 'groups', groupIds }, createPublicationMessage(document));
   return acceptCommand({ docId: document.id }, { recordId: document.id, label: document.title });
 };

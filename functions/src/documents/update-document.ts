@@ -44,11 +44,7 @@ export const updateDocument: CommandHandler<'updateDocument'> = async (context, 
   const document = { ...previous, ...fields, pdfSha256: pdf.sha256 };
   store.set(documentsCollection, document);
   if (document.isOpen && addedGroupIds.length > 0) {
-    enqueueNotificationJob(
-      context,
-      { type: 'groups', groupIds: addedGroupIds, isMastersOnly: false },
-      createPublicationMessage(document),
-    );
+    enqueueNotificationJob(context, { type: 'groups', groupIds: addedGroupIds }, createPublicationMessage(document));
   }
   return acceptCommand(null, { recordId: docId, label: document.title });
 };

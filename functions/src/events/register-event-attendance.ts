@@ -3,7 +3,6 @@ import { createRefusal } from '@/domain/commands/result';
 import { eventsCollection } from '@/domain/events/event';
 import { checkAttendanceOpen, isInvited } from '@/domain/events/event-access';
 import { eventAttendancesCollection, getEventAttendanceId } from '@/domain/events/event-attendance';
-import { MAX_FAMILY_STUDENT_COUNT } from '@/domain/family/family';
 import { accessEventsCollection, createAccessEvent } from '@/domain/gate/access-event';
 import { SCAN_VALIDITY_MS } from '@/domain/gate/evaluate-operation';
 import type { Identification } from '@/domain/gate/operation';
@@ -15,6 +14,7 @@ import { boardingPassesCollection } from '@/domain/transport/boarding-pass';
 import type { SchoolContext } from '@/functions/src/commands/context';
 import { acceptCommand, type CommandHandler } from '@/functions/src/commands/handler';
 import { type DocumentReader, openReader } from '@/functions/src/database/document-reader';
+import { loadEnrolledStudents } from '@/functions/src/family/family-records';
 
 /** Returns null for a pickup code or a visit, whose holders cannot be invited. */
 async function loadAttendee(
@@ -36,13 +36,7 @@ async function loadAttendee(
 async function loadFamilyStudents({ services, school }: SchoolContext, subject: Subject): Promise<Student[]> {
   if (subject.type !== 'user' || subject.user.familyId === null) return [];
   // Read outside the transaction, so that a scan at an event takes no query lock that a gate could wait for.
-  return openReader(services.firestore, school.id).query(studentsCollection, {
-    where: [
-      ['familyId', '==', subject.user.familyId],
-      ['status', '==', 'enrolled'],
-    ],
-    limit: MAX_FAMILY_STUDENT_COUNT,
-  });
+  return loadEnrolledStudents(openReader(services.firestore, school.id), subject.user.familyId);
 }
 
 function checkIdentification(

@@ -3,12 +3,12 @@ import {
   exitValidationsCollection,
   isValidationOpen,
 } from '@/domain/exit-validations/exit-validation';
-import { getDailyRecordId } from '@/domain/gate/daily-record';
 import { createInitialStatus, dailyStudentStatusesCollection } from '@/domain/gate/student-status';
 import type { Student } from '@/domain/school/student';
 import { getTimeOfDay } from '@/domain/time/school-time';
 import { generateId } from '@/functions/src/codes/generate-code';
 import type { SchoolContext } from '@/functions/src/commands/context';
+import { loadDailyStatus } from '@/functions/src/gate/open-records';
 import { notifyMaster } from '@/functions/src/notifications/notify';
 import { createRequestText } from './messages';
 
@@ -23,9 +23,7 @@ export async function openExitValidation(
 ): Promise<ExitValidation> {
   const { store, school, schoolDay, now } = context;
   const { familyId } = student;
-  const status =
-    (await store.get(dailyStudentStatusesCollection, getDailyRecordId(schoolDay, student.id))) ??
-    createInitialStatus(student, schoolDay);
+  const status = (await loadDailyStatus(context, student.id)) ?? createInitialStatus(student, schoolDay);
 
   const currentValidation = await store.get(exitValidationsCollection, status.exitValidationId);
   if (currentValidation && isValidationOpen(currentValidation)) {

@@ -1,16 +1,15 @@
 import { createRefusal } from '@/domain/commands/result';
-import { getDailyRecordId } from '@/domain/gate/daily-record';
 import { checkNotReleased } from '@/domain/gate/evaluate-release';
-import { dailyStudentStatusesCollection } from '@/domain/gate/student-status';
 import { studentsCollection } from '@/domain/school/student';
 import { acceptCommand, type CommandHandler } from '@/functions/src/commands/handler';
+import { loadDailyStatus } from '@/functions/src/gate/open-records';
 import { openExitValidation } from './open-exit-validation';
 
 export const requestExitValidation: CommandHandler<'requestExitValidation'> = async (context, { studentId }) => {
-  const { store, caller, schoolDay, now } = context;
+  const { store, caller, now } = context;
   const [student, status] = await Promise.all([
     store.get(studentsCollection, studentId),
-    store.get(dailyStudentStatusesCollection, getDailyRecordId(schoolDay, studentId)),
+    loadDailyStatus(context, studentId),
   ]);
   if (!student) return createRefusal('notFound');
   if (student.status !== 'enrolled') return createRefusal('studentWithdrawn');

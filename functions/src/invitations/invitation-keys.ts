@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { defineCollection } from '@/domain/database/collection';
 import { idSchema } from '@/domain/database/fields';
 import { INVITATION_KEY_LENGTH, INVITATION_RETENTION_MS } from '@/domain/invitations/invitation';
-import { generateDigits } from '@/functions/src/codes/generate-code';
+import { generateDigits, generateUnusedValue } from '@/functions/src/codes/generate-code';
 import type { DocumentStore } from '@/functions/src/database/document-store';
 
 /** Keyed by the invitation key. A signed-out caller names no school, so a key is unique across schools. */
@@ -17,8 +17,10 @@ export async function reserveInvitationKey(
   schoolId: string,
   invitationId: string,
 ): Promise<string> {
-  const key = generateDigits(INVITATION_KEY_LENGTH);
-  if (await store.get(invitationKeysCollection, key)) return reserveInvitationKey(store, schoolId, invitationId);
+  const key = await generateUnusedValue(
+    () => generateDigits(INVITATION_KEY_LENGTH),
+    (candidate) => store.get(invitationKeysCollection, candidate),
+  );
   store.set(invitationKeysCollection, { id: key, schoolId, invitationId });
   return key;
 }

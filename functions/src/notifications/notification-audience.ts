@@ -1,18 +1,16 @@
 import { z } from 'zod';
 import { COMMUNITY_ROLES, hasRole, type User, usersCollection } from '@/domain/account/user';
 import { splitIntoBatches } from '@/domain/database/batches';
+import { MAX_IN_FILTER_SIZE } from '@/domain/database/collection';
 import { idSchema } from '@/domain/database/fields';
 import { familiesCollection } from '@/domain/family/family';
 import { studentsCollection } from '@/domain/school/student';
 import type { DocumentReader } from '@/functions/src/database/document-reader';
 import { isNotifiedOfStudents } from './notify';
 
-/** Firestore's limit on the values of one `in` filter. */
-const MAX_IN_FILTER_SIZE = 30;
-
 export const notificationAudienceSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('school') }),
-  z.object({ type: z.literal('groups'), groupIds: z.array(idSchema), isMastersOnly: z.boolean() }),
+  z.object({ type: z.literal('groups'), groupIds: z.array(idSchema) }),
   z.object({ type: z.literal('users'), userIds: z.array(idSchema) }),
   z.object({ type: z.literal('groupsAndUsers'), groupIds: z.array(idSchema), userIds: z.array(idSchema) }),
 ]);
@@ -45,9 +43,7 @@ async function loadAudienceUsers(reader: DocumentReader, audience: NotificationA
     case 'school':
       return reader.query(usersCollection, { where: [['status', '==', 'active']] });
     case 'groups':
-      return (await loadGroupRelatives(reader, audience.groupIds)).filter(
-        ({ role }) => role === 'master' || !audience.isMastersOnly,
-      );
+      return loadGroupRelatives(reader, audience.groupIds);
     case 'users':
       return reader.getMany(usersCollection, audience.userIds);
     case 'groupsAndUsers': {

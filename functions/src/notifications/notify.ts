@@ -7,11 +7,10 @@ import {
   type NotificationSubject,
   type NotificationText,
 } from '@/domain/notifications/notification';
+import { loadActiveAdmins } from '@/functions/src/account/admins';
 import { generateId } from '@/functions/src/codes/generate-code';
 import type { SchoolContext } from '@/functions/src/commands/context';
 import { type DocumentReader, openReader } from '@/functions/src/database/document-reader';
-
-const MAX_NOTIFIED_ADMIN_COUNT = 100;
 
 export type LocalizedText = Record<Language, NotificationText>;
 
@@ -78,12 +77,6 @@ export async function notifyMaster(
 
 export async function notifyAdmins(context: SchoolContext, content: NotificationContent): Promise<void> {
   // Read outside the transaction, because a query inside it would lock every admin's document.
-  const admins = await openReader(context.services.firestore, context.school.id).query(usersCollection, {
-    where: [
-      ['role', '==', 'admin'],
-      ['status', '==', 'active'],
-    ],
-    limit: MAX_NOTIFIED_ADMIN_COUNT,
-  });
+  const admins = await loadActiveAdmins(openReader(context.services.firestore, context.school.id));
   for (const admin of admins) notifyUser(context, admin, content);
 }

@@ -1,7 +1,7 @@
 import { FAMILY_ROLES, hasRole, usersCollection } from '@/domain/account/user';
 import { createRefusal } from '@/domain/commands/result';
 import { getValidUntil } from '@/domain/people/access-period';
-import { isLastAdmin } from '@/functions/src/account/last-admin';
+import { isLastAdmin } from '@/functions/src/account/admins';
 import { loadOpenAuthorizations, revokeAuthorizations } from '@/functions/src/authorizations/revocation';
 import { acceptCommand, type CommandHandler } from '@/functions/src/commands/handler';
 import { loadPerson } from './person-records';

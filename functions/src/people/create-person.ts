@@ -4,7 +4,7 @@ import { getValidUntil } from '@/domain/people/access-period';
 import { createUser } from '@/functions/src/account/create-user';
 import { acceptCommand, type CommandHandler } from '@/functions/src/commands/handler';
 import { notifyMaster } from '@/functions/src/notifications/notify';
-import { getRelativeAddedText } from './messages';
+import { createRelativeAddedText } from './messages';
 import { checkEmailUnused } from './person-records';
 
 export const createPerson: CommandHandler<'createPerson'> = async (context, input) => {
@@ -33,7 +33,7 @@ export const createPerson: CommandHandler<'createPerson'> = async (context, inpu
     store.set(familiesCollection, { ...family, memberIds: [...family.memberIds, user.id] });
     await notifyMaster(context, family.id, {
       subject: { type: 'family', id: family.id },
-      text: getRelativeAddedText(name),
+      text: createRelativeAddedText(name),
     });
   }
   return acceptCommand({ userId: user.id }, { userId: user.id });

@@ -4,7 +4,7 @@ import { familiesCollection } from '@/domain/family/family';
 import { eraseUser } from '@/functions/src/account/deletion/erase-user';
 import { acceptCommand, type CommandHandler } from '@/functions/src/commands/handler';
 import { revokeFamilyCodes } from '@/functions/src/family/revoke-family-codes';
-import { detachWithdrawnStudents, findEnrolledStudent } from '@/functions/src/school/records';
+import { detachWithdrawnStudents, findEnrolledStudent } from '@/functions/src/school/student-references';
 
 export const deleteFamily: CommandHandler<'deleteFamily'> = async (context, { familyId }) => {
   const { store } = context;

@@ -1,6 +1,6 @@
 import type { LocalizedText } from '@/functions/src/notifications/notify';
 
-export function getRelativeAddedText(relativeName: string): LocalizedText {
+export function createRelativeAddedText(relativeName: string): LocalizedText {
   return {
     en: {
       title: `The school added ${relativeName} to your family`,

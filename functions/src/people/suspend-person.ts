@@ -1,5 +1,5 @@
 import { createRefusal } from '@/domain/commands/result';
-import { isLastAdmin } from '@/functions/src/account/last-admin';
+import { isLastAdmin } from '@/functions/src/account/admins';
 import { acceptCommand, type CommandHandler } from '@/functions/src/commands/handler';
 import { revokeUserAccess } from '@/functions/src/family/revoke-user-access';
 import { loadPerson } from './person-records';

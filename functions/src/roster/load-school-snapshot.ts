@@ -1,6 +1,6 @@
 import { type User, usersCollection } from '@/domain/account/user';
 import { splitIntoBatches } from '@/domain/database/batches';
-import type { Collection, StoredDocument } from '@/domain/database/collection';
+import { type Collection, MAX_IN_FILTER_SIZE, type StoredDocument } from '@/domain/database/collection';
 import { familiesCollection } from '@/domain/family/family';
 import { indexById } from '@/domain/gate/gate-records';
 import { pickupRestrictionsCollection } from '@/domain/restrictions/pickup-restriction';
@@ -11,16 +11,13 @@ import type { SchoolContext } from '@/functions/src/commands/context';
 import type { DocumentReader } from '@/functions/src/database/document-reader';
 import { getLinkId, rosterFamiliesCollection, rosterLinksCollection } from './collections';
 
-/** Firestore's limit for the `in` operator. */
-const MAX_IN_VALUE_COUNT = 30;
-
 async function queryByValues<T extends StoredDocument>(
   reader: DocumentReader,
   collection: Collection<T>,
   field: keyof T & string,
   values: readonly string[],
 ): Promise<T[]> {
-  const batches = splitIntoBatches([...new Set(values)], MAX_IN_VALUE_COUNT);
+  const batches = splitIntoBatches([...new Set(values)], MAX_IN_FILTER_SIZE);
   return (
     await Promise.all(batches.map((batch) => reader.query(collection, { where: [[field, 'in', batch]] })))
   ).flat();

@@ -1,7 +1,7 @@
 import { createRefusal } from '@/domain/commands/result';
 import { exitSchedulesCollection } from '@/domain/school/exit-schedule';
 import { acceptCommand, type CommandHandler } from '@/functions/src/commands/handler';
-import { detachWithdrawnStudents, findEnrolledStudent } from './records';
+import { detachWithdrawnStudents, findEnrolledStudent } from './student-references';
 
 export const deleteExitSchedule: CommandHandler<'deleteExitSchedule'> = async ({ store }, { id }) => {
   const exitSchedule = await store.get(exitSchedulesCollection, id);

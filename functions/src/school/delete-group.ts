@@ -2,7 +2,7 @@ import { createRefusal } from '@/domain/commands/result';
 import { documentsCollection } from '@/domain/documents/document';
 import { groupsCollection } from '@/domain/school/group';
 import { acceptCommand, type CommandHandler } from '@/functions/src/commands/handler';
-import { detachWithdrawnStudents, findEnrolledStudent } from './records';
+import { detachWithdrawnStudents, findEnrolledStudent } from './student-references';
 
 export const deleteGroup: CommandHandler<'deleteGroup'> = async ({ store }, { id }) => {
   const group = await store.get(groupsCollection, id);

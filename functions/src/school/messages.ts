@@ -1,6 +1,6 @@
 import type { LocalizedText } from '@/functions/src/notifications/notify';
 
-export function getStudentAddedText(studentName: string): LocalizedText {
+export function createStudentAddedText(studentName: string): LocalizedText {
   return {
     en: {
       title: `${studentName} was added to your family`,
@@ -13,7 +13,7 @@ export function getStudentAddedText(studentName: string): LocalizedText {
   };
 }
 
-export function getStudentRemovedText(studentName: string): LocalizedText {
+export function createStudentRemovedText(studentName: string): LocalizedText {
   return {
     en: {
       title: `${studentName} is no longer linked to your family`,

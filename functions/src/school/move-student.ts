@@ -3,7 +3,7 @@ import { type Student, studentsCollection } from '@/domain/school/student';
 import type { SchoolContext } from '@/functions/src/commands/context';
 import { loadDailyStatus } from '@/functions/src/gate/open-records';
 import { notifyMaster } from '@/functions/src/notifications/notify';
-import { getStudentAddedText, getStudentRemovedText } from './messages';
+import { createStudentAddedText, createStudentRemovedText } from './messages';
 import { revokeStudentPickups } from './revoke-student-pickups';
 
 /** Links `student` to `familyId`, and ends every pickup that the previous family allowed. */
@@ -25,11 +25,11 @@ export async function moveStudent(context: SchoolContext, student: Student, fami
 
   await notifyMaster(context, familyId, {
     subject: { type: 'student', id: student.id },
-    text: getStudentAddedText(student.name),
+    text: createStudentAddedText(student.name),
   });
   if (student.familyId === null) return;
   await notifyMaster(context, student.familyId, {
     subject: { type: 'family', id: student.familyId },
-    text: getStudentRemovedText(student.name),
+    text: createStudentRemovedText(student.name),
   });
 }

@@ -2,7 +2,7 @@ import { createRefusal } from '@/domain/commands/result';
 import { exitSchedulesCollection } from '@/domain/school/exit-schedule';
 import { generateId } from '@/functions/src/codes/generate-code';
 import { acceptCommand, type CommandHandler } from '@/functions/src/commands/handler';
-import { loadOtherRecords } from './records';
+import { loadOtherRecords } from './unique-records';
 
 export const saveExitSchedule: CommandHandler<'saveExitSchedule'> = async ({ store }, { id, time, colorHex }) => {
   const otherSchedules = await loadOtherRecords(store, exitSchedulesCollection, id);

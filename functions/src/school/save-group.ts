@@ -2,7 +2,7 @@ import { createRefusal } from '@/domain/commands/result';
 import { groupsCollection } from '@/domain/school/group';
 import { generateId } from '@/functions/src/codes/generate-code';
 import { acceptCommand, type CommandHandler } from '@/functions/src/commands/handler';
-import { isNameInUse, loadOtherRecords } from './records';
+import { isNameInUse, loadOtherRecords } from './unique-records';
 
 export const saveGroup: CommandHandler<'saveGroup'> = async ({ store }, { id, name }) => {
   const otherGroups = await loadOtherRecords(store, groupsCollection, id);

@@ -2,7 +2,7 @@ import { createRefusal } from '@/domain/commands/result';
 import { islandsCollection, MAX_ISLAND_COUNT } from '@/domain/school/island';
 import { generateId } from '@/functions/src/codes/generate-code';
 import { acceptCommand, type CommandHandler } from '@/functions/src/commands/handler';
-import { isNameInUse, loadOtherRecords } from './records';
+import { isNameInUse, loadOtherRecords } from './unique-records';
 
 export const saveIsland: CommandHandler<'saveIsland'> = async ({ store }, { id, name, colorHex }) => {
   const otherIslands = await loadOtherRecords(store, islandsCollection, id);

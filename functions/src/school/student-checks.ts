@@ -4,7 +4,7 @@ import { exitSchedulesCollection } from '@/domain/school/exit-schedule';
 import { groupsCollection } from '@/domain/school/group';
 import { type Student, studentsCollection } from '@/domain/school/student';
 import type { DocumentStore } from '@/functions/src/database/document-store';
-import { queryStudents } from './records';
+import { loadEnrolledStudents } from '@/functions/src/family/family-records';
 
 /** Checks that the group and exit schedule exist, and that no student other than `studentId` has `externalId`. */
 export async function checkStudentFields(
@@ -28,6 +28,6 @@ export async function checkFamilyCapacity(store: DocumentStore, familyId: string
   if (!(await store.get(familiesCollection, familyId))) return createRefusal('notFound');
 
   const limit = MAX_FAMILY_STUDENT_COUNT;
-  const students = await queryStudents(store, { field: 'familyId', id: familyId, status: 'enrolled', limit });
+  const students = await loadEnrolledStudents(store, familyId);
   return students.length < limit ? null : createRefusal('familyHasMaxStudents', { limit });
 }

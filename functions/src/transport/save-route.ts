@@ -1,11 +1,11 @@
 import { createRefusal } from '@/domain/commands/result';
 import { studentsCollection } from '@/domain/school/student';
-import { normalizeSearchText } from '@/domain/text/search';
 import type { BoardingPass } from '@/domain/transport/boarding-pass';
 import { findStop, MAX_ROUTE_COUNT, type Route, routesCollection } from '@/domain/transport/route';
 import { generateId } from '@/functions/src/codes/generate-code';
 import type { SchoolContext } from '@/functions/src/commands/context';
 import { acceptCommand, type CommandHandler } from '@/functions/src/commands/handler';
+import { isNameInUse } from '@/functions/src/school/unique-records';
 import { loadRoutePasses } from './load-route-passes';
 import { TRANSPORT_MESSAGES } from './messages';
 import { notifyRiderFamily } from './notify-rider-family';
@@ -31,9 +31,8 @@ export const saveRoute: CommandHandler<'saveRoute'> = async (context, { routeId,
   if (routeId !== null && !previous) return createRefusal('notFound');
   if (!previous && routes.length === MAX_ROUTE_COUNT)
     return createRefusal('routeLimitReached', { limit: MAX_ROUTE_COUNT });
-  if (routes.some((other) => other.id !== routeId && normalizeSearchText(other.name) === normalizeSearchText(name))) {
-    return createRefusal('routeNameTaken');
-  }
+  const otherRoutes = routes.filter(({ id }) => id !== routeId);
+  if (isNameInUse(otherRoutes, name)) return createRefusal('routeNameTaken');
 
   const route = {
     id: routeId ?? generateId(),

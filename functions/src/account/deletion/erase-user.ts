@@ -6,7 +6,7 @@ import { notificationsCollection } from '@/domain/notifications/notification';
 import { addressesCollection } from '@/domain/records/address';
 import { medicalRecordsCollection } from '@/domain/records/medical-record';
 import { deleteAuthAccount } from '@/functions/src/account/auth-accounts';
-import { isLastAdmin } from '@/functions/src/account/last-admin';
+import { isLastAdmin } from '@/functions/src/account/admins';
 import { removeUserFromBrigades } from '@/functions/src/brigades/remove-user-from-brigades';
 import type { SchoolContext } from '@/functions/src/commands/context';
 import { openReader } from '@/functions/src/database/document-reader';
