@@ -50,7 +50,7 @@ export const QueuedEntryCard = memo(function QueuedEntryCard({
     >
       <EntryStudent entry={entry} position={position} />
       <RestrictionAlert
-        people={getPeopleToAcknowledge(restriction)}
+        people={getPeopleToAcknowledge(restriction, { isForeignReceiver: entry.foreign })}
         acknowledgedIds={acknowledgedIds}
         onChange={setAcknowledgedIds}
       />

@@ -60,6 +60,10 @@ it.each([
   ['the assigned route', buildRouteFields(boardingPass)],
   ['a student who entered again', buildStatusFields(buildRelease(NOW - 2), buildEntry(NOW - 1))],
   ['a relative while another is restricted', { restriction: buildRestriction(student, relative.id) }],
+  [
+    'a pickup code once a restricted account is acknowledged',
+    { ...buildCodeFields(), restriction: buildRestriction(student, relative.id), acknowledgedIds: ['person'] },
+  ],
   ['an acknowledged restriction', { restriction: buildRestriction(student, null), acknowledgedIds: ['person'] }],
 ])('accepts %s', (_, fields) => {
   expect(evaluateWith(fields)).toBeNull();
@@ -104,6 +108,11 @@ it.each([
     'a restricted and suspended relative',
     'receiverRestricted',
     { ...buildUserFields(relative, { status: 'suspended' }), restriction: buildRestriction(student, relative.id) },
+  ],
+  [
+    'a pickup code while an account is restricted',
+    'acknowledgementRequired',
+    { ...buildCodeFields(), restriction: buildRestriction(student, relative.id) },
   ],
   ['an unacknowledged restriction', 'acknowledgementRequired', { restriction: buildRestriction(student, null) }],
   ['a repeat within 2 minutes', 'alreadyRegistered', buildStatusFields(buildRelease(NOW - 2 * MINUTE_MS + 1))],

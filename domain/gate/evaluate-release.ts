@@ -82,6 +82,7 @@ export function evaluateRelease(request: ReleaseRequest): Refusal | null {
   const receiverReason = checkReceiver(request);
   if (receiverReason) return createRefusal(receiverReason, details);
 
-  const isAcknowledged = getPeopleToAcknowledge(restriction).every(({ id }) => acknowledgedIds.includes(id));
+  const people = getPeopleToAcknowledge(restriction, { isForeignReceiver: receiver.type === 'authorization' });
+  const isAcknowledged = people.every(({ id }) => acknowledgedIds.includes(id));
   return isAcknowledged ? null : createRefusal('acknowledgementRequired', details);
 }

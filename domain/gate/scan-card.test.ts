@@ -44,6 +44,15 @@ describe('listCardStudents', () => {
     expect(listStudentIds(scan)).toEqual(expectedIds);
   });
 
+  it.each([
+    ['a carpool holder', [{ userId: 'daniel' }], carpoolScan],
+    ['a relative', [], masterScan],
+  ])('lists a restricted account on the card of %s as %j', (_, expectedPeople, scan) => {
+    gate.setDocuments({ pickupRestrictions: [buildRestriction(student, 'daniel')] });
+
+    expect(listStudents(scan).flatMap(({ peopleToAcknowledge }) => peopleToAcknowledge)).toMatchObject(expectedPeople);
+  });
+
   it('omits a student for whom the adult is restricted', () => {
     gate.setDocuments({ pickupRestrictions: [buildRestriction(student, master.id)] });
 

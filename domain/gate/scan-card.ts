@@ -75,11 +75,12 @@ export function listCardStudents(records: GateRecords, scan: Scan, schoolDay: st
   return sortByName(students).flatMap((student) => {
     const restriction = findById(records.pickupRestrictions, student.id);
     if (subject.type === 'user' && isUserRestricted(restriction, subject.user.id)) return [];
+    const isForeignReceiver = !isOwnStudent(subject, student);
     return {
       student,
       status: getStudentStatus(records.dailyStudentStatuses, student, schoolDay),
-      authorization: isOwnStudent(subject, student) ? null : findUsableAuthorization(scan, student),
-      peopleToAcknowledge: getPeopleToAcknowledge(restriction),
+      authorization: isForeignReceiver ? findUsableAuthorization(scan, student) : null,
+      peopleToAcknowledge: getPeopleToAcknowledge(restriction, { isForeignReceiver }),
     };
   });
 }

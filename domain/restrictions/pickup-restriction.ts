@@ -30,7 +30,13 @@ export function isUserRestricted(restriction: PickupRestriction | null, userId: 
   return restriction?.people.some((person) => person.userId === userId) ?? false;
 }
 
-/** Returns the restricted people with no account. Staff acknowledge each before a release. */
-export function getPeopleToAcknowledge(restriction: PickupRestriction | null): RestrictedPerson[] {
-  return restriction?.people.filter((person) => person.userId === null) ?? [];
+/**
+ * Returns the restricted people whom staff acknowledge before a release: those with no account. For a foreign receiver
+ * it returns all of them, because a person whose account is restricted can present someone else's pickup code.
+ */
+export function getPeopleToAcknowledge(
+  restriction: PickupRestriction | null,
+  { isForeignReceiver = false }: { isForeignReceiver?: boolean } = {},
+): RestrictedPerson[] {
+  return restriction?.people.filter((person) => isForeignReceiver || person.userId === null) ?? [];
 }
