@@ -4,7 +4,7 @@ import type { NotificationContent } from '@/functions/src/notifications/notify';
 type AnnouncementText = Pick<Announcement, 'id' | 'title' | 'body'>;
 
 const TITLE_PREFIXES = {
-  published: { en: 'Announcement', es: 'Aviso' },
+  published: { en: 'Announcement', es: 'Comunicado' },
   edited: { en: 'Updated', es: 'Actualizado' },
 };
 

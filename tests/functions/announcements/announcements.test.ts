@@ -28,7 +28,7 @@ describe('publishAnnouncement', () => {
   it('notifies a recipient in their language', async () => {
     await updateDocument(campus.school, usersCollection, campus.master.id, { language: 'es' });
     await runWithJobs('publishAnnouncement', TEXT);
-    expect(await readNotificationTitles(campus.master)).toEqual(['Aviso: No class']);
+    expect(await readNotificationTitles(campus.master)).toEqual(['Comunicado: No class']);
   });
 
   it('does not notify the author, a temporary account or a relative with notifications off', async () => {
