@@ -1,5 +1,5 @@
 import type { User } from '@/domain/account/user';
-import type { GateRecords } from '@/domain/gate/gate-records';
+import { type GateRecords, indexById } from '@/domain/gate/gate-records';
 import { type CardStudent, checkScan, createScan, listCardStudents, type Scan } from '@/domain/gate/scan-card';
 import { getOutstandingStudentIds, type PickupRequest } from './pickup-request';
 
@@ -23,9 +23,8 @@ function createArrival(records: GateRecords, request: PickupRequest): Arrival | 
   const scan = createArrivalScan(user, request.createdAt);
   if (checkScan(records, scan) !== null) return null;
 
-  const students = listCardStudents(records, scan, request.schoolDay).filter(({ student }) =>
-    studentIds.includes(student.id),
-  );
+  const requestedStudents = indexById(studentIds.flatMap((studentId) => records.students.get(studentId) ?? []));
+  const students = listCardStudents({ ...records, students: requestedStudents }, scan, request.schoolDay);
   return students.length > 0 ? { request, user, students } : null;
 }
 

@@ -3,12 +3,12 @@ import { splitIntoBatches } from '@/domain/database/batches';
 import { type Collection, MAX_IN_FILTER_SIZE, type StoredDocument } from '@/domain/database/collection';
 import { familiesCollection } from '@/domain/family/family';
 import { indexById } from '@/domain/gate/gate-records';
-import { pickupRestrictionsCollection } from '@/domain/restrictions/pickup-restriction';
 import { getFamilyKeys, getIdentityKeys, getStudentKey, type PlannedFamily } from '@/domain/roster/planned-family';
 import { isRemovedUser, type KnownFamily, type SchoolSnapshot } from '@/domain/roster/school-snapshot';
 import { studentsCollection } from '@/domain/school/student';
 import type { SchoolContext } from '@/functions/src/commands/context';
 import type { DocumentReader } from '@/functions/src/database/document-reader';
+import { loadRestrictions } from '@/functions/src/restrictions/restriction-records';
 import { getLinkId, rosterFamiliesCollection, rosterLinksCollection } from './collections';
 
 async function queryByValues<T extends StoredDocument>(
@@ -64,6 +64,16 @@ function addUserLinks(links: Map<string, string[]>, users: readonly User[]): voi
 }
 
 /** With `isInitialLoad`, every stored person came from this import and has a link, so no query searches for others. */
+/** True when an earlier import linked the master and every student, so the master needs no search by name. */
+function isFamilyImported(
+  { students, relatives: [master] }: PlannedFamily,
+  studentLinks: ReadonlyMap<string, string[]>,
+  userLinks: ReadonlyMap<string, string[]>,
+): boolean {
+  const isMasterLinked = master !== undefined && getIdentityKeys(master).some((key) => userLinks.has(key));
+  return isMasterLinked && students.every((student) => studentLinks.has(getStudentKey(student)));
+}
+
 export async function loadSchoolSnapshot(
   context: SchoolContext,
   families: readonly PlannedFamily[],
@@ -71,18 +81,21 @@ export async function loadSchoolSnapshot(
 ): Promise<SchoolSnapshot> {
   const { store } = context;
   const plannedStudents = families.flatMap(({ students }) => students);
-  const studentLinks = await loadLinks(context, plannedStudents.map(getStudentKey));
+  const [studentLinks, userLinks] = await Promise.all([
+    loadLinks(context, plannedStudents.map(getStudentKey)),
+    loadLinks(context, families.flatMap(({ relatives }) => relatives).flatMap(getIdentityKeys)),
+  ]);
   const externalIds = plannedStudents
     .filter((student) => !isInitialLoad || studentLinks.has(getStudentKey(student)))
     .map(({ externalId }) => externalId);
-  const masterNames = isInitialLoad ? [] : families.flatMap(({ relatives }) => relatives[0]?.name ?? []);
-  const [students, namedUsers, userLinks, familyLinks, restrictions] = await Promise.all([
+  const masterNames = families
+    .filter((family) => !isInitialLoad && !isFamilyImported(family, studentLinks, userLinks))
+    .flatMap(({ relatives }) => relatives[0]?.name ?? []);
+  const [students, namedUsers, familyLinks, restrictions] = await Promise.all([
     queryByValues(store, studentsCollection, 'externalId', externalIds),
     queryByValues(store, usersCollection, 'name', masterNames),
-    loadLinks(context, families.flatMap(({ relatives }) => relatives).flatMap(getIdentityKeys)),
     loadLinks(context, plannedStudents.flatMap(getFamilyKeys)),
-    // No limit: a restriction that is not loaded would not be enforced.
-    store.query(pickupRestrictionsCollection, {}),
+    loadRestrictions(store),
   ]);
   addUserLinks(userLinks, namedUsers);
 
