@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { defineCollection } from '@/domain/database/collection';
 import { idSchema, timestampSchema } from '@/domain/database/fields';
 
-export const deletionRequestSchema = z.object({
+const deletionRequestSchema = z.object({
   /** Equal to `userId`: a user has one request, which a later one replaces. */
   id: idSchema,
   userId: idSchema,

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { defineCollection } from '@/domain/database/collection';
 import { idSchema, timestampSchema } from '@/domain/database/fields';
 
-export const announcementSchema = z.object({
+const announcementSchema = z.object({
   id: idSchema,
   title: z.string(),
   body: z.string(),

@@ -6,7 +6,7 @@ import { isoWeekSchema } from './iso-week';
 
 export const MAX_WEEKLY_BRIGADE_COUNT = 50;
 
-export const brigadeSchema = z.object({
+const brigadeSchema = z.object({
   id: idSchema,
   week: isoWeekSchema,
   task: z.string(),

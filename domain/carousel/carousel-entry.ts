@@ -10,7 +10,7 @@ import { mediaUrlSchema } from '@/domain/media/media';
 export const flagReasonSchema = z.enum(['unknownPerson', 'studentConcern', 'other'], 'required');
 export type FlagReason = z.infer<typeof flagReasonSchema>;
 
-export const carouselEntrySchema = z.object({
+const carouselEntrySchema = z.object({
   id: idSchema,
   schoolDay: schoolDaySchema,
   studentId: idSchema,

@@ -4,7 +4,7 @@ import { idSchema, schoolDaySchema, timestampSchema } from '@/domain/database/fi
 import { createResultSchema } from './result';
 
 /** What a command acted on. People appear only by id, so that deleting an account makes its rows anonymous. */
-export const activityTargetSchema = z.object({
+const activityTargetSchema = z.object({
   userId: idSchema.optional(),
   studentIds: z.array(idSchema).optional(),
   /** Any other record. */
@@ -14,7 +14,7 @@ export const activityTargetSchema = z.object({
 });
 export type ActivityTarget = z.infer<typeof activityTargetSchema>;
 
-export const activityLogSchema = z.object({
+const activityLogSchema = z.object({
   /** The `requestId`: this row is also the idempotency record. */
   id: idSchema,
   userId: idSchema,

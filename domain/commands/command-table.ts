@@ -64,7 +64,7 @@ export const COMMANDS: {
   [Name in CommandName]: CommandDefinition<z.ZodType<ParsedCommandInput<Name>>, z.ZodType<CommandOutput<Name>>>;
 } = definitions;
 
-export function isCommandName(name: unknown): name is CommandName {
+function isCommandName(name: unknown): name is CommandName {
   return typeof name === 'string' && Object.hasOwn(COMMANDS, name);
 }
 

@@ -12,7 +12,7 @@ export interface Refusal {
   details: RefusalDetails;
 }
 
-export const refusalSchema: z.ZodType<Refusal> = z.object({
+const refusalSchema: z.ZodType<Refusal> = z.object({
   isAccepted: z.literal(false),
   reason: reasonCodeSchema,
   details: z.record(z.string(), z.union([z.string(), z.number()])),

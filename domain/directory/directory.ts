@@ -12,7 +12,7 @@ import { boardingPassesCollection } from '@/domain/transport/boarding-pass';
 import { routesCollection } from '@/domain/transport/route';
 
 /** The collections that every gate device replicates. Each key equals the collection's name. */
-export const DIRECTORY_COLLECTIONS = {
+const DIRECTORY_COLLECTIONS = {
   users: usersCollection,
   students: studentsCollection,
   families: familiesCollection,
@@ -48,7 +48,7 @@ export function isDirectoryCollectionName(name: string): name is DirectoryCollec
   return Object.hasOwn(DIRECTORY_COLLECTIONS, name);
 }
 
-export const directoryRecordSchema = z.object({
+const directoryRecordSchema = z.object({
   id: z.string(),
   collectionName: z.string(),
   documentId: idSchema,

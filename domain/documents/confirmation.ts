@@ -7,7 +7,7 @@ import { getResponseId } from './document';
 
 export const CONFIRMATION_CODE_LENGTH = 6;
 export const CONFIRMATION_CODE_LIFETIME_MS = 10 * MINUTE_MS;
-export const DOCUMENT_LOCK_DURATION_MS = 15 * MINUTE_MS;
+const DOCUMENT_LOCK_DURATION_MS = 15 * MINUTE_MS;
 export const MAX_FAILED_ATTEMPT_COUNT = 3;
 
 /** One family's progress in confirming one document. The master reads it, so it never contains the code. */

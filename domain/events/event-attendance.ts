@@ -4,7 +4,7 @@ import { defineCollection } from '@/domain/database/collection';
 import { idSchema, timestampSchema } from '@/domain/database/fields';
 
 /** One document per attendee. The count is derived from them, so that doors never contend for a counter. */
-export const eventAttendanceSchema = z.object({
+const eventAttendanceSchema = z.object({
   /** `getEventAttendanceId(eventId, userId ?? studentId)`. */
   id: idSchema,
   eventId: idSchema,

@@ -7,7 +7,7 @@ export const EVENT_KINDS = ['social', 'cultural', 'sports', 'other'] as const;
 export const eventKindSchema = z.enum(EVENT_KINDS, 'required');
 export type EventKind = z.infer<typeof eventKindSchema>;
 
-export const schoolEventSchema = z.object({
+const schoolEventSchema = z.object({
   id: idSchema,
   title: z.string(),
   kind: eventKindSchema,

@@ -3,7 +3,7 @@ import { defineCollection } from '@/domain/database/collection';
 import { idSchema, schoolDaySchema, timestampSchema } from '@/domain/database/fields';
 import { MINUTE_MS } from '@/domain/time/duration';
 
-export const exitValidationSchema = z.object({
+const exitValidationSchema = z.object({
   id: idSchema,
   studentId: idSchema,
   familyId: idSchema.nullable(),
@@ -26,7 +26,7 @@ export const exitAnswerSchema = z.enum(['approved', 'denied'], 'required');
 export type ExitAnswer = z.infer<typeof exitAnswerSchema>;
 
 /** After this time a request stays pending, and the gate shows "No answer yet". */
-export const NO_ANSWER_AFTER_MS = 15 * MINUTE_MS;
+const NO_ANSWER_AFTER_MS = 15 * MINUTE_MS;
 
 export type ValidationProgress = 'notRequested' | 'waiting' | 'unanswered' | ExitAnswer;
 

@@ -5,7 +5,7 @@ import { idSchema, nameSchema } from '@/domain/database/fields';
 export const MAX_FAMILY_MEMBER_COUNT = 20;
 export const MAX_FAMILY_STUDENT_COUNT = 20;
 
-export const familySchema = z.object({
+const familySchema = z.object({
   id: idSchema,
   /** The surname alone, such as "Ruiz". */
   name: nameSchema,

@@ -4,7 +4,7 @@ import { idSchema, schoolDaySchema, timestampSchema } from '@/domain/database/fi
 import { DAILY_RECORD_OPTIONS } from './daily-record';
 
 /** The latest entry or exit of an adult on one day. */
-export const campusPresenceSchema = z.object({
+const campusPresenceSchema = z.object({
   /** `getDailyRecordId(schoolDay, subjectId)`. */
   id: idSchema,
   schoolDay: schoolDaySchema,

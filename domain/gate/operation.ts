@@ -35,7 +35,7 @@ const releaseFields = {
   acknowledgedIds: idListSchema,
 };
 
-export const gateActionSchema = z.discriminatedUnion('type', [
+const gateActionSchema = z.discriminatedUnion('type', [
   // With no studentIds, `entry` and `exit` register the identified adult.
   z.object({ type: z.literal('entry'), identification: identificationSchema, studentIds: idListSchema }),
   z.object({ type: z.literal('exit'), ...releaseFields }),

@@ -19,7 +19,7 @@ export type ReleaseTransition = z.infer<typeof releaseTransitionSchema>;
 const transitionSchema = z.discriminatedUnion('type', [entryTransitionSchema, releaseTransitionSchema]);
 export type Transition = z.infer<typeof transitionSchema>;
 
-export const dailyStudentStatusSchema = z.object({
+const dailyStudentStatusSchema = z.object({
   /** `getDailyRecordId(schoolDay, studentId)`. */
   id: idSchema,
   studentId: idSchema,

@@ -11,7 +11,7 @@ const HTTPS_URL_PATTERN = /^https:\/\/[A-Za-z0-9-]+(\.[A-Za-z0-9-]+)+(:\d{1,5})?
 
 export const tutorialUrlSchema = z.string().trim().max(1000, 'tooLong').regex(HTTPS_URL_PATTERN, 'linkInvalid');
 
-export const tutorialSchema = z.object({
+const tutorialSchema = z.object({
   id: idSchema,
   title: z.string(),
   url: tutorialUrlSchema,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const MEDIA_KINDS = ['photo', 'justification', 'signature', 'document'] as const;
+const MEDIA_KINDS = ['photo', 'justification', 'signature', 'document'] as const;
 export const mediaKindSchema = z.enum(MEDIA_KINDS);
 export type MediaKind = z.infer<typeof mediaKindSchema>;
 

@@ -28,7 +28,7 @@ export type NotificationSubject = z.infer<typeof notificationSubjectSchema>;
 export const notificationTextSchema = z.object({ title: z.string(), body: z.string() });
 export type NotificationText = z.infer<typeof notificationTextSchema>;
 
-export const notificationSchema = notificationTextSchema.extend({
+const notificationSchema = notificationTextSchema.extend({
   id: idSchema,
   userId: idSchema,
   subject: notificationSubjectSchema,

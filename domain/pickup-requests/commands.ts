@@ -4,7 +4,7 @@ import { defineCommand } from '@/domain/commands/define-command';
 import { idSchema } from '@/domain/database/fields';
 import { studentSelectionSchema } from '@/domain/family/family';
 
-export const requestPickupSchema = z.object({ studentIds: studentSelectionSchema });
+const requestPickupSchema = z.object({ studentIds: studentSelectionSchema });
 
 export const pickupRequestsCommands = {
   requestPickup: defineCommand({ roles: FAMILY_ROLES, input: requestPickupSchema, output: z.null() }),

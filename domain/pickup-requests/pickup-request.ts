@@ -5,7 +5,7 @@ import { idSchema, schoolDaySchema, timestampSchema } from '@/domain/database/fi
 import { DAILY_RECORD_OPTIONS, getDailyRecordId } from '@/domain/gate/daily-record';
 import type { DailyStudentStatus } from '@/domain/gate/student-status';
 
-export const pickupRequestSchema = z.object({
+const pickupRequestSchema = z.object({
   /** `getDailyRecordId(schoolDay, userId)`: a user has at most one request per day. */
   id: idSchema,
   familyId: idSchema,

@@ -6,7 +6,7 @@ import { mediaUrlSchema } from '@/domain/media/media';
 /** Per student. */
 export const MAX_RESTRICTED_PERSON_COUNT = 10;
 
-export const restrictedPersonSchema = z.object({
+const restrictedPersonSchema = z.object({
   id: idSchema,
   /** Null for a person with no account, whom staff must recognize from the photo. */
   userId: idSchema.nullable(),
@@ -18,7 +18,7 @@ export const restrictedPersonSchema = z.object({
 });
 export type RestrictedPerson = z.infer<typeof restrictedPersonSchema>;
 
-export const pickupRestrictionSchema = z.object({
+const pickupRestrictionSchema = z.object({
   /** The student's id. */
   id: idSchema,
   people: z.array(restrictedPersonSchema),

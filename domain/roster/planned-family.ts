@@ -5,7 +5,7 @@ import { MAX_FAMILY_MEMBER_COUNT, MAX_FAMILY_STUDENT_COUNT } from '@/domain/fami
 import { MAX_EXTERNAL_ID_LENGTH } from '@/domain/school/student';
 import { normalizeName } from './name-matching';
 
-export const externalIdSchema = createRequiredTextSchema(MAX_EXTERNAL_ID_LENGTH);
+const externalIdSchema = createRequiredTextSchema(MAX_EXTERNAL_ID_LENGTH);
 
 const plannedContactSchema = z.object({
   externalId: externalIdSchema.nullable(),
@@ -50,7 +50,7 @@ export function getIdentityKeys({ externalId, name, email, phone }: Omit<Planned
   ].filter((key) => key !== false);
 }
 
-export function hasSharedIdentityKey(first: PlannedContact, second: PlannedContact): boolean {
+function hasSharedIdentityKey(first: PlannedContact, second: PlannedContact): boolean {
   const keys = getIdentityKeys(first);
   return getIdentityKeys(second).some((key) => keys.includes(key));
 }

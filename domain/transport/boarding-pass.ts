@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { defineCollection } from '@/domain/database/collection';
 import { idSchema, timestampSchema } from '@/domain/database/fields';
 
-export const boardingPassSchema = z.object({
+const boardingPassSchema = z.object({
   /** The student's id. */
   id: idSchema,
   routeId: idSchema,

@@ -5,11 +5,11 @@ import { idSchema, nameSchema, timeOfDaySchema } from '@/domain/database/fields'
 export const MAX_ROUTE_COUNT = 100;
 export const MAX_ROUTE_STOP_COUNT = 40;
 
-export const routeStopSchema = z.object({ id: idSchema, name: nameSchema, time: timeOfDaySchema });
+const routeStopSchema = z.object({ id: idSchema, name: nameSchema, time: timeOfDaySchema });
 export type RouteStop = z.infer<typeof routeStopSchema>;
 
 /** `stops` is in time order. */
-export const routeSchema = z.object({ id: idSchema, name: nameSchema, stops: z.array(routeStopSchema) });
+const routeSchema = z.object({ id: idSchema, name: nameSchema, stops: z.array(routeStopSchema) });
 export type Route = z.infer<typeof routeSchema>;
 export const routesCollection = defineCollection('routes', routeSchema);
 

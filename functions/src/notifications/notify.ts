@@ -46,7 +46,7 @@ export function notifyUser(
   );
 }
 
-export async function loadFamilyMembers(reader: DocumentReader, familyId: string | null): Promise<User[]> {
+async function loadFamilyMembers(reader: DocumentReader, familyId: string | null): Promise<User[]> {
   const family = await reader.get(familiesCollection, familyId);
   return reader.getMany(usersCollection, family?.memberIds ?? []);
 }
