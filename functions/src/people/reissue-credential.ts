@@ -1,6 +1,7 @@
 import { usersCollection } from '@/domain/account/user';
 import { createRefusal } from '@/domain/commands/result';
 import { invalidateCredential } from '@/functions/src/account/invalidate-credential';
+import { revokeRegistrationCode } from '@/functions/src/account/registration-code';
 import { reserveCredentialId } from '@/functions/src/codes/generate-code';
 import { acceptCommand, type CommandHandler } from '@/functions/src/commands/handler';
 import { loadPerson } from './person-records';
@@ -13,5 +14,7 @@ export const reissueCredential: CommandHandler<'reissueCredential'> = async (con
   // A lost phone shows the credential id, and the gate's manual field accepts it, so the id is replaced too.
   const credentialId = await reserveCredentialId(store);
   store.set(usersCollection, { ...invalidateCredential(context, user), credentialId, nfcTagId: null });
+  // Whoever holds a lost phone can obtain a registration code in Settings, and would recover the account with it.
+  if (user.registeredAt !== null) await revokeRegistrationCode(store, userId);
   return acceptCommand(null, { userId });
 };

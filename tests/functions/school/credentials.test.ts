@@ -7,6 +7,7 @@ import { openReader } from '@/functions/src/database/document-reader';
 import { buildEntry, buildExit, identifyStudent, identifyUser } from '@/tests/support/gate-actions';
 import { getOutput, signInAs } from '@/tests/support/test-client';
 import { createTestGate } from '@/tests/support/test-gate';
+import { createUnregisteredUser } from '@/tests/support/test-registration';
 import { createTestUser, readDocuments } from '@/tests/support/test-school';
 import { createTestOffice, PERSON_FIELDS } from './test-office';
 
@@ -73,6 +74,23 @@ describe('reissueCredential', () => {
 
     const action = buildExit({ ...identifyUser(office.master), proof: createProof() }, [office.student]);
     expect(await sendGateAction(action)).toMatchObject({ isAccepted: false });
+  });
+
+  it('revokes a registration code that the lost phone obtained', async () => {
+    const { api } = await signInAs(office.master);
+    const { code } = getOutput(await api.runCommand('replaceOwnRegistrationCode', {}));
+
+    await office.runCommand('reissueCredential', { userId: office.master.id });
+
+    expect(await findCodeOwnerId(openReader(backend.firestore, null), code)).toBeNull();
+  });
+
+  it('keeps the code of a person who has not registered', async () => {
+    const { user, code } = await createUnregisteredUser(office.school);
+
+    await office.runCommand('reissueCredential', { userId: user.id });
+
+    expect(await findCodeOwnerId(openReader(backend.firestore, null), code)).toBe(user.id);
   });
 
   it('ends earlier sessions', async () => {
