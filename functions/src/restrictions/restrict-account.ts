@@ -7,6 +7,7 @@ import { generateId } from '@/functions/src/codes/generate-code';
 import type { SchoolContext } from '@/functions/src/commands/context';
 import { acceptCommand, type CommandHandler } from '@/functions/src/commands/handler';
 import { revokeFamilyCodes } from '@/functions/src/family/revoke-family-codes';
+import { revokeLinkCode } from '@/functions/src/family/revoke-link-code';
 import { revokeUserAccess } from '@/functions/src/family/revoke-user-access';
 import { transferMaster } from '@/functions/src/family/transfer-master';
 import { loadPerson } from '@/functions/src/people/person-records';
@@ -28,6 +29,7 @@ async function revokeExposedCodes(context: SchoolContext, user: User, studentIds
   const students = await context.store.getMany(studentsCollection, studentIds);
   const familyIds = new Set([user, ...students].flatMap(({ familyId }) => familyId ?? []));
   for (const familyId of familyIds) await revokeFamilyCodes(context, familyId);
+  await Promise.all(studentIds.map((studentId) => revokeLinkCode(context, studentId)));
 }
 
 export const restrictAccount: CommandHandler<'restrictAccount'> = async (

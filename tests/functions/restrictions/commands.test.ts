@@ -9,7 +9,7 @@ import { openReader } from '@/functions/src/database/document-reader';
 import { runTransaction } from '@/functions/src/database/document-store';
 import { buildCancelEvent, buildExit, identifyAuthorization, identifyUser } from '@/tests/support/gate-actions';
 import { getOutput, signInAs } from '@/tests/support/test-client';
-import { readDocument, readDocuments, saveDocument } from '@/tests/support/test-school';
+import { createTestStudent, readDocument, readDocuments, saveDocument } from '@/tests/support/test-school';
 import { createRestrictionCampus } from './restriction-campus';
 
 let campus;
@@ -44,6 +44,16 @@ describe('restrictAccount', () => {
     await campus.restrictAccount(campus.relative);
 
     expect(await findCodeOwnerId(openReader(backend.firestore, null), code)).toBeNull();
+  });
+
+  it('revokes the link code of a student with no family', async () => {
+    const { id: studentId } = await createTestStudent(campus.school);
+    const { code } = getOutput(await (await signInAs(campus.admin)).api.runCommand('issueLinkCode', { studentId }));
+
+    await campus.restrictAccount(campus.relative, { studentIds: [studentId] });
+
+    const { api } = await signInAs(campus.master);
+    expect(await api.runCommand('linkStudent', { code })).toMatchObject({ reason: 'linkCodeInvalid' });
   });
 
   it('revokes a used pickup code, which a cancelled handover would restore', async () => {
