@@ -57,12 +57,14 @@ export async function createGateSimulation({ school, stranger, gateClients, obse
     const status = [...records.dailyStudentStatuses.values()].find(({ studentId }) => studentId === target.id);
     const entry = records.carouselEntries.get(status?.carouselEntryId);
     const transition = status?.transitions.at(-1);
+    // Staff acknowledge every alert, which must never release a student to the restricted account itself.
+    const acknowledgedIds = buildRestriction(target, relative.id).people.map(({ id }) => id);
     if (type === 'entry') return buildEntry(identifyStudent(target), [target]);
-    if (type === 'exit') return buildExit(identifyReceiver(receiver, target), [target]);
-    if (type === 'enqueue') return buildEnqueue(identifyReceiver(receiver, target), [target]);
+    if (type === 'exit') return buildExit(identifyReceiver(receiver, target), [target], { acknowledgedIds });
+    if (type === 'enqueue') return buildEnqueue(identifyReceiver(receiver, target), [target], { acknowledgedIds });
     if (type === 'cancelEvent') return transition ? buildCancelEvent(target, transition.accessEventId) : null;
     if (!entry) return null;
-    return type === 'deliver' ? buildDeliver(entry) : buildCancelQueued(entry);
+    return type === 'deliver' ? buildDeliver(entry, acknowledgedIds) : buildCancelQueued(entry);
   }
 
   async function submitAction(step, stepIndex, gate, target) {
