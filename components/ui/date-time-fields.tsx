@@ -2,10 +2,10 @@ import dayjs from 'dayjs';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { DatePickerModal, en, es, registerTranslation, TimePickerModal } from 'react-native-paper-dates';
-import { useReducedMotion } from 'react-native-reanimated';
+import { en, es, registerTranslation, TimePickerModal } from 'react-native-paper-dates';
 import { useIsBlocked } from '@/contexts/blocked-context';
 import { useFormatters } from '@/hooks/time/use-formatters';
+import { CalendarSheet } from './calendar-sheet';
 import { type FieldProps, PickerField } from './field';
 
 registerTranslation('en', en);
@@ -20,10 +20,6 @@ interface DateTimeFieldProps extends FieldProps {
   onChange(value: string): void;
 }
 
-function convertToDate(schoolDay: string | null | undefined): Date | undefined {
-  return schoolDay ? dayjs(schoolDay).toDate() : undefined;
-}
-
 /** `value`, `minDay` and `maxDay` are YYYY-MM-DD. */
 export function DateField({
   value,
@@ -34,14 +30,7 @@ export function DateField({
 }: DateTimeFieldProps & { minDay?: string; maxDay?: string }): ReactNode {
   const { t, i18n } = useTranslation();
   const { formatDay } = useFormatters();
-  const isMotionReduced = useReducedMotion();
-  const isBlocked = useIsBlocked();
   const [isOpen, setIsOpen] = useState(false);
-
-  function confirmDate({ date }: { date: Date | undefined }): void {
-    setIsOpen(false);
-    if (date) onChange(dayjs(date).format('YYYY-MM-DD'));
-  }
 
   return (
     <>
@@ -53,20 +42,13 @@ export function DateField({
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <DatePickerModal
-          visible={!isBlocked}
-          mode="single"
-          locale={i18n.language}
-          label={field.label}
-          animationType={isMotionReduced ? 'none' : undefined}
-          uppercase={false}
-          saveLabel={t('common.done')}
-          inputEnabled={false}
-          startWeekOnMonday
-          date={convertToDate(value)}
-          validRange={{ startDate: convertToDate(minDay), endDate: convertToDate(maxDay) }}
-          onConfirm={confirmDate}
-          onDismiss={() => setIsOpen(false)}
+        <CalendarSheet
+          title={field.label}
+          selectedDay={value}
+          minDay={minDay}
+          maxDay={maxDay}
+          onSelect={onChange}
+          onClose={() => setIsOpen(false)}
         />
       )}
     </>

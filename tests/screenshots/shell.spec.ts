@@ -13,7 +13,7 @@ async function capturePickers(page, directory, labels) {
   await page.getByRole('radio', { name: labels.customValidity }).click();
   await getPicker(page, labels.day).click();
   await captureScreen(page, `${directory}/date-picker`);
-  await page.getByTestId('react-native-paper-dates-close').click();
+  await pressButton(page, 'Close');
   await getPicker(page, labels.time).click();
   await captureScreen(page, `${directory}/time-picker`);
 }

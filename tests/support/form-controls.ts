@@ -32,7 +32,6 @@ export async function chooseDate(page: Page, label: string, schoolDay: string) {
   const [year, month, day] = schoolDay.split('-').map(Number);
   await getPicker(page, label).click();
   await page.getByTestId(`react-native-paper-dates-day-${year}-${month - 1}-${day}`).click();
-  await page.getByTestId('react-native-paper-dates-save').click();
 }
 
 export async function chooseTime(page: Page, label: string, timeOfDay: string) {
