@@ -9,13 +9,15 @@ import { Notice } from '@/components/ui/notice';
 import type { Announcement } from '@/domain/announcements/announcement';
 import { announcementFormSchema } from '@/domain/announcements/commands';
 import { useSaveCommand } from '@/hooks/school/use-save-command';
+import { useMountedCallback } from '@/hooks/ui/use-mounted-callback';
 import { useSchemaForm } from '@/hooks/ui/use-schema-form';
 
 /** A null `announcement` publishes a new one. */
 export function AnnouncementForm({ announcement }: { announcement: Announcement | null }): ReactNode {
   const { t } = useTranslation();
-  const publishCommand = useSaveCommand('publishAnnouncement', navigateBack, t('announcements.form.published'));
-  const editCommand = useSaveCommand('editAnnouncement', navigateBack);
+  const closeForm = useMountedCallback(navigateBack);
+  const publishCommand = useSaveCommand('publishAnnouncement', closeForm, t('announcements.form.published'));
+  const editCommand = useSaveCommand('editAnnouncement', closeForm);
   const { control, handleSubmit, formState, setFocus } = useSchemaForm(announcementFormSchema, {
     title: announcement?.title ?? '',
     body: announcement?.body ?? '',

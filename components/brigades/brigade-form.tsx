@@ -14,6 +14,7 @@ import { addWeeks } from '@/domain/brigades/iso-week';
 import { useCurrentWeek } from '@/hooks/brigades/use-brigades';
 import { useWeekText } from '@/hooks/brigades/use-week-text';
 import { useSaveCommand } from '@/hooks/school/use-save-command';
+import { useMountedCallback } from '@/hooks/ui/use-mounted-callback';
 import { useSchemaForm } from '@/hooks/ui/use-schema-form';
 
 const SELECTABLE_WEEK_COUNT = 53;
@@ -21,9 +22,10 @@ const SELECTABLE_WEEK_COUNT = 53;
 /** A null `brigade` creates one. */
 export function BrigadeForm({ brigade, initialWeek }: { brigade: Brigade | null; initialWeek: string }): ReactNode {
   const { t } = useTranslation();
+  const closeForm = useMountedCallback(navigateBack);
   const currentWeek = useCurrentWeek();
   const getWeekText = useWeekText();
-  const { runCommand, refusal } = useSaveCommand('saveBrigade', navigateBack, t('brigades.form.saved'));
+  const { runCommand, refusal } = useSaveCommand('saveBrigade', closeForm, t('brigades.form.saved'));
   const { control, handleSubmit, formState } = useSchemaForm(
     brigadeFormSchema,
     brigade ?? { week: initialWeek, task: '', instructions: '', userIds: [] },

@@ -10,12 +10,14 @@ import { ROLES } from '@/domain/account/user';
 import { tutorialFormSchema } from '@/domain/help/commands';
 import type { Tutorial } from '@/domain/help/tutorial';
 import { useSaveCommand } from '@/hooks/school/use-save-command';
+import { useMountedCallback } from '@/hooks/ui/use-mounted-callback';
 import { useSchemaForm } from '@/hooks/ui/use-schema-form';
 
 /** A null `tutorial` creates one. */
 export function TutorialForm({ tutorial }: { tutorial: Tutorial | null }): ReactNode {
   const { t } = useTranslation();
-  const { runCommand, refusal } = useSaveCommand('saveTutorial', navigateBack, t('help.form.saved'));
+  const closeForm = useMountedCallback(navigateBack);
+  const { runCommand, refusal } = useSaveCommand('saveTutorial', closeForm, t('help.form.saved'));
   const { control, handleSubmit, formState, setFocus } = useSchemaForm(
     tutorialFormSchema,
     tutorial ?? { title: '', url: '', roles: [] },

@@ -7,6 +7,7 @@ import { navigateBack } from '@/components/ui/header';
 import { Notice } from '@/components/ui/notice';
 import { type Address, addressFormSchema } from '@/domain/records/address';
 import { useSaveCommand } from '@/hooks/school/use-save-command';
+import { useMountedCallback } from '@/hooks/ui/use-mounted-callback';
 import { useSchemaForm } from '@/hooks/ui/use-schema-form';
 import { SavedAtCaption } from './saved-at-caption';
 
@@ -14,7 +15,8 @@ const EMPTY_ADDRESS = { street: '', city: '', zip: '' };
 
 export function AddressForm({ address }: { address: Address | null }): ReactNode {
   const { t } = useTranslation();
-  const { runCommand, refusal } = useSaveCommand('saveAddress', navigateBack, t('records.address.saved'));
+  const closeForm = useMountedCallback(navigateBack);
+  const { runCommand, refusal } = useSaveCommand('saveAddress', closeForm, t('records.address.saved'));
   const { control, handleSubmit, formState, setFocus } = useSchemaForm(addressFormSchema, address ?? EMPTY_ADDRESS);
 
   const submitForm = handleSubmit(runCommand);

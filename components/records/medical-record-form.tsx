@@ -16,6 +16,7 @@ import {
 } from '@/domain/records/medical-record';
 import type { Student } from '@/domain/school/student';
 import { useSaveCommand } from '@/hooks/school/use-save-command';
+import { useMountedCallback } from '@/hooks/ui/use-mounted-callback';
 import { useSchemaForm } from '@/hooks/ui/use-schema-form';
 import { SavedAtCaption } from './saved-at-caption';
 import { StudentHeading } from './student-heading';
@@ -27,7 +28,8 @@ interface MedicalRecordFormProps {
 
 export function MedicalRecordForm({ record, students: initialStudents }: MedicalRecordFormProps): ReactNode {
   const { t } = useTranslation();
-  const { runCommand, refusal } = useSaveCommand('saveMedicalRecord', navigateBack, t('records.medical.saved'));
+  const closeForm = useMountedCallback(navigateBack);
+  const { runCommand, refusal } = useSaveCommand('saveMedicalRecord', closeForm, t('records.medical.saved'));
   // Fields are bound by index, so a live change to the list would put one student's name on another's section.
   const [students] = useState(initialStudents);
   const { control, handleSubmit, formState } = useSchemaForm(medicalRecordFormSchema, {

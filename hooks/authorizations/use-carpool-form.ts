@@ -8,6 +8,7 @@ import { getDefaultValidity } from '@/domain/authorizations/validity';
 import type { CommandInput, ParsedCommandInput } from '@/domain/commands/command-table';
 import type { Refusal } from '@/domain/commands/result';
 import { useCommand } from '@/hooks/data/use-command';
+import { useMountedCallback } from '@/hooks/ui/use-mounted-callback';
 import { useSchemaForm } from '@/hooks/ui/use-schema-form';
 import { showToast } from '@/stores/toast-store';
 import { useValiditySchema } from './use-validity-schema';
@@ -23,6 +24,7 @@ interface CarpoolForm {
 
 export function useCarpoolForm(initialStudentIds: string[]): CarpoolForm {
   const { t } = useTranslation();
+  const replaceScreen = useMountedCallback(router.replace);
   const { school } = useAccount();
   const lookup = useCommand('lookUpCarpoolHolder');
   const creation = useCommand('createCarpool');
@@ -48,7 +50,7 @@ export function useCarpoolForm(initialStudentIds: string[]): CarpoolForm {
         const result = await creation.runCommand({ ...values, credentialId: holder.credentialId });
         if (!result.isAccepted) return;
         showToast(t('authorizations.carpool.created', { name: holder.name }));
-        router.replace(`/codes/${result.output.authorizationId}`);
+        replaceScreen(`/codes/${result.output.authorizationId}`);
       },
       () => setHolder(null),
     ),

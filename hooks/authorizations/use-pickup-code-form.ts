@@ -8,6 +8,7 @@ import { getDefaultValidity } from '@/domain/authorizations/validity';
 import type { Refusal } from '@/domain/commands/result';
 import { useCommand } from '@/hooks/data/use-command';
 import { useUpload } from '@/hooks/media/use-upload';
+import { useMountedCallback } from '@/hooks/ui/use-mounted-callback';
 import { useSchemaForm } from '@/hooks/ui/use-schema-form';
 import type { PickedFile } from '@/services/file-picker/file-picker';
 import { showToast } from '@/stores/toast-store';
@@ -26,6 +27,7 @@ interface PickupCodeForm {
 /** Uploads the photo on submit, so a failed upload keeps the file for another attempt. */
 export function usePickupCodeForm(initialStudentIds: string[]): PickupCodeForm {
   const { t } = useTranslation();
+  const replaceScreen = useMountedCallback(router.replace);
   const { school } = useAccount();
   const upload = useUpload('photo');
   const command = useCommand('createPickupCode');
@@ -43,7 +45,7 @@ export function usePickupCodeForm(initialStudentIds: string[]): PickupCodeForm {
     const result = await command.runCommand({ ...fields, personPhotoUrl: photoUrl.output });
     if (!result.isAccepted) return;
     showToast(t('authorizations.form.created'));
-    router.replace(`/codes/${result.output.authorizationId}`);
+    replaceScreen(`/codes/${result.output.authorizationId}`);
   });
 
   return { form, submitForm, refusal: upload.refusal ?? command.refusal };

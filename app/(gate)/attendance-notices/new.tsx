@@ -14,11 +14,13 @@ import { useStudentOptions } from '@/hooks/attendance/use-student-options';
 import { useCommand } from '@/hooks/data/use-command';
 import { useDirectoryStatus } from '@/hooks/gate/use-gate-records';
 import { useSchoolDay } from '@/hooks/time/use-school-day';
+import { useMountedCallback } from '@/hooks/ui/use-mounted-callback';
 import { useSchemaForm } from '@/hooks/ui/use-schema-form';
 import { showToast } from '@/stores/toast-store';
 
 export default function NewAttendanceNoticeScreen(): ReactNode {
   const { t } = useTranslation();
+  const closeForm = useMountedCallback(navigateBack);
   const schoolDay = useSchoolDay();
   const directoryStatus = useDirectoryStatus();
   const studentOptions = useStudentOptions();
@@ -34,7 +36,7 @@ export default function NewAttendanceNoticeScreen(): ReactNode {
     const result = await runCommand(fields);
     if (!result.isAccepted) return;
     showToast(t('attendance.form.created', { count: result.output.noticeCount }));
-    navigateBack();
+    closeForm();
   });
 
   return (

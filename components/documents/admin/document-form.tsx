@@ -19,6 +19,7 @@ import { useFileSelection } from '@/hooks/documents/use-file-selection';
 import { usePdfReader } from '@/hooks/documents/use-pdf-reader';
 import { useGateCollection } from '@/hooks/gate/use-gate-records';
 import { useSortedByName } from '@/hooks/school/use-school-records';
+import { useMountedCallback } from '@/hooks/ui/use-mounted-callback';
 import { useSchemaForm } from '@/hooks/ui/use-schema-form';
 import { showToast } from '@/stores/toast-store';
 
@@ -32,6 +33,7 @@ interface DocumentFormProps {
 
 export function DocumentForm({ document, hasResponses }: DocumentFormProps): ReactNode {
   const { t } = useTranslation();
+  const closeForm = useMountedCallback(navigateBack);
   const groups = useSortedByName(useGateCollection('groups'));
   const reader = usePdfReader();
   // The file stays outside the form state, which would compare and copy its bytes.
@@ -44,7 +46,7 @@ export function DocumentForm({ document, hasResponses }: DocumentFormProps): Rea
   const submitForm = handleSubmit(async (fields) => {
     if (!(await saveDocument(fields, selection.file?.bytes ?? null))) return;
     showToast(t(document ? 'common.saved' : 'documents.form.published'));
-    navigateBack();
+    closeForm();
   });
 
   const footer = (

@@ -16,6 +16,7 @@ import { addDays } from '@/domain/time/school-time';
 import { useCommand } from '@/hooks/data/use-command';
 import { useDirectoryStatus } from '@/hooks/gate/use-gate-records';
 import { useSchoolDay } from '@/hooks/time/use-school-day';
+import { useMountedCallback } from '@/hooks/ui/use-mounted-callback';
 import { useSchemaForm } from '@/hooks/ui/use-schema-form';
 import { showToast } from '@/stores/toast-store';
 
@@ -23,6 +24,7 @@ const DEFAULT_DAY_COUNT = 90;
 
 export default function NewStandingAuthorizationScreen(): ReactNode {
   const { t } = useTranslation();
+  const closeForm = useMountedCallback(navigateBack);
   const today = useSchoolDay();
   const directoryStatus = useDirectoryStatus();
   const holderOptions = useHolderOptions();
@@ -47,7 +49,7 @@ export default function NewStandingAuthorizationScreen(): ReactNode {
     const result = await runCommand(values);
     if (!result.isAccepted) return;
     showToast(t('authorizations.admin.created'));
-    navigateBack();
+    closeForm();
   });
 
   return (
