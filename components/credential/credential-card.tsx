@@ -16,11 +16,14 @@ import { RotatingQr } from './rotating-qr';
 
 const MAX_QR_SIZE = 286;
 const CARD_PADDING = 20;
+/** On a narrower card, a long name at full size would push the QR below the tab bar. */
+const MIN_FULL_SIZE_WIDTH = 340;
 
 export function CredentialCard(): ReactNode {
   const { t } = useTranslation();
   const { user, school } = useAccount();
   const { width, onLayout } = useContainerWidth();
+  const isCompact = width < MIN_FULL_SIZE_WIDTH;
 
   return (
     <View onLayout={onLayout}>
@@ -32,9 +35,11 @@ export function CredentialCard(): ReactNode {
           </Text>
         </View>
         <View style={layout.row}>
-          <Photo name={user.name} url={user.photoUrl} size={84} />
+          <Photo name={user.name} url={user.photoUrl} size={isCompact ? 64 : 84} />
           <View style={styles.identity}>
-            <Text variant="heading">{user.name}</Text>
+            <Text variant={isCompact ? 'title' : 'heading'} maxFontSizeMultiplier={1.4}>
+              {user.name}
+            </Text>
             <Text color="secondary">
               {joinDetails(
                 user.relationship && t(`common.relationships.${user.relationship}`),

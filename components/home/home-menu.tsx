@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Row } from '@/components/ui/row';
 import { SectionLabel } from '@/components/ui/section-label';
 import { Tile, TileGrid } from '@/components/ui/tile';
 import { useAccount } from '@/contexts/account-context';
@@ -15,6 +16,11 @@ function MenuTile({ item: { name, icon, href }, badgeCount }: { item: MenuItem; 
   return (
     <Tile icon={icon} label={t(`home.menu.${name}`)} badgeCount={badgeCount} onPress={() => router.navigate(href)} />
   );
+}
+
+function MenuRow({ item: { name, icon, href } }: { item: MenuItem }): ReactNode {
+  const { t } = useTranslation();
+  return <Row icon={icon} title={t(`home.menu.${name}`)} onPress={() => router.navigate(href)} />;
 }
 
 function DocumentsTile({ item }: { item: MenuItem }): ReactNode {
@@ -33,6 +39,7 @@ export function HomeMenu({ unreadNotifications }: { unreadNotifications: readonl
     name,
     items: items.filter(({ roles }) => hasRole(user, roles)),
   })).filter(({ items }) => items.length > 0);
+  const menuItems = sections.flatMap(({ items }) => items);
 
   function renderTile(item: MenuItem): ReactNode {
     if (item.subjectType === 'document') return <DocumentsTile key={item.href} item={item} />;
@@ -46,7 +53,8 @@ export function HomeMenu({ unreadNotifications }: { unreadNotifications: readonl
     );
   }
 
-  if (!hasRole(user, GATE_ROLES)) return <TileGrid>{sections.flatMap(({ items }) => items).map(renderTile)}</TileGrid>;
+  if (menuItems.length === 1) return menuItems.map((item) => <MenuRow key={item.href} item={item} />);
+  if (!hasRole(user, GATE_ROLES)) return <TileGrid>{menuItems.map(renderTile)}</TileGrid>;
   return sections.map(({ name, items }) => (
     <Fragment key={name}>
       <SectionLabel>{t(`home.sections.${name}`)}</SectionLabel>

@@ -20,7 +20,7 @@ export function ChipRow({ chip, lowerChip, chipLabel, touchableProps, ...props }
   const movedChip = isInline ? null : chip;
   const label = [props.title, props.subtitle, chipLabel].filter(Boolean).join(', ');
   return (
-    <Row {...props} trailing={isInline ? chip : undefined} touchableProps={{ label, ...touchableProps }}>
+    <Row {...props} trailing={movedChip ? false : chip} touchableProps={{ label, ...touchableProps }}>
       {movedChip || lowerChip ? (
         <View style={[layout.wrap, styles.chips]}>
           {movedChip}

@@ -11,6 +11,7 @@ interface ConfirmSheetProps {
   /** Names what is lost. */
   message: string;
   confirmLabel: string;
+  cancelLabel?: string;
   variant?: 'destructive' | 'primary';
   isPending?: boolean;
   refusal?: Refusal | null;
@@ -23,6 +24,7 @@ export function ConfirmSheet({
   title,
   message,
   confirmLabel,
+  cancelLabel,
   variant = 'destructive',
   isPending,
   refusal = null,
@@ -35,7 +37,7 @@ export function ConfirmSheet({
     <>
       <RefusalNotice refusal={refusal} />
       <Button variant={variant} label={confirmLabel} isLoading={isPending} onPress={onConfirm} />
-      <Button variant="secondary" label={t('common.notNow')} onPress={onClose} />
+      <Button variant="secondary" label={cancelLabel ?? t('common.notNow')} onPress={onClose} />
     </>
   );
   return (

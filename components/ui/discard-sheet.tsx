@@ -9,6 +9,7 @@ export function DiscardSheet({ onDiscard, onClose }: { onDiscard(): void; onClos
       title={t('common.discard.title')}
       message={t('common.discard.message')}
       confirmLabel={t('common.discard.confirm')}
+      cancelLabel={t('common.discard.cancel')}
       onConfirm={onDiscard}
       onClose={onClose}
     />

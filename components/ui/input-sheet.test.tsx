@@ -27,7 +27,7 @@ it('stays open when the discard is declined', () => {
   const onClose = renderSheet({ isDirty: true });
   pressButton('Close');
 
-  pressButton('Not now');
+  pressButton('Keep editing');
 
   expect(onClose).not.toHaveBeenCalled();
 });

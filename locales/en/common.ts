@@ -52,11 +52,16 @@ export const common = {
   },
   recovery: {
     title: 'Something went wrong',
-    message: 'Nothing that was saved is lost, including scans that are waiting to sync.',
+    message: 'Everything that you saved is safe, even if it has not been sent yet.',
     action: 'Reopen Bellgate',
   },
   noMatches: { title: 'No matches', message: 'Check the spelling, or try fewer letters.' },
-  discard: { title: 'Discard your changes?', message: 'What you entered here has not been saved.', confirm: 'Discard' },
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered here has not been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
   roles: {
     master: 'Master relative',
     relative: 'Authorized relative',

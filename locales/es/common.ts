@@ -51,7 +51,7 @@ export const common: typeof en.common = {
   },
   recovery: {
     title: 'Algo salió mal',
-    message: 'No se perdió nada de lo guardado, ni los registros que faltan por enviar.',
+    message: 'Todo lo que guardaste está a salvo, aunque todavía no se haya enviado.',
     action: 'Volver a abrir Bellgate',
   },
   noMatches: { title: 'Sin resultados', message: 'Revisa cómo está escrito o prueba con menos letras.' },
@@ -59,6 +59,7 @@ export const common: typeof en.common = {
     title: '¿Descartar los cambios?',
     message: 'Lo que escribiste aquí no se ha guardado.',
     confirm: 'Descartar',
+    cancel: 'Seguir editando',
   },
   roles: {
     master: 'Familiar titular',
