@@ -1,7 +1,9 @@
 import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Calendar } from 'react-native-paper-dates';
+import { Card } from './card';
 import { Sheet } from './sheet';
 
 /** Each day is YYYY-MM-DD. */
@@ -36,15 +38,19 @@ export function CalendarSheet({
 
   return (
     <Sheet title={title} isScrollable={false} onClose={onClose}>
-      <Calendar
-        // The single mode does not scroll vertically, so its last weeks are out of reach in landscape.
-        mode="multiple"
-        locale={i18n.language}
-        startWeekOnMonday
-        dates={selectedDate && [selectedDate]}
-        validRange={{ startDate: convertToDate(minDay), endDate: convertToDate(maxDay) }}
-        onChange={selectDate}
-      />
+      <Card style={styles.card}>
+        <Calendar
+          // The single mode does not scroll vertically, so its last weeks are out of reach in landscape.
+          mode="multiple"
+          locale={i18n.language}
+          startWeekOnMonday
+          dates={selectedDate && [selectedDate]}
+          validRange={{ startDate: convertToDate(minDay), endDate: convertToDate(maxDay) }}
+          onChange={selectDate}
+        />
+      </Card>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ card: { flex: 1, padding: 0, overflow: 'hidden' } });

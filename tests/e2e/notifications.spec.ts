@@ -10,8 +10,7 @@ test('a notification about a tab closes the screens above the tabs', async ({ op
 
   await page.evaluate(() =>
     window.bellgate.services.localNotifications.pressMessage({
-      notificationId: 'first',
-      subject: { type: 'family', id: 'ruiz' },
+      data: { notificationId: 'first', subject: { type: 'family', id: 'ruiz' } },
     }),
   );
 

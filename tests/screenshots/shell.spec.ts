@@ -13,7 +13,7 @@ async function capturePickers(page, directory, labels) {
   await page.getByRole('radio', { name: labels.customValidity }).click();
   await getPicker(page, labels.day).click();
   await captureScreen(page, `${directory}/date-picker`);
-  await pressButton(page, 'Close');
+  await pressButton(page, labels.close);
   await getPicker(page, labels.time).click();
   await captureScreen(page, `${directory}/time-picker`);
 }
@@ -23,6 +23,7 @@ test('date and time pickers', async ({ openDevice }) => {
     customValidity: 'Choose times',
     day: 'Start day',
     time: 'Start time',
+    close: 'Close',
   });
 });
 
@@ -31,6 +32,7 @@ test('date and time pickers on a narrow phone', async ({ openDevice }) => {
     customValidity: 'Elegir horario',
     day: 'Día de inicio',
     time: 'Hora de inicio',
+    close: 'Cerrar',
   });
 });
 
