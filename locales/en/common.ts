@@ -2,7 +2,6 @@ import type { CommonReason } from '@/domain/commands/reason-code';
 import type { MediaReason } from '@/domain/media/media';
 
 export const common = {
-  add: 'Add',
   back: 'Back',
   cancel: 'Cancel',
   change: 'Change',

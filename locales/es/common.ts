@@ -1,7 +1,6 @@
 import type * as en from '@/locales/en/common';
 
 export const common: typeof en.common = {
-  add: 'Agregar',
   back: 'Atrás',
   cancel: 'Cancelar',
   change: 'Cambiar',

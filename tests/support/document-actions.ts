@@ -2,8 +2,13 @@ import type { Page } from '@playwright/test';
 import { expect, getLocalNotificationTitles, openTab, pressButton } from './browser';
 
 /** The tile's accessible name may end with a badge count. */
-export function openHomeTile(page: Page, label: string) {
-  return pressButton(page, new RegExp(`^${label}(, \\d+ \\w+)?$`));
+export async function openHomeTile(page: Page, label: string) {
+  // The tiles move when the card above them loads, and a click during that move is lost.
+  await page
+    .getByRole('progressbar', { name: /^(Loading|Cargando)$/ })
+    .first()
+    .waitFor({ state: 'hidden' });
+  await pressButton(page, new RegExp(`^${label}(, \\d+ \\w+)?$`));
 }
 
 /** Encodes a JPEG of a note, of about 2 MB. The noise keeps it from compressing, like a camera sensor's. */
