@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { layout } from '@/constants/layout';
 import { SPACING } from '@/constants/theme';
 
@@ -16,6 +16,19 @@ interface ListProps<T> extends Pick<FlashListProps<T>, 'onEndReached' | 'getItem
 
 // FlashList otherwise scrolls to keep the first visible row in place, which hides a row inserted above it.
 const SCROLL_ANCHORING = { disabled: true };
+
+/** FlashList throws when a cell's layout event arrives after `data` became shorter, as it does during a search. */
+function Cell({ onLayout, ...props }: ViewProps): ReactNode {
+  function handleLayout(event: LayoutChangeEvent): void {
+    try {
+      onLayout?.(event);
+    } catch (error) {
+      if (!String(error).includes('index out of bounds')) throw error;
+    }
+  }
+
+  return <View {...props} onLayout={handleLayout} />;
+}
 
 /** A virtualized list that fills its parent. Use it in a `Screen` with `isScrollable={false}`. */
 export function List<T>({ items, getKey, renderItem, emptyState, header, ...props }: ListProps<T>): ReactNode {
@@ -33,6 +46,7 @@ export function List<T>({ items, getKey, renderItem, emptyState, header, ...prop
         {...props}
         tabIndex={0}
         data={items}
+        CellRendererComponent={Cell}
         keyExtractor={getKey}
         renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
         ListHeaderComponent={header && <View style={styles.item}>{header}</View>}
