@@ -13,7 +13,7 @@ it('has the same placeholders in Spanish as in English', () => {
 });
 
 it('does not interpolate placeholders inside user text', () => {
-  expect(createI18n('en').t('common.listEnd', { start: '$t(common.add)', last: 'B' })).toBe('$t(common.add) and B');
+  expect(createI18n('en').t('common.listEnd', { start: '$t(common.back)', last: 'B' })).toBe('$t(common.back) and B');
 });
 
 it('selects plural forms without Intl.PluralRules, which Hermes lacks', () => {

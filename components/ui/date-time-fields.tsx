@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
@@ -28,7 +27,7 @@ export function DateField({
   maxDay,
   ...field
 }: DateTimeFieldProps & { minDay?: string; maxDay?: string }): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const { formatDay } = useFormatters();
   const [isOpen, setIsOpen] = useState(false);
 
