@@ -1,15 +1,13 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { RefusalNotice } from '@/components/ui/notice';
 import type { ExitAnswer } from '@/domain/exit-validations/exit-validation';
 import { getFirstName } from '@/domain/text/names';
 import { useCommand } from '@/hooks/data/use-command';
+import { useIsInputDelayed } from '@/hooks/gate/use-is-input-delayed';
 import { showToast } from '@/stores/toast-store';
 import type { ValidationProps } from './validation-question';
-
-/** The prompt opens by itself, so a tap meant for the screen below or for a sibling's request must not answer it. */
-const INPUT_DELAY_MS = 700;
 
 /** Approve and Deny for a pending request, or Withdraw for an unused approval. */
 export function AnswerButtons({
@@ -20,13 +18,9 @@ export function AnswerButtons({
   const { t } = useTranslation();
   const { runCommand, isPending, refusal } = useCommand('answerExitValidation');
   const [sentAnswer, setSentAnswer] = useState<ExitAnswer | null>(null);
-  const [isInputEnabled, setIsInputEnabled] = useState(false);
+  // The prompt opens by itself, so a tap meant for the screen below or for a sibling's request must not answer it.
+  const isInputDelayed = useIsInputDelayed(`${validation.id}:${validation.status}`);
   const isApproved = validation.status === 'approved';
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsInputEnabled(true), INPUT_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   async function sendAnswer(answer: ExitAnswer): Promise<void> {
     setSentAnswer(answer);
@@ -43,7 +37,7 @@ export function AnswerButtons({
         <Button
           label={t('exitValidations.approve')}
           isLoading={isPending && sentAnswer === 'approved'}
-          isDisabled={isPending || !isInputEnabled}
+          isDisabled={isPending || isInputDelayed}
           onPress={() => sendAnswer('approved')}
         />
       )}
@@ -51,7 +45,7 @@ export function AnswerButtons({
         variant={isApproved ? 'danger' : 'secondary'}
         label={t(isApproved ? 'exitValidations.withdraw' : 'exitValidations.deny')}
         isLoading={isPending && sentAnswer === 'denied'}
-        isDisabled={isPending || !isInputEnabled}
+        isDisabled={isPending || isInputDelayed}
         onPress={() => sendAnswer('denied')}
       />
     </>

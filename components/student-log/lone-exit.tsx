@@ -8,6 +8,7 @@ import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import type { Student } from '@/domain/school/student';
 import { getFirstName } from '@/domain/text/names';
+import { useIsInputDelayed } from '@/hooks/gate/use-is-input-delayed';
 import { type LoneExit, useLoneExit } from '@/hooks/student-log/use-lone-exit';
 import { StudentSummary } from './student-summary';
 
@@ -35,6 +36,8 @@ export function LoneExitDetails({ exit }: { exit: LoneExit }): ReactNode {
 
 export function LoneExitActions({ exit, onDone }: { exit: LoneExit; onDone(): void }): ReactNode {
   const { t } = useTranslation();
+  // This button appears where the Exit button of the student's sheet was.
+  const isInputDelayed = useIsInputDelayed(exit.student.id);
 
   async function registerExit(): Promise<void> {
     if (await exit.registerExit()) onDone();
@@ -50,7 +53,7 @@ export function LoneExitActions({ exit, onDone }: { exit: LoneExit; onDone(): vo
           icon="exit-outline"
           label={t('gate.actions.exit')}
           isLoading={exit.isPending}
-          isDisabled={exit.isBlocked}
+          isDisabled={exit.isBlocked || isInputDelayed}
           onPress={registerExit}
         />
       )}

@@ -8,7 +8,10 @@ import { useGateAction } from '@/hooks/gate/use-gate-action';
 import { useRefusalText } from '@/hooks/ui/use-refusal-text';
 import { showToast } from '@/stores/toast-store';
 
-type ManualEntryButtonProps = { student: Student } & Pick<ButtonProps, 'variant' | 'icon' | 'isCompact' | 'style'>;
+type ManualEntryButtonProps = { student: Student } & Pick<
+  ButtonProps,
+  'variant' | 'icon' | 'isCompact' | 'isDisabled' | 'style'
+>;
 
 /** Registers an entry with one tap. A refusal is a toast, because a row has no room for it. */
 export function ManualEntryButton({ student, ...props }: ManualEntryButtonProps): ReactNode {

@@ -12,6 +12,7 @@ import { layout } from '@/constants/layout';
 import { isOnCampus } from '@/domain/gate/student-status';
 import type { Student } from '@/domain/school/student';
 import { useStudentValidation } from '@/hooks/exit-validations/use-student-validation';
+import { useIsInputDelayed } from '@/hooks/gate/use-is-input-delayed';
 import { useStudentStatus } from '@/hooks/student-log/use-student-status';
 import { AuthorizedPeople } from './authorized-people';
 import { ManualEntryButton } from './manual-entry-button';
@@ -38,10 +39,14 @@ export function StudentDetailsSheet({ student, onExit, onClose }: StudentDetails
   const status = useStudentStatus(student);
   const canEnter = !isOnCampus(status);
   const canExit = status.state !== 'released';
+  // After a handover, Entry appears where the Exit button of the relative's card was.
+  const isInputDelayed = useIsInputDelayed(status.state, { isDelayedOnMount: false });
 
   const footer = (
     <View style={layout.row}>
-      {canEnter && <ManualEntryButton student={student} icon="enter-outline" style={layout.fill} />}
+      {canEnter && (
+        <ManualEntryButton student={student} icon="enter-outline" isDisabled={isInputDelayed} style={layout.fill} />
+      )}
       {canExit && (
         <Button
           variant={canEnter ? 'secondary' : 'primary'}

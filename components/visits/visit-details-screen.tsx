@@ -10,6 +10,7 @@ import { Screen } from '@/components/ui/screen';
 import { useServices } from '@/contexts/services-context';
 import { SECOND_MS } from '@/domain/time/duration';
 import type { Visit } from '@/domain/visits/visit';
+import { useIsInputDelayed } from '@/hooks/gate/use-is-input-delayed';
 import { useNow } from '@/hooks/time/use-now';
 import { useAdultAction } from '@/hooks/visits/use-adult-action';
 import { useVisitPresence } from '@/hooks/visits/use-visit-presence';
@@ -24,6 +25,7 @@ export function VisitDetailsScreen({ visit }: { visit: Visit }): ReactNode {
   const passRef = useRef<View>(null);
   const hasEnded = useNow(SECOND_MS) >= visit.validTo;
   const actionType = useVisitPresence(visit)?.isOnCampus ? 'exit' : 'entry';
+  const isInputDelayed = useIsInputDelayed(actionType, { isDelayedOnMount: false });
   const { state, isPending, registerAdult } = useAdultAction({ subjectType: 'visit', subjectId: visit.id }, visit.name);
 
   function sharePass(): void {
@@ -38,6 +40,7 @@ export function VisitDetailsScreen({ visit }: { visit: Visit }): ReactNode {
         icon={actionType === 'entry' ? 'enter-outline' : 'exit-outline'}
         label={t(`visits.register.${actionType}`)}
         isLoading={isPending}
+        isDisabled={isInputDelayed}
         onPress={() => registerAdult(actionType)}
       />
     </>

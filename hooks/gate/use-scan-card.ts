@@ -15,6 +15,7 @@ import { SECOND_MS } from '@/domain/time/duration';
 import { useNow } from '@/hooks/time/use-now';
 import { toggleItem } from '@/utils/selection';
 import { type HeldAuthorizations, useHeldAuthorizations } from './use-held-authorizations';
+import { useIsInputDelayed } from './use-is-input-delayed';
 
 const EXPIRY_CHECK_INTERVAL_MS = 5 * SECOND_MS;
 
@@ -27,6 +28,8 @@ export interface ScanCardModel {
   students: CardStudent[];
   selectedStudents: CardStudent[];
   toggleStudent(studentId: string): void;
+  /** True just after a tap opened the card, and just after new records changed the selection. */
+  isInputDelayed: boolean;
   acknowledgedIds: string[];
   setAcknowledgedIds(ids: string[]): void;
   island: Island | null;
@@ -50,7 +53,11 @@ export function useScanCard(initialScan: Scan): ScanCardModel {
   const scan = { identification, authorizations, subject: findSubject(records, identification) ?? initialScan.subject };
   const students = listCardStudents(records, scan, schoolDay);
   const requestedIds = pickupRequest ? getOutstandingStudentIds(pickupRequest, records.dailyStudentStatuses) : [];
-  const selectedIds = chosenStudentIds ?? getDefaultSelection(students, requestedIds);
+  const defaultIds = getDefaultSelection(students, requestedIds);
+  const isInputDelayed = useIsInputDelayed(defaultIds.join(), {
+    isDelayedOnMount: identification.proof.method === 'photo',
+  });
+  const selectedIds = chosenStudentIds ?? defaultIds;
   const selectedStudents =
     scan.subject.type === 'student' ? students : students.filter(({ student }) => selectedIds.includes(student.id));
   const chosenIsland = findById(records.islands, islandId);
@@ -64,6 +71,7 @@ export function useScanCard(initialScan: Scan): ScanCardModel {
     students,
     selectedStudents,
     toggleStudent: (studentId) => setChosenStudentIds(toggleItem(selectedIds, studentId)),
+    isInputDelayed,
     acknowledgedIds,
     setAcknowledgedIds,
     island:

@@ -45,7 +45,7 @@ export function CardActions({ card, control, onAccepted }: CardActionsProps): Re
     return {
       label: t(`gate.actions.${action.type}`),
       isLoading: control.pendingType === action.type,
-      isDisabled: control.pendingType !== null,
+      isDisabled: control.pendingType !== null || card.isInputDelayed,
       onPress: async () => {
         if (await control.submitAction(action, successMessage)) onAccepted();
       },
