@@ -1,12 +1,10 @@
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { useServices } from '@/contexts/services-context';
 import type { Student } from '@/domain/school/student';
 import { createManualEntry } from '@/domain/student-log/manual-actions';
 import { useGateAction } from '@/hooks/gate/use-gate-action';
-import { useRefusalText } from '@/hooks/ui/use-refusal-text';
-import { showToast } from '@/stores/toast-store';
 
 type ManualEntryButtonProps = { student: Student } & Pick<
   ButtonProps,
@@ -17,13 +15,7 @@ type ManualEntryButtonProps = { student: Student } & Pick<
 export function ManualEntryButton({ student, ...props }: ManualEntryButtonProps): ReactNode {
   const { t } = useTranslation();
   const { clock } = useServices();
-  const getRefusalText = useRefusalText();
-  const { state, pendingType, submitAction } = useGateAction();
-  const refusalText = state.status === 'refused' ? getRefusalText(state.refusal) : null;
-
-  useEffect(() => {
-    if (refusalText) showToast(refusalText, 'warning');
-  }, [refusalText]);
+  const { pendingType, submitAction } = useGateAction({ isInListRow: true });
 
   function registerEntry(): void {
     void submitAction(

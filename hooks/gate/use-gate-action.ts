@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useGateStore } from '@/contexts/stores-context';
 import type { Refusal } from '@/domain/commands/result';
 import type { GateAction, GateActionType } from '@/domain/gate/operation';
-import { useRefusalText } from '@/hooks/ui/use-refusal-text';
 import { showToast } from '@/stores/toast-store';
 import { playHaptic } from '@/utils/haptics';
+import { useRefusalToast } from './use-refusal-toast';
 
 export type GateActionState =
   | { status: 'idle' }
@@ -23,10 +23,11 @@ export interface GateActionControl {
   submitAction(action: GateAction, successMessage: string): Promise<boolean>;
 }
 
-export function useGateAction(): GateActionControl {
+/** With `isInListRow`, each problem is also a toast, because the row can leave the screen before staff read it. */
+export function useGateAction({ isInListRow = false } = {}): GateActionControl {
   const { t } = useTranslation();
   const gateStore = useGateStore();
-  const getRefusalText = useRefusalText();
+  const showRefusalToast = useRefusalToast();
   const [state, setState] = useState<GateActionState>({ status: 'idle' });
   const isSubmitting = useRef(false);
   const isMounted = useRef(false);
@@ -44,14 +45,17 @@ export function useGateAction(): GateActionControl {
     setState({ status: 'pending', actionType: action.type });
 
     const firstOutcome = await gateStore.submitAction(action);
-    if (firstOutcome.status === 'unconfirmed') setState({ status: 'unconfirmed', actionType: action.type });
+    if (firstOutcome.status === 'unconfirmed') {
+      setState({ status: 'unconfirmed', actionType: action.type });
+      if (isInListRow || !isMounted.current) showToast(t('gate.unconfirmed'), 'warning');
+    }
     const outcome = firstOutcome.status === 'unconfirmed' ? await firstOutcome.finalOutcome : firstOutcome;
     isSubmitting.current = false;
 
     if (outcome.status === 'refused') {
       // Staff who closed the card before the answer must still learn of the refusal.
-      if (isMounted.current) playHaptic('danger');
-      else showToast(getRefusalText(outcome.refusal), 'danger');
+      if (isInListRow || !isMounted.current) showRefusalToast(action, outcome.refusal);
+      else playHaptic('danger');
       setState(outcome);
       return false;
     }

@@ -17,6 +17,7 @@ export const gate = {
   toSync: '{{message}} · to sync',
   toSyncCount: '{{count}} to sync',
   unconfirmed: 'Not confirmed yet. Keep the student here while Bellgate tries again.',
+  refusedFor: 'Refused for {{names}}. {{reason}}',
   alreadyRegistered: 'Already registered. {{details}}',
   alreadyLeftAlone: '{{name}} already left alone at {{time}}.',
   typeCode: 'Type a code',

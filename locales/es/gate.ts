@@ -17,6 +17,7 @@ export const gate: typeof en.gate = {
   toSync: '{{message}} · por enviar',
   toSyncCount: '{{count}} por enviar',
   unconfirmed: 'Aún sin confirmar. Que el alumno espere aquí mientras Bellgate lo reintenta.',
+  refusedFor: 'Rechazado para {{names}}. {{reason}}',
   alreadyRegistered: 'Ya registrado. {{details}}',
   alreadyLeftAlone: '{{name}} ya salió sin acompañante a las {{time}}.',
   typeCode: 'Escribe un código',

@@ -12,7 +12,7 @@ import { VERDICT_STYLES, type VerdictTone } from '@/components/ui/verdict-styles
 import { layout } from '@/constants/layout';
 import { RADIUS, SIZE, SPACING } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme-context';
-import { hideToast } from '@/stores/toast-store';
+import { hideToast, toastStore } from '@/stores/toast-store';
 import { playHaptic } from '@/utils/haptics';
 
 export interface Verdict {
@@ -41,8 +41,8 @@ export function VerdictPanel({
   const { background, content, icon } = VERDICT_STYLES[tone];
 
   useEffect(() => {
-    // The previous person's green toast must not cover this verdict.
-    hideToast();
+    // The previous person's green toast must not cover this verdict. A refusal stays until staff can have read it.
+    if (toastStore.getState().toast?.tone === 'success') hideToast();
     playHaptic(tone);
     AccessibilityInfo.announceForAccessibility(`${title}. ${subtitle}`);
   }, [tone, title, subtitle]);
