@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LiveList } from '@/components/gate/live-list';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Entrance } from '@/components/ui/entrance';
-import { List } from '@/components/ui/list';
 import type { CarouselEntry } from '@/domain/carousel/carousel-entry';
 import type { QueueItem } from '@/domain/carousel/queue';
 import { CancelEntrySheet } from './cancel-entry-sheet';
@@ -19,7 +19,7 @@ export function QueueList({ queue }: { queue: readonly QueueItem[] }): ReactNode
 
   return (
     <>
-      <List
+      <LiveList
         items={queue}
         getKey={({ entry }) => entry.id}
         // The key prevents view recycling, which would carry one student's acknowledgements to another.

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IslandSelector } from '@/components/gate/card/island-selector';
 import { GateActionNotice } from '@/components/gate/gate-action-notice';
+import { LiveRowButton } from '@/components/gate/live-list';
 import { RestrictionAlert } from '@/components/gate/restriction-alert';
-import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
 import { SPACING } from '@/constants/theme';
@@ -24,7 +24,7 @@ export function ArrivalCard({ arrival, queue }: { arrival: Arrival; queue: reado
   const { t } = useTranslation();
   const { clock } = useServices();
   const islands = useGateCollection('islands');
-  const { state, pendingType, submitAction } = useGateAction();
+  const { state, pendingType, submitAction } = useGateAction({ isInListRow: true });
   const [acknowledgedIds, setAcknowledgedIds] = useState<string[]>([]);
   const [islandId, setIslandId] = useState<string | null>(null);
   const { user, students } = arrival;
@@ -51,7 +51,7 @@ export function ArrivalCard({ arrival, queue }: { arrival: Arrival; queue: reado
       {island ? (
         <View>
           <IslandSelector island={island} onChange={setIslandId} />
-          <Button
+          <LiveRowButton
             isCompact
             icon="car-outline"
             label={t('gate.actions.enqueue')}

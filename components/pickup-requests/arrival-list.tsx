@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LiveList } from '@/components/gate/live-list';
 import { EmptyState } from '@/components/ui/empty-state';
-import { List } from '@/components/ui/list';
 import type { QueueItem } from '@/domain/carousel/queue';
 import type { Arrival } from '@/domain/pickup-requests/arrivals';
 import { ArrivalCard } from './arrival-card';
@@ -15,7 +15,7 @@ export function ArrivalList({
 }): ReactNode {
   const { t } = useTranslation();
   return (
-    <List
+    <LiveList
       items={arrivals}
       getKey={({ request }) => request.id}
       // The key prevents view recycling, which would carry one family's acknowledgements to another.

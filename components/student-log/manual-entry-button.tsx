@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, type ButtonProps } from '@/components/ui/button';
+import { LiveRowButton } from '@/components/gate/live-list';
+import type { ButtonProps } from '@/components/ui/button';
 import { useServices } from '@/contexts/services-context';
 import type { Student } from '@/domain/school/student';
 import { createManualEntry } from '@/domain/student-log/manual-actions';
@@ -25,7 +26,7 @@ export function ManualEntryButton({ student, ...props }: ManualEntryButtonProps)
   }
 
   return (
-    <Button
+    <LiveRowButton
       {...props}
       label={t('gate.actions.entry')}
       accessibilityLabel={t('studentLog.entryOf', { name: student.name })}

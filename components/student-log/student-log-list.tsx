@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { List } from '@/components/ui/list';
+import { LiveList } from '@/components/gate/live-list';
 import { SectionLabel } from '@/components/ui/section-label';
 import type { StudentLogHeader, StudentLogItem } from '@/domain/student-log/student-log';
 import { joinDetails } from '@/utils/format';
@@ -32,7 +32,7 @@ interface StudentLogListProps extends Pick<StudentRowTarget, 'onOpen'> {
 /** `onOpen` must keep its identity between renders, or every visible row renders again. */
 export function StudentLogList({ items, emptyState, onOpen }: StudentLogListProps): ReactNode {
   return (
-    <List
+    <LiveList
       items={items}
       getKey={({ key }) => key}
       getItemType={({ type }) => type}
