@@ -2,6 +2,7 @@ import { Tabs } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FocusedGateScope } from '@/components/gate/focused-gate-scope';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { TYPOGRAPHY } from '@/constants/theme';
 import { useAccount } from '@/contexts/account-context';
@@ -59,6 +60,7 @@ export default function TabsLayout(): ReactNode {
 
   return (
     <Tabs
+      screenLayout={({ children }) => <FocusedGateScope>{children}</FocusedGateScope>}
       screenOptions={{
         headerShown: false,
         tabBarLabelPosition: 'below-icon',
