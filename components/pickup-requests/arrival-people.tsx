@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Notice } from '@/components/ui/notice';
+import { MissingPhotoNotice } from '@/components/gate/missing-photo-notice';
 import { Photo } from '@/components/ui/photo';
 import { Text } from '@/components/ui/text';
 import { layout } from '@/constants/layout';
@@ -11,7 +11,6 @@ import type { CardStudent } from '@/domain/gate/scan-card';
 import type { Arrival } from '@/domain/pickup-requests/arrivals';
 import { MINUTE_MS } from '@/domain/time/duration';
 import { useGateCollection } from '@/hooks/gate/use-gate-records';
-import { useMediaUri } from '@/hooks/media/use-media-uri';
 import { useNow } from '@/hooks/time/use-now';
 import { joinDetails } from '@/utils/format';
 
@@ -41,7 +40,6 @@ function RequestedStudent({ student, status }: CardStudent): ReactNode {
 /** The relative, with a photo large enough to compare, and the students whom they request. */
 export function ArrivalPeople({ arrival: { request, user, students } }: { arrival: Arrival }): ReactNode {
   const { t } = useTranslation();
-  const hasPhotoFailed = 'retry' in useMediaUri(user.photoUrl);
   const minutes = Math.floor((useNow(MINUTE_MS / 4) - request.createdAt) / MINUTE_MS);
   const waitText = minutes < 1 ? t('pickupRequests.arriving.justArrived') : t('carousel.waiting', { minutes });
   return (
@@ -58,8 +56,7 @@ export function ArrivalPeople({ arrival: { request, user, students } }: { arriva
           ))}
         </View>
       </View>
-      {user.photoUrl === null && <Notice tone="warning" message={t('gate.card.noPhoto')} />}
-      {hasPhotoFailed && <Notice tone="warning" message={t('gate.card.photoUnavailable')} />}
+      <MissingPhotoNotice photoUrl={user.photoUrl} />
     </>
   );
 }

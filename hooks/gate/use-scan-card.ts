@@ -32,6 +32,7 @@ export interface ScanCardModel {
   isInputDelayed: boolean;
   acknowledgedIds: string[];
   setAcknowledgedIds(ids: string[]): void;
+  /** Null when the card cannot add anyone to the carousel. */
   island: Island | null;
   setIslandId(islandId: string): void;
 }
@@ -60,8 +61,11 @@ export function useScanCard(initialScan: Scan): ScanCardModel {
   const selectedIds = chosenStudentIds ?? defaultIds;
   const selectedStudents =
     scan.subject.type === 'student' ? students : students.filter(({ student }) => selectedIds.includes(student.id));
-  const chosenIsland = findById(records.islands, islandId);
+  const canEnqueue = scan.subject.type !== 'student' && selectedStudents.length > 0;
   const queue = buildQueue(records.carouselEntries.values());
+  const island =
+    findById(records.islands, islandId) ??
+    suggestIsland(records.islands.values(), queue, selectedStudents[0]?.student.familyId ?? null);
 
   return {
     scan,
@@ -74,8 +78,7 @@ export function useScanCard(initialScan: Scan): ScanCardModel {
     isInputDelayed,
     acknowledgedIds,
     setAcknowledgedIds,
-    island:
-      chosenIsland ?? suggestIsland(records.islands.values(), queue, selectedStudents[0]?.student.familyId ?? null),
+    island: canEnqueue ? island : null,
     setIslandId,
   };
 }

@@ -12,6 +12,7 @@ export const gate = {
   },
   noEntryToday: 'No entry today',
   mayLeaveAlone: 'May leave alone',
+  mayLeaveOnce: 'May leave alone this once',
   needsValidation: 'Needs master validation',
   offline: 'Offline',
   toSync: '{{message}} · to sync',

@@ -12,6 +12,7 @@ export const gate: typeof en.gate = {
   },
   noEntryToday: 'Sin entrada hoy',
   mayLeaveAlone: 'Puede salir sin acompañante',
+  mayLeaveOnce: 'Esta vez puede salir sin acompañante',
   needsValidation: 'Requiere validación del titular',
   offline: 'Sin señal',
   toSync: '{{message}} · por enviar',

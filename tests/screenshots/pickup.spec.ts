@@ -1,6 +1,22 @@
 import { seedEmulators } from '@/dev/seed/seed-emulators';
-import { expect, openScanner, openTab, presentCredential, pressButton, test, VIEWPORTS } from '@/tests/support/browser';
+import { usersCollection } from '@/domain/account/user';
+import { pickupRestrictionsCollection } from '@/domain/restrictions/pickup-restriction';
+import { studentsCollection } from '@/domain/school/student';
+import {
+  DEMO_SCHOOL,
+  expect,
+  openScanner,
+  openTab,
+  presentCredential,
+  pressButton,
+  setOffline,
+  test,
+  VIEWPORTS,
+} from '@/tests/support/browser';
 import { captureScreen } from '@/tests/support/capture-screen';
+import { readDocuments, saveDocument, updateDocument } from '@/tests/support/test-school';
+
+const NARROW_SPANISH_DEVICE = { viewport: VIEWPORTS.narrow, locale: 'es-MX' };
 
 test.beforeAll(seedEmulators);
 
@@ -49,4 +65,53 @@ test('viewer', async ({ openDevice }) => {
   await captureScreen(page, 'pickup/viewer');
   await page.setViewportSize(VIEWPORTS.tablet);
   await captureScreen(page, 'tablet/viewer');
+});
+
+test('camera permission denied', async ({ openDevice }) => {
+  const page = await openDevice('staff', NARROW_SPANISH_DEVICE);
+  await page.evaluate(() => window.bellgate.services.camera.setPermission('blocked'));
+  await openTab(page, 'Escanear');
+  await expect(page.getByText('La cámara está desactivada')).toBeVisible();
+  await captureScreen(page, 'narrow/scan-camera-denied');
+});
+
+test('narrow phone, Spanish and long names', async ({ openDevice }) => {
+  await updateDocument(DEMO_SCHOOL, usersCollection, 'daniel', { name: 'Daniel Maximiliano Ruiz de la Concepción' });
+  await updateDocument(DEMO_SCHOOL, studentsCollection, 'sofia', { name: 'Sofía Guadalupe Ruiz de la Concepción' });
+  const page = await openDevice('staff', NARROW_SPANISH_DEVICE);
+  await openTab(page, 'Escanear');
+  await expect(page.getByText('Apunta a una credencial o a un código')).toBeVisible();
+  await presentCredential(page, 'neighbor', 'pickup');
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await captureScreen(page, 'narrow/card-foreign');
+  await pressButton(page, 'Cerrar');
+  await presentCredential(page, 'daniel');
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await captureScreen(page, 'narrow/card-family');
+  await pressButton(page, 'Agregar al carrusel');
+  await openTab(page, 'Carrusel');
+  await page.getByTestId('carousel-entry').first().hover();
+  await page.mouse.wheel(0, 5000);
+  await expect(page.getByRole('status')).toBeHidden();
+  await page.getByRole('button', { name: /^Entregar a Sofía Guadalupe/ }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'narrow/carousel');
+  await pressButton(page, 'Abrir el visor');
+  await expect(page.getByText('En vivo')).toBeVisible();
+  await captureScreen(page, 'narrow/viewer');
+  await setOffline(page, true);
+  await captureScreen(page, 'narrow/viewer-offline');
+});
+
+test('card with a restriction', async ({ openDevice }) => {
+  const [restriction] = await readDocuments(DEMO_SCHOOL, pickupRestrictionsCollection);
+  await saveDocument(DEMO_SCHOOL, pickupRestrictionsCollection, { ...restriction, id: 'noah' });
+  const page = await openDevice('staff');
+  await openScanner(page);
+  await presentCredential(page, 'hana');
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await captureScreen(page, 'pickup/card-restriction');
+  await page.setViewportSize(VIEWPORTS.narrow);
+  await pressButton(page, 'Exit');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'narrow/card-restriction');
 });

@@ -10,7 +10,8 @@ import { useTheme } from '@/contexts/theme-context';
 import type { ViewerBoard } from '@/hooks/carousel/use-viewer-board';
 import { formatList } from '@/utils/format';
 
-const MAX_LINE_COUNT = 3;
+/** The banner does not scroll, so more lines would cover the queue. */
+const MAX_LINE_COUNTS = { wide: 3, narrow: 2 };
 
 export function ForeignReceiverBanner({
   board: { queue, islands },
@@ -35,8 +36,9 @@ export function ForeignReceiverBanner({
       island: islands.find(({ id }) => id === islandId)?.name,
     });
   });
+  const maxLineCount = MAX_LINE_COUNTS[isWide ? 'wide' : 'narrow'];
   const overflowLines =
-    lines.length > MAX_LINE_COUNT ? [t('carousel.viewer.moreForeign', { count: lines.length - MAX_LINE_COUNT })] : [];
+    lines.length > maxLineCount ? [t('carousel.viewer.moreForeign', { count: lines.length - maxLineCount })] : [];
 
   return (
     <Entrance
@@ -46,8 +48,8 @@ export function ForeignReceiverBanner({
       style={[layout.row, styles.banner, { backgroundColor: colors.verdictForeign }]}
     >
       <Icon name="warning" size={26} color="navy" />
-      <Text variant={isWide ? 'header' : 'label'} color="navy" style={layout.fill}>
-        {[...lines.slice(0, MAX_LINE_COUNT), ...overflowLines].join('\n')}
+      <Text variant={isWide ? 'header' : 'label'} color="navy" maxFontSizeMultiplier={1.2} style={layout.fill}>
+        {[...lines.slice(0, maxLineCount), ...overflowLines].join('\n')}
       </Text>
     </Entrance>
   );

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { GateActionNotice } from '@/components/gate/gate-action-notice';
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { layout } from '@/constants/layout';
@@ -12,7 +12,9 @@ import { useIsOnline } from '@/hooks/data/use-is-online';
 import type { GateActionControl } from '@/hooks/gate/use-gate-action';
 import type { ScanCardModel } from '@/hooks/gate/use-scan-card';
 import { formatList } from '@/utils/format';
-import { IslandSelector } from './island-selector';
+
+/** At a `fontScale` of 1. With larger text, Entry and Exit wrap to two rows. */
+const MIN_BUTTON_WIDTH = 120;
 
 interface CardActionsProps {
   card: ScanCardModel;
@@ -32,7 +34,8 @@ export function CardActions({ card, control, onAccepted }: CardActionsProps): Re
   const isOnline = useIsOnline();
   const { scan, selectedStudents, acknowledgedIds, island } = card;
   const selection = { identification: scan.identification, selectedStudents, acknowledgedIds };
-  const canEnqueue = island !== null && scan.subject.type !== 'student' && selectedStudents.length > 0;
+  const { fontScale } = useWindowDimensions();
+  const halfButtonStyle = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_BUTTON_WIDTH * fontScale };
 
   function getButtonProps(action: GateActionOf<'entry' | 'exit' | 'enqueue'>): ButtonProps {
     const studentNames = selectedStudents
@@ -55,28 +58,25 @@ export function CardActions({ card, control, onAccepted }: CardActionsProps): Re
   return (
     <>
       {!isShownByValidationPanel(control, card) && <GateActionNotice state={control.state} />}
-      {canEnqueue && (
-        <View>
-          <IslandSelector island={island} onChange={card.setIslandId} />
-          <Button
-            {...getButtonProps(createEnqueueAction(selection, island.id))}
-            icon="car-outline"
-            variant={isOnline ? 'primary' : 'secondary'}
-          />
-        </View>
+      {island && (
+        <Button
+          {...getButtonProps(createEnqueueAction(selection, island.id))}
+          icon="car-outline"
+          variant={isOnline ? 'primary' : 'secondary'}
+        />
       )}
-      <View style={layout.row}>
+      <View style={layout.wrap}>
         <Button
           {...getButtonProps(createEntryAction(selection))}
           icon="enter-outline"
           variant="secondary"
-          style={layout.fill}
+          style={halfButtonStyle}
         />
         <Button
           {...getButtonProps(createExitAction(selection))}
           icon="exit-outline"
-          variant={canEnqueue && !isOnline ? 'primary' : 'secondary'}
-          style={layout.fill}
+          variant={island && !isOnline ? 'primary' : 'secondary'}
+          style={halfButtonStyle}
         />
       </View>
     </>

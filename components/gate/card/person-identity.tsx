@@ -1,41 +1,55 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Notice } from '@/components/ui/notice';
+import { MissingPhotoNotice } from '@/components/gate/missing-photo-notice';
 import { Photo } from '@/components/ui/photo';
 import { Text } from '@/components/ui/text';
+import { layout } from '@/constants/layout';
 import { SPACING } from '@/constants/theme';
-import { useMediaUri } from '@/hooks/media/use-media-uri';
 
 const MAX_PHOTO_SIZE = 240;
 const PHOTO_HEIGHT_FRACTION = 0.235;
+/** Below this window height the name is beside the photo, so that the students stay on screen. */
+const MIN_STACKED_HEIGHT = 740;
+const COMPACT_PHOTO_SIZE = 128;
+const MAX_FULL_SIZE_NAME_LENGTH = 22;
 
 interface PersonIdentityProps {
   name: string;
   photoUrl: string | null;
   details: string;
+  /** Leaves room for an alert below. */
+  isCompact?: boolean;
 }
 
 /** The large photo that staff compare with the person in front of them. */
-export function PersonIdentity({ name, photoUrl, details }: PersonIdentityProps): ReactNode {
+export function PersonIdentity({ name, photoUrl, details, isCompact }: PersonIdentityProps): ReactNode {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
-  const hasPhotoFailed = 'retry' in useMediaUri(photoUrl);
+  const { height, fontScale } = useWindowDimensions();
+  const isStacked = !isCompact && height >= MIN_STACKED_HEIGHT;
+  const stackedPhotoSize = Math.min(MAX_PHOTO_SIZE, Math.round(height * PHOTO_HEIGHT_FRACTION));
+  const fullSizeVariant = isStacked ? 'hero' : 'heading';
+
   return (
     <>
-      <View style={styles.identity}>
-        <Photo name={name} url={photoUrl} size={Math.min(MAX_PHOTO_SIZE, Math.round(height * PHOTO_HEIGHT_FRACTION))} />
-        <Text variant="hero" isCentered style={styles.name}>
-          {name}
-        </Text>
-        <Text color="secondary" isCentered>
-          {details}
-        </Text>
+      <View style={isStacked ? styles.stacked : [layout.wrap, styles.compact]}>
+        <Photo name={name} url={photoUrl} size={isStacked ? stackedPhotoSize : COMPACT_PHOTO_SIZE} />
+        <View style={!isStacked && [styles.compactText, { flexBasis: COMPACT_PHOTO_SIZE * fontScale }]}>
+          <Text variant={name.length > MAX_FULL_SIZE_NAME_LENGTH ? 'header' : fullSizeVariant} isCentered={isStacked}>
+            {name}
+          </Text>
+          <Text color="secondary" isCentered={isStacked}>
+            {details}
+          </Text>
+        </View>
       </View>
-      {photoUrl === null && <Notice tone="warning" message={t('gate.card.noPhoto')} />}
-      {hasPhotoFailed && <Notice tone="warning" message={t('gate.card.photoUnavailable')} />}
+      <MissingPhotoNotice photoUrl={photoUrl} />
     </>
   );
 }
 
-const styles = StyleSheet.create({ identity: { alignItems: 'center' }, name: { marginTop: SPACING.tight } });
+const styles = StyleSheet.create({
+  stacked: { alignItems: 'center', gap: SPACING.tight },
+  compact: { columnGap: SPACING.gap },
+  compactText: { flexGrow: 1, flexShrink: 1 },
+});

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { FAMILY_ROLES, hasRole, type User } from '@/domain/account/user';
 import type { Authorization } from '@/domain/authorizations/authorization';
 import { findById } from '@/domain/directory/directory';
+import { isOnCampus } from '@/domain/gate/student-status';
 import type { Student } from '@/domain/school/student';
 import type { ScanCardModel } from '@/hooks/gate/use-scan-card';
 import { useSubjectDetails } from '@/hooks/gate/use-subject-details';
@@ -41,14 +42,18 @@ export function useCardDescription({ scan: { subject }, records, students }: Sca
     };
   }
 
-  function createStudentVerdict({ mayLeaveAlone }: Student): Verdict {
-    const validation = findById(records.exitValidations, students[0]?.status.exitValidationId);
-    const isExitBlocked = !mayLeaveAlone && validation !== null && validation.status !== 'approved';
-    return {
-      tone: isExitBlocked ? 'warning' : 'success',
-      title: t('gate.verdicts.student'),
-      subtitle: t(mayLeaveAlone ? 'gate.mayLeaveAlone' : 'gate.needsValidation'),
-    };
+  function createStudentVerdict({ mayLeaveAlone, familyId }: Student): Verdict {
+    const title = t('gate.verdicts.student');
+    if (mayLeaveAlone) return { tone: 'success', title, subtitle: t('gate.mayLeaveAlone') };
+
+    const status = students[0]?.status;
+    const validation = findById(records.exitValidations, status?.exitValidationId);
+    if (validation?.status === 'approved' && validation.familyId === familyId)
+      return { tone: 'success', title, subtitle: t('gate.mayLeaveOnce') };
+
+    // The next action of a student on campus is an exit, which is blocked.
+    const isExitBlocked = validation !== null || (status !== undefined && isOnCampus(status));
+    return { tone: isExitBlocked ? 'warning' : 'success', title, subtitle: t('gate.needsValidation') };
   }
 
   switch (subject.type) {

@@ -70,7 +70,13 @@ export function VerdictPanel({
         <Entrance offsetY={16} style={layout.fill}>
           <ScrollView contentContainerStyle={[layout.column, styles.content]}>{children}</ScrollView>
         </Entrance>
-        <View style={[layout.column, styles.footer]}>{footer}</View>
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={styles.footerScroll}
+          contentContainerStyle={[layout.column, styles.footer]}
+        >
+          {footer}
+        </ScrollView>
       </View>
     </Overlay>
   );
@@ -84,5 +90,7 @@ const styles = StyleSheet.create({
   },
   close: { width: SIZE.touchTarget, height: SIZE.touchTarget },
   content: { flexGrow: 1, gap: 10, paddingVertical: SPACING.gap },
+  // With large text, a refusal and three buttons are taller than a small screen.
+  footerScroll: { flexGrow: 0, maxHeight: '55%' },
   footer: { gap: 10, paddingTop: 4, paddingBottom: SPACING.gap },
 });
