@@ -2,13 +2,13 @@ import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GateActionNotice } from '@/components/gate/gate-action-notice';
+import { LiveRowButton } from '@/components/gate/live-list';
+import { MissingPhotoNotice } from '@/components/gate/missing-photo-notice';
 import { RestrictionAlert } from '@/components/gate/restriction-alert';
-import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { CheckboxRow } from '@/components/ui/choice-rows';
 import { IconTile } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
-import { Notice } from '@/components/ui/notice';
 import { layout } from '@/constants/layout';
 import { SPACING } from '@/constants/theme';
 import type { CarouselEntry } from '@/domain/carousel/carousel-entry';
@@ -32,7 +32,7 @@ export const QueuedEntryCard = memo(function QueuedEntryCard({
   const { t } = useTranslation();
   const { id: entryId, studentId, studentName, receiverRef, flag } = entry;
   const restriction = findById(useGateCollection('pickupRestrictions'), studentId);
-  const { state, pendingType, submitAction } = useGateAction();
+  const { state, pendingType, submitAction } = useGateAction({ isInListRow: true });
   const [acknowledgedIds, setAcknowledgedIds] = useState<string[]>([]);
 
   function deliverStudent(): void {
@@ -72,7 +72,7 @@ export const QueuedEntryCard = memo(function QueuedEntryCard({
             isDisabled={pendingType !== null}
             onPress={() => onCancel(entry)}
           />
-          <Button
+          <LiveRowButton
             isCompact
             label={t('carousel.deliver')}
             accessibilityLabel={t('carousel.deliverStudent', { name: studentName })}
@@ -81,7 +81,7 @@ export const QueuedEntryCard = memo(function QueuedEntryCard({
           />
         </View>
       </View>
-      {receiverRef.photoUrl === null && <Notice tone="warning" message={t('gate.card.noPhoto')} />}
+      <MissingPhotoNotice photoUrl={receiverRef.photoUrl} />
       <GateActionNotice state={state} />
     </Card>
   );
