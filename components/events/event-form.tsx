@@ -8,12 +8,11 @@ import { useGroupOptions } from '@/components/school/use-record-options';
 import { PeopleField } from '@/components/school-life/people-field';
 import { SwitchRow } from '@/components/ui/choice-rows';
 import { DateField, TimeField } from '@/components/ui/date-time-fields';
-import { Field } from '@/components/ui/field';
 import { FormField, FormTextField } from '@/components/ui/form-field';
 import { navigateBack } from '@/components/ui/header';
 import { Notice } from '@/components/ui/notice';
 import { SectionLabel } from '@/components/ui/section-label';
-import { SegmentedControl } from '@/components/ui/segmented-control';
+import { SegmentedField } from '@/components/ui/segmented-field';
 import { MultiSelectField } from '@/components/ui/select-field';
 import { ROLES } from '@/domain/account/user';
 import { eventFormSchema } from '@/domain/events/commands';
@@ -58,27 +57,17 @@ export function EventForm({ event }: { event: SchoolEvent | null }): ReactNode {
       refusal={refusal}
       onSubmit={submitForm}
     >
-      <FormTextField control={control} name="title" label={t('events.form.title')} />
-      <Field label={t('events.form.kind')}>
-        <FormField control={control} name="kind">
-          {({ value, onChange }) => (
-            <SegmentedControl
-              overflow="wrap"
-              label={t('events.form.kind')}
-              options={kindOptions}
-              value={value}
-              onChange={onChange}
-            />
-          )}
-        </FormField>
-      </Field>
+      <FormTextField control={control} name="title" label={t('events.form.title')} returnKeyType="done" />
+      <FormField control={control} name="kind">
+        {(field) => <SegmentedField {...field} label={t('events.form.kind')} options={kindOptions} />}
+      </FormField>
       <FormField control={control} name="date">
         {(field) => <DateField {...field} label={t('events.form.date')} minDay={schoolDay} />}
       </FormField>
       <FormField control={control} name="time">
         {(field) => <TimeField {...field} label={t('events.form.time')} />}
       </FormField>
-      <FormTextField control={control} name="location" label={t('events.form.location')} />
+      <FormTextField control={control} name="location" label={t('events.form.location')} returnKeyType="done" />
       <FormTextField control={control} name="description" label={t('events.form.description')} multiline />
 
       <SectionLabel>{t('events.audience.label')}</SectionLabel>

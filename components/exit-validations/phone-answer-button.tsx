@@ -1,23 +1,25 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
-import { Field } from '@/components/ui/field';
 import { FormField, FormTextField } from '@/components/ui/form-field';
+import { InputSheet } from '@/components/ui/input-sheet';
 import { RefusalNotice } from '@/components/ui/notice';
-import { SegmentedControl } from '@/components/ui/segmented-control';
-import { Sheet } from '@/components/ui/sheet';
+import { SegmentedField } from '@/components/ui/segmented-field';
 import { Text } from '@/components/ui/text';
 import { phoneAnswerFormSchema } from '@/domain/exit-validations/commands';
 import { exitAnswerSchema } from '@/domain/exit-validations/exit-validation';
 import { getFirstName } from '@/domain/text/names';
-import { useCommand } from '@/hooks/data/use-command';
+import { useSaveCommand } from '@/hooks/school/use-save-command';
 import { useSchemaForm } from '@/hooks/ui/use-schema-form';
-import { showToast } from '@/stores/toast-store';
 import type { ValidationProps } from './validation-question';
 
 function PhoneAnswerSheet({ validation, student, onClose }: ValidationProps & { onClose(): void }): ReactNode {
   const { t } = useTranslation();
-  const { runCommand, isPending, refusal } = useCommand('recordPhoneAnswer');
+  const { runCommand, isPending, refusal } = useSaveCommand(
+    'recordPhoneAnswer',
+    onClose,
+    t('exitValidations.phone.done'),
+  );
   const { control, handleSubmit, formState } = useSchemaForm(phoneAnswerFormSchema, { reason: '' });
   const question = t('exitValidations.question', { name: getFirstName(student.name) });
   const options = exitAnswerSchema.options.map((value) => ({
@@ -25,27 +27,18 @@ function PhoneAnswerSheet({ validation, student, onClose }: ValidationProps & { 
     label: t(`exitValidations.phone.answers.${value}`),
   }));
 
-  const submitForm = handleSubmit(async (values) => {
-    const result = await runCommand({ ...values, validationId: validation.id });
-    if (!result.isAccepted) return;
-    showToast(t('exitValidations.phone.done'));
-    onClose();
-  });
+  const submitForm = handleSubmit((values) => runCommand({ ...values, validationId: validation.id }));
 
   return (
-    <Sheet
+    <InputSheet
       title={t('exitValidations.phone.title')}
       onClose={onClose}
-      hasUnsavedInput={formState.isDirty}
+      isDirty={formState.isDirty}
       footer={<Button label={t('exitValidations.phone.confirm')} isLoading={isPending} onPress={submitForm} />}
     >
       <Text color="secondary">{t('exitValidations.phone.message')}</Text>
       <FormField control={control} name="answer">
-        {({ value, onChange, error }) => (
-          <Field label={question} error={error}>
-            <SegmentedControl overflow="wrap" label={question} options={options} value={value} onChange={onChange} />
-          </Field>
-        )}
+        {(field) => <SegmentedField {...field} label={question} options={options} />}
       </FormField>
       <FormTextField
         control={control}
@@ -55,7 +48,7 @@ function PhoneAnswerSheet({ validation, student, onClose }: ValidationProps & { 
         returnKeyType="done"
       />
       <RefusalNotice refusal={refusal} />
-    </Sheet>
+    </InputSheet>
   );
 }
 

@@ -21,7 +21,7 @@ interface ContactFieldsProps {
 /** Requires a `FormProvider` whose values include `ContactValues`. */
 export function ContactFields({ isRelative, isRegistered = false }: ContactFieldsProps): ReactNode {
   const { t } = useTranslation();
-  const { control } = useFormContext<ContactValues>();
+  const { control, setFocus } = useFormContext<ContactValues>();
   const relationshipOptions = RELATIONSHIPS.map((value) => ({ value, label: t(`common.relationships.${value}`) }));
 
   // Autofill is off because it would offer the admin's own details.
@@ -34,6 +34,8 @@ export function ContactFields({ isRelative, isRegistered = false }: ContactField
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}
+        returnKeyType="next"
+        onSubmitEditing={() => setFocus('phone')}
       />
       {isRelative && (
         <FormField control={control} name="relationship">
@@ -48,6 +50,8 @@ export function ContactFields({ isRelative, isRegistered = false }: ContactField
         label={t('people.phone')}
         hint={t('people.phoneHint')}
         keyboardType="phone-pad"
+        returnKeyType="next"
+        onSubmitEditing={() => setFocus('email')}
         autoComplete="off"
       />
       <FormTextField
@@ -58,6 +62,7 @@ export function ContactFields({ isRelative, isRegistered = false }: ContactField
         icon={isRegistered ? 'lock-closed-outline' : undefined}
         editable={!isRegistered}
         keyboardType="email-address"
+        returnKeyType="done"
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}

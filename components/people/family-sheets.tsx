@@ -28,12 +28,13 @@ export function RenameFamilySheet({ family, onClose }: FamilySheetProps): ReactN
     familyId: family.id,
     familyName: family.name,
   });
+  const submitForm = handleSubmit((values) => runCommand(values));
   return (
     <FormSheet
       title={t('people.families.rename')}
       formState={formState}
       refusal={refusal}
-      onSubmit={handleSubmit((values) => runCommand(values))}
+      onSubmit={submitForm}
       onClose={onClose}
     >
       <FormTextField
@@ -44,6 +45,8 @@ export function RenameFamilySheet({ family, onClose }: FamilySheetProps): ReactN
         autoFocus
         autoCapitalize="words"
         autoCorrect={false}
+        returnKeyType="done"
+        onSubmitEditing={submitForm}
       />
     </FormSheet>
   );

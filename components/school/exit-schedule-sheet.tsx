@@ -32,7 +32,7 @@ export function ExitScheduleSheet({
       onSubmit={handleSubmit((values) => runCommand({ id, ...values }))}
       onClose={onClose}
       deleteButton={
-        id && (
+        id !== null && (
           <ConfirmCommandButton command="deleteExitSchedule" input={{ id }} text={deletionText} onAccepted={onClose} />
         )
       }

@@ -1,9 +1,8 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { InputSheet } from '@/components/ui/input-sheet';
 import { RefusalNotice } from '@/components/ui/notice';
-import { Sheet } from '@/components/ui/sheet';
 import type { FormContainerProps } from './form-screen';
 
 /** The initial values of a form. A null `id` creates the record. */
@@ -25,7 +24,7 @@ export function FormSheet({
   children,
 }: FormSheetProps): ReactNode {
   const { t } = useTranslation();
-  const [isDiscarding, setIsDiscarding] = useState(false);
+
   const footer = (
     <>
       <RefusalNotice refusal={refusal} />
@@ -34,24 +33,8 @@ export function FormSheet({
     </>
   );
   return (
-    <>
-      <Sheet
-        title={title}
-        hasUnsavedInput={isDirty}
-        footer={footer}
-        onClose={isDirty ? () => setIsDiscarding(true) : onClose}
-      >
-        {children}
-      </Sheet>
-      {isDiscarding && (
-        <ConfirmSheet
-          title={t('common.discard.title')}
-          message={t('common.discard.message')}
-          confirmLabel={t('common.discard.confirm')}
-          onConfirm={onClose}
-          onClose={() => setIsDiscarding(false)}
-        />
-      )}
-    </>
+    <InputSheet title={title} isDirty={isDirty} footer={footer} onClose={onClose}>
+      {children}
+    </InputSheet>
   );
 }

@@ -12,6 +12,7 @@ export function GroupSheet({ group: { id, name }, onClose }: { group: Draft<Grou
   const { t } = useTranslation();
   const { runCommand, refusal } = useSaveCommand('saveGroup', onClose);
   const { control, handleSubmit, formState } = useSchemaForm(groupFormSchema, { name });
+  const submitForm = handleSubmit((values) => runCommand({ id, ...values }));
   const deletionText = t('school.groups.delete', { name, returnObjects: true });
 
   return (
@@ -19,10 +20,12 @@ export function GroupSheet({ group: { id, name }, onClose }: { group: Draft<Grou
       title={t(id ? 'school.groups.edit' : 'school.groups.new')}
       formState={formState}
       refusal={refusal}
-      onSubmit={handleSubmit((values) => runCommand({ id, ...values }))}
+      onSubmit={submitForm}
       onClose={onClose}
       deleteButton={
-        id && <ConfirmCommandButton command="deleteGroup" input={{ id }} text={deletionText} onAccepted={onClose} />
+        id !== null && (
+          <ConfirmCommandButton command="deleteGroup" input={{ id }} text={deletionText} onAccepted={onClose} />
+        )
       }
     >
       <FormTextField
@@ -32,7 +35,9 @@ export function GroupSheet({ group: { id, name }, onClose }: { group: Draft<Grou
         hint={t('school.groups.nameHint')}
         autoFocus={id === null}
         autoCapitalize="words"
+        autoCorrect={false}
         returnKeyType="done"
+        onSubmitEditing={submitForm}
       />
     </FormSheet>
   );

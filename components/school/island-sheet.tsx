@@ -14,6 +14,7 @@ export function IslandSheet({ island, onClose }: { island: Draft<Island>; onClos
   const { id, name, colorHex } = island;
   const { runCommand, refusal } = useSaveCommand('saveIsland', onClose);
   const { control, handleSubmit, formState } = useSchemaForm(islandFormSchema, { name, colorHex });
+  const submitForm = handleSubmit((values) => runCommand({ id, ...values }));
   const deletionText = t('school.islands.delete', { name, returnObjects: true });
 
   return (
@@ -21,10 +22,12 @@ export function IslandSheet({ island, onClose }: { island: Draft<Island>; onClos
       title={t(id ? 'school.islands.edit' : 'school.islands.new')}
       formState={formState}
       refusal={refusal}
-      onSubmit={handleSubmit((values) => runCommand({ id, ...values }))}
+      onSubmit={submitForm}
       onClose={onClose}
       deleteButton={
-        id && <ConfirmCommandButton command="deleteIsland" input={{ id }} text={deletionText} onAccepted={onClose} />
+        id !== null && (
+          <ConfirmCommandButton command="deleteIsland" input={{ id }} text={deletionText} onAccepted={onClose} />
+        )
       }
     >
       <FormTextField
@@ -33,6 +36,7 @@ export function IslandSheet({ island, onClose }: { island: Draft<Island>; onClos
         label={t('school.name')}
         hint={t('school.islands.nameHint')}
         autoCapitalize="words"
+        autoCorrect={false}
         returnKeyType="done"
       />
       <FormField control={control} name="colorHex">

@@ -61,7 +61,13 @@ export default function NewVisitScreen(): ReactNode {
       <Button label={t('visits.form.submit')} isLoading={isSubmitting} onPress={submitForm} />
     </>
   );
-  const nameFieldProps = { control, autoCapitalize: 'words', autoCorrect: false, returnKeyType: 'next' } as const;
+  const nameFieldProps = {
+    control,
+    autoCapitalize: 'words',
+    autoComplete: 'off',
+    autoCorrect: false,
+    returnKeyType: 'next',
+  } as const;
 
   return (
     <Screen title={t('visits.form.title')} footer={footer}>

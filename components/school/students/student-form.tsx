@@ -36,6 +36,8 @@ export function StudentForm({ mode, defaultValues, refusal, onSubmit }: StudentF
         name="name"
         label={t('school.fullName')}
         autoCapitalize="words"
+        autoComplete="off"
+        returnKeyType="done"
         autoCorrect={false}
       />
       <FormField control={control} name="groupId">
@@ -79,6 +81,7 @@ export function StudentForm({ mode, defaultValues, refusal, onSubmit }: StudentF
         label={t('school.students.externalId')}
         hint={t('school.students.externalIdHint')}
         autoCapitalize="none"
+        returnKeyType="done"
         autoCorrect={false}
       />
       <FormField control={control} name="mayLeaveAlone">

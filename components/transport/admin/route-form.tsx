@@ -45,7 +45,7 @@ export function RouteForm({ route }: { route: Route | null }): ReactNode {
       refusal={refusal}
       onSubmit={submitForm}
     >
-      <FormTextField control={control} name="name" label={t('transport.form.name')} />
+      <FormTextField control={control} name="name" label={t('transport.form.name')} returnKeyType="done" />
       <SectionLabel>{t('transport.stops')}</SectionLabel>
       <Text variant="caption" color="muted">
         {t('transport.form.stopsHint')}
@@ -58,6 +58,8 @@ export function RouteForm({ route }: { route: Route | null }): ReactNode {
               control={control}
               name={`stops.${index}.name`}
               label={t('transport.form.stopName', { number })}
+              autoCorrect={false}
+              returnKeyType="done"
             />
             <View style={[layout.row, styles.timeRow]}>
               <View style={layout.fill}>

@@ -41,6 +41,8 @@ export default function NewFamilyScreen(): ReactNode {
         hint={t('people.families.nameHint')}
         autoCapitalize="words"
         autoCorrect={false}
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus('name')}
       />
       <Section label={t('common.roles.master')}>
         <FormProvider {...form}>

@@ -7,12 +7,11 @@ import { RestrictedAccountFields } from '@/components/restrictions/restricted-ac
 import { RestrictedStudentsField } from '@/components/restrictions/restricted-students-field';
 import { Button } from '@/components/ui/button';
 import { DiscardGuard } from '@/components/ui/discard-guard';
-import { Field } from '@/components/ui/field';
 import { FormField, FormTextField } from '@/components/ui/form-field';
 import { LoadableView } from '@/components/ui/loadable-view';
 import { PhotoField } from '@/components/ui/photo-field';
 import { Screen } from '@/components/ui/screen';
-import { SegmentedControl } from '@/components/ui/segmented-control';
+import { SegmentedField } from '@/components/ui/segmented-field';
 import { useDirectoryStatus } from '@/hooks/gate/use-gate-records';
 import { type RestrictionValues, useRestrictionForm } from '@/hooks/restrictions/use-restriction-form';
 import { showToast } from '@/stores/toast-store';
@@ -37,7 +36,15 @@ export default function NewRestrictionScreen(): ReactNode {
 
   const personFields = (
     <>
-      <FormTextField control={control} name="name" label={t('restrictions.form.name')} autoCapitalize="words" />
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('restrictions.form.name')}
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
       <FormField control={control} name="photo">
         {(field) => (
           <PhotoField
@@ -57,15 +64,13 @@ export default function NewRestrictionScreen(): ReactNode {
         {() => (
           <>
             <RestrictedStudentsField control={control} />
-            <Field label={t('restrictions.form.kind')}>
-              <SegmentedControl
-                overflow="wrap"
-                label={t('restrictions.form.kind')}
-                options={KINDS.map((value) => ({ value, label: t(`restrictions.form.kinds.${value}`) }))}
-                value={kind}
-                onChange={(value) => setValue('kind', value)}
-              />
-            </Field>
+            <SegmentedField
+              label={t('restrictions.form.kind')}
+              options={KINDS.map((value) => ({ value, label: t(`restrictions.form.kinds.${value}`) }))}
+              value={kind}
+              onChange={(value) => setValue('kind', value)}
+            />
+
             {kind === 'account' ? (
               <RestrictedAccountFields control={control} onAccountChange={() => setValue('successorId', null)} />
             ) : (
