@@ -9,6 +9,7 @@ import { formatList } from '@/utils/format';
 export function RestrictionRow({ item, onPress }: { item: RestrictionListItem; onPress(): void }): ReactNode {
   const { t } = useTranslation();
   const kind = item.userId === null ? 'person' : 'account';
+  const effect = t(`restrictions.effects.${kind}`);
   const studentNames = item.students.map(({ name }) => name);
   return (
     <ChipRow
@@ -16,9 +17,8 @@ export function RestrictionRow({ item, onPress }: { item: RestrictionListItem; o
       leading={<Photo name={item.name} url={item.photoUrl} size={64} />}
       title={item.name}
       subtitle={`${t('restrictions.mayNotCollect')} ${formatList(studentNames, t)}`}
-      lowerChip={
-        <StatusChip tone={kind === 'account' ? 'danger' : 'warning'} label={t(`restrictions.effects.${kind}`)} />
-      }
+      lowerChip={<StatusChip tone={kind === 'account' ? 'danger' : 'warning'} label={effect} />}
+      chipLabel={effect}
       onPress={onPress}
     />
   );

@@ -13,11 +13,9 @@ export interface StudentRowTarget {
   onOpen(target: StudentSheetTarget): void;
 }
 
-interface StudentRowProps extends StudentRowTarget, Pick<ChipRowProps, 'chip' | 'lowerChip' | 'actions'> {
+interface StudentRowProps extends StudentRowTarget, Pick<ChipRowProps, 'chip' | 'lowerChip' | 'chipLabel' | 'actions'> {
   /** Follows the group name. */
   detail: string;
-  /** The chip's text, for the row's accessibility label. */
-  chipLabel?: string;
 }
 
 /** A student with the colour of their exit schedule, and a mark when they have a pickup restriction. */
@@ -28,7 +26,7 @@ export function StudentRow({ student, onOpen, detail, chipLabel, lowerChip, ...p
   const restriction = useGateRecord((records) => records.pickupRestrictions, student.id);
   const subtitle = joinDetails(group?.name, detail);
   const restrictionLabel = restriction && t('studentLog.restricted');
-  const chipsWithRestriction = restrictionLabel && (
+  const chipsWithRestriction = restrictionLabel !== null && (
     <>
       {lowerChip}
       <WarningChip icon="hand-left" label={restrictionLabel} />
@@ -43,9 +41,9 @@ export function StudentRow({ student, onOpen, detail, chipLabel, lowerChip, ...p
       leading={<Photo name={student.name} url={student.photoUrl} />}
       title={student.name}
       subtitle={subtitle}
-      lowerChip={chipsWithRestriction ?? lowerChip}
+      lowerChip={chipsWithRestriction || lowerChip}
       onPress={() => onOpen({ type: 'details', studentId: student.id })}
-      touchableProps={{ label: [student.name, subtitle, chipLabel, restrictionLabel].filter(Boolean).join(', ') }}
+      chipLabel={joinDetails(chipLabel, restrictionLabel)}
     />
   );
 }

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
+import { StatusChip } from '@/components/ui/chip';
 import { ChipRow } from '@/components/ui/chip-row';
 import { Photo } from '@/components/ui/photo';
 import { MINUTE_MS } from '@/domain/time/duration';
@@ -9,13 +10,13 @@ import type { AdultOnCampus } from '@/domain/visits/on-campus';
 import { useFormatters } from '@/hooks/time/use-formatters';
 import { useNow } from '@/hooks/time/use-now';
 import { joinDetails } from '@/utils/format';
-import { VisitStatusChip } from './visit-status-chip';
 
 export function AdultOnCampusRow({ adult, onExit }: { adult: AdultOnCampus; onExit(): void }): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const now = useNow(MINUTE_MS);
   const { name, photoUrl, presence, user, visit } = adult;
+  const overdueLabel = visit && visit.validTo <= now ? t('visits.statuses.overdue') : undefined;
 
   function getRoleText(): string {
     if (user) return t(`common.roles.${user.role}`);
@@ -28,7 +29,8 @@ export function AdultOnCampusRow({ adult, onExit }: { adult: AdultOnCampus; onEx
       leading={<Photo name={name} url={photoUrl} />}
       title={name}
       subtitle={joinDetails(getRoleText(), t('gate.enteredAt', { time: formatTime(presence.at) }))}
-      lowerChip={visit && visit.validTo <= now && <VisitStatusChip visit={visit} />}
+      lowerChip={overdueLabel !== undefined && <StatusChip tone="danger" label={overdueLabel} />}
+      chipLabel={overdueLabel}
       onPress={visit ? () => router.push(`/visits/${visit.id}`) : undefined}
       actions={
         <Button

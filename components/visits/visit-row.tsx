@@ -24,7 +24,7 @@ export function VisitRow({ visit }: { visit: Visit }): ReactNode {
       title={visit.name}
       subtitle={subtitle}
       chip={<StatusChip {...statusChip} />}
-      touchableProps={{ label: [visit.name, subtitle, statusChip.label].join(', ') }}
+      chipLabel={statusChip.label}
       onPress={() => router.push(`/visits/${visit.id}`)}
     />
   );

@@ -74,6 +74,7 @@ export const gate = {
     visitUntil: 'Until {{time}} · collects no student',
     visiting: 'visiting {{host}}',
     mayCollect: 'May collect',
+    otherFamily: 'From another family',
     collectsNoOne: 'This person may not collect any student.',
     lookupFailed: 'This person’s carpool students cannot be checked without a connection.',
     noPhoto: 'No photo on file: check an ID',

@@ -74,6 +74,7 @@ export const gate: typeof en.gate = {
     visitUntil: 'Vence: {{time}} · no recoge alumnos',
     visiting: 'visita a {{host}}',
     mayCollect: 'Puede recoger a',
+    otherFamily: 'De otra familia',
     collectsNoOne: 'Esta persona no puede recoger a ningún alumno.',
     lookupFailed: 'Sin conexión no se pueden revisar los alumnos de su viaje compartido.',
     noPhoto: 'No hay foto: revisa una identificación',

@@ -9,6 +9,7 @@ import { SectionLabel } from '@/components/ui/section-label';
 import { Skeleton } from '@/components/ui/skeleton';
 import { layout } from '@/constants/layout';
 import type { ScanCardModel } from '@/hooks/gate/use-scan-card';
+import { joinDetails } from '@/utils/format';
 import { useStudentDetails } from './use-student-details';
 
 export function CardStudents({ card }: { card: ScanCardModel }): ReactNode {
@@ -23,18 +24,23 @@ export function CardStudents({ card }: { card: ScanCardModel }): ReactNode {
       <SectionLabel>{t('gate.card.mayCollect')}</SectionLabel>
       {students.map((cardStudent) => {
         const { id, name, photoUrl } = cardStudent.student;
+        // A pickup code's card already names its authorization, under the photo.
+        const authorization = scan.subject.type === 'user' ? cardStudent.authorization : null;
         return (
           <CheckboxRow
             key={id}
             leading={<Photo name={name} url={photoUrl} />}
             title={name}
-            subtitle={getStudentDetails(cardStudent)}
+            subtitle={joinDetails(
+              getStudentDetails(cardStudent),
+              authorization && t(`gate.authorizationKinds.${authorization.kind}`),
+            )}
             isChecked={selectedStudents.includes(cardStudent)}
             onChange={() => card.toggleStudent(id)}
           >
-            {scan.subject.type === 'user' && cardStudent.authorization && (
+            {authorization && (
               <View style={layout.wrap}>
-                <WarningChip label={t(`gate.authorizationKinds.${cardStudent.authorization.kind}`)} />
+                <WarningChip label={t('gate.card.otherFamily')} />
               </View>
             )}
           </CheckboxRow>

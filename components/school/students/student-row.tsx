@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusChip } from '@/components/ui/chip';
+import { ChipRow } from '@/components/ui/chip-row';
 import { CheckboxRow } from '@/components/ui/choice-rows';
 import { Photo } from '@/components/ui/photo';
-import { Row } from '@/components/ui/row';
 import type { Student } from '@/domain/school/student';
 import { useStudentSummary } from '@/hooks/school/use-school-records';
 
@@ -24,12 +24,13 @@ export function StudentRow({ student, selection }: StudentRowProps): ReactNode {
   };
   if (selection) return <CheckboxRow {...row} {...selection} />;
 
-  const warning = student.status === 'enrolled' && student.familyId === null && t('school.students.filters.noFamily');
+  const warning =
+    student.status === 'enrolled' && student.familyId === null ? t('school.students.filters.noFamily') : undefined;
   return (
-    <Row
+    <ChipRow
       {...row}
-      trailing={warning ? <StatusChip tone="warning" label={warning} /> : undefined}
-      touchableProps={warning ? { label: `${row.title}, ${row.subtitle}, ${warning}` } : undefined}
+      chip={warning ? <StatusChip tone="warning" label={warning} /> : undefined}
+      chipLabel={warning}
       onPress={() => router.push(`/admin/students/${student.id}`)}
     />
   );

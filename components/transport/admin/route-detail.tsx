@@ -6,9 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import { PrintPassesButton } from '@/components/transport/print-passes-button';
 import { Button } from '@/components/ui/button';
 import { StatusChip } from '@/components/ui/chip';
+import { ChipRow } from '@/components/ui/chip-row';
 import { List } from '@/components/ui/list';
 import { Photo } from '@/components/ui/photo';
-import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { layout } from '@/constants/layout';
@@ -54,14 +54,15 @@ function StopHeading({ stop, riderCount }: { stop: RouteStop; riderCount: number
 function RiderRow({ rider: { student, boardingPass }, onPress }: { rider: Rider; onPress(): void }): ReactNode {
   const { t } = useTranslation();
   const group = findById(useGateCollection('groups'), student.groupId);
-  const isExpired = useIsPassExpired(boardingPass);
+  const warning = useIsPassExpired(boardingPass) ? t('transport.rider.expired') : undefined;
 
   return (
-    <Row
+    <ChipRow
       leading={<Photo name={student.name} url={student.photoUrl} />}
       title={student.name}
       subtitle={group?.name}
-      trailing={isExpired ? <StatusChip tone="danger" label={t('transport.rider.expired')} /> : undefined}
+      chip={warning === undefined ? undefined : <StatusChip tone="danger" label={warning} />}
+      chipLabel={warning}
       onPress={onPress}
     />
   );

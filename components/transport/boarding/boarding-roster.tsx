@@ -40,6 +40,8 @@ export function BoardingRoster({ route, riders }: RouteRoster): ReactNode {
 
   function renderRider(rider: Rider): ReactNode {
     const { student, boardingPass, status, boardingState } = rider;
+    const details = getStudentDetails(rider);
+    const stop = formatStop(findStop(route, boardingPass.stopId));
     const openCard = (): void =>
       setScan(createScan({ type: 'student', student, boardingPass }, { method: 'photo' }, clock.getTime()));
     const cancelButton = boardingState === 'boarded' && (
@@ -55,12 +57,13 @@ export function BoardingRoster({ route, riders }: RouteRoster): ReactNode {
         testID="rider"
         leading={<Photo name={student.name} url={student.photoUrl} size={56} />}
         title={student.name}
-        subtitle={getStudentDetails(rider)}
+        subtitle={details}
+        touchableProps={{ label: [student.name, details, stop].join(', ') }}
         actions={cancelButton}
         onPress={status.state === 'released' ? undefined : openCard}
       >
         <Text variant="caption" color="secondary">
-          {formatStop(findStop(route, boardingPass.stopId))}
+          {stop}
         </Text>
       </Row>
     );
