@@ -4,20 +4,17 @@ import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import type { Student } from '@/domain/school/student';
 import { getFirstName } from '@/domain/text/names';
-import { useCommand } from '@/hooks/data/use-command';
-import { showToast } from '@/stores/toast-store';
+import { useSaveCommand } from '@/hooks/school/use-save-command';
 
 export function AskAgainButton({ student }: { student: Student }): ReactNode {
   const { t } = useTranslation();
-  const { runCommand, isPending, refusal } = useCommand('requestExitValidation');
   const [isConfirming, setIsConfirming] = useState(false);
-
-  async function sendRequest(): Promise<void> {
-    const result = await runCommand({ studentId: student.id });
-    if (!result.isAccepted) return;
-    showToast(t('exitValidations.askAgain.done'));
-    setIsConfirming(false);
-  }
+  const closeSheet = (): void => setIsConfirming(false);
+  const { runCommand, isPending, refusal } = useSaveCommand(
+    'requestExitValidation',
+    closeSheet,
+    t('exitValidations.askAgain.done'),
+  );
 
   return (
     <>
@@ -36,8 +33,8 @@ export function AskAgainButton({ student }: { student: Student }): ReactNode {
           confirmLabel={t('exitValidations.askAgain.confirm')}
           isPending={isPending}
           refusal={refusal}
-          onConfirm={sendRequest}
-          onClose={() => setIsConfirming(false)}
+          onConfirm={() => runCommand({ studentId: student.id })}
+          onClose={closeSheet}
         />
       )}
     </>

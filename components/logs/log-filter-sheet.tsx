@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { OptionalSelectField } from '@/components/school/optional-select-field';
 import { Button } from '@/components/ui/button';
 import { DateField } from '@/components/ui/date-time-fields';
 import { type Option, SegmentedControl } from '@/components/ui/segmented-control';
-import { SelectField } from '@/components/ui/select-field';
 import { Sheet } from '@/components/ui/sheet';
 import { layout } from '@/constants/layout';
 import { findById } from '@/domain/directory/directory';
 import type { LogFilter } from '@/domain/logs/log-filter';
-import { sortByName } from '@/domain/text/search';
 import { addDays } from '@/domain/time/school-time';
 import { useGateCollection } from '@/hooks/gate/use-gate-records';
+import { useSortedByName } from '@/hooks/school/use-school-records';
 import { useSchoolDay } from '@/hooks/time/use-school-day';
 
 interface LogFilterSheetProps {
@@ -25,12 +25,12 @@ export function LogFilterSheet({ filter, typeOptions, onChange, onClose }: LogFi
   const { t } = useTranslation();
   const today = useSchoolDay();
   const groups = useGateCollection('groups');
-  const studentOptions = sortByName([...useGateCollection('students').values()]).map(({ id, name, groupId }) => ({
+  const studentOptions = useSortedByName(useGateCollection('students')).map(({ id, name, groupId }) => ({
     value: id,
     label: name,
     description: findById(groups, groupId)?.name,
   }));
-  const personOptions = sortByName([...useGateCollection('users').values()])
+  const personOptions = useSortedByName(useGateCollection('users'))
     .filter(({ name }) => name !== '')
     .map(({ id, name, role }) => ({ value: id, label: name, description: t(`common.roles.${role}`) }));
   const periodOptions = [
@@ -44,11 +44,12 @@ export function LogFilterSheet({ filter, typeOptions, onChange, onClose }: LogFi
     label: string,
     options: Option<string>[],
   ): ReactNode => (
-    <SelectField
+    <OptionalSelectField
       label={label}
-      options={[{ value: '', label: t('logs.filter.all') }, ...options]}
-      value={filter[name] ?? ''}
-      onChange={(value) => onChange({ ...filter, [name]: value || null })}
+      nullLabel={t('logs.filter.all')}
+      options={options}
+      value={filter[name]}
+      onChange={(value) => onChange({ ...filter, [name]: value })}
     />
   );
   const footer = (

@@ -7,9 +7,8 @@ import { FormField } from '@/components/ui/form-field';
 import { Photo } from '@/components/ui/photo';
 import { restrictionsCommands } from '@/domain/restrictions/commands';
 import type { RestrictionListItem } from '@/domain/restrictions/restriction-list';
-import { useCommand } from '@/hooks/data/use-command';
+import { useSaveCommand } from '@/hooks/school/use-save-command';
 import { useSchemaForm } from '@/hooks/ui/use-schema-form';
-import { showToast } from '@/stores/toast-store';
 import { toggleItem } from '@/utils/selection';
 
 export interface RestrictionSheetProps {
@@ -19,18 +18,13 @@ export interface RestrictionSheetProps {
 
 export function LiftRestrictionSheet({ item, onClose }: RestrictionSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { runCommand, isPending, refusal } = useCommand('liftRestriction');
+  const { runCommand, isPending, refusal } = useSaveCommand('liftRestriction', onClose, t('restrictions.lift.done'));
   const { control, handleSubmit } = useSchemaForm(restrictionsCommands.liftRestriction.input, {
     personId: item.id,
     studentIds: item.students.map(({ id }) => id),
   });
 
-  const submitForm = handleSubmit(async (input) => {
-    const result = await runCommand(input);
-    if (!result.isAccepted) return;
-    showToast(t('restrictions.lift.done'));
-    onClose();
-  });
+  const submitForm = handleSubmit((input) => runCommand(input));
 
   return (
     <ConfirmSheet

@@ -4,7 +4,7 @@ import { Photo } from '@/components/ui/photo';
 import { Row } from '@/components/ui/row';
 import { useTheme } from '@/contexts/theme-context';
 import type { Student } from '@/domain/school/student';
-import { useGateRecord } from '@/hooks/student-log/use-gate-record';
+import { useGateRecord } from '@/hooks/gate/use-gate-record';
 
 /** Everyone who must not collect `student`, with or without an account. For staff and admins only. */
 export function StudentRestrictions({ student }: { student: Student }): ReactNode {

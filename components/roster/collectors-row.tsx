@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/text';
 import type { ContactCategory } from '@/domain/roster/contact-category';
 import type { RosterPlan } from '@/domain/roster/plan-roster';
 import { joinDetails } from '@/utils/format';
-import { SheetRow } from './sheet-row';
+import { SettingsRow } from './settings-row';
 
 // A column of names that is mapped as the relationship gives a category per contact.
 const MAX_LISTED_CATEGORY_COUNT = 60;
@@ -32,7 +32,7 @@ export function CollectorsRow({ categories, overrides, onChange }: CollectorsRow
     excludedLabels && t('roster.collectors.excluded', { labels: excludedLabels }),
   );
   return (
-    <SheetRow title={t('roster.collectors.title')} subtitle={summary}>
+    <SettingsRow title={t('roster.collectors.title')} subtitle={summary}>
       <Text color="secondary">{t('roster.collectors.hint')}</Text>
       {categories.slice(0, MAX_LISTED_CATEGORY_COUNT).map((category) => (
         <SwitchRow
@@ -43,6 +43,6 @@ export function CollectorsRow({ categories, overrides, onChange }: CollectorsRow
           onChange={(isAllowed) => onChange(new Map(overrides).set(category.key, isAllowed))}
         />
       ))}
-    </SheetRow>
+    </SettingsRow>
   );
 }

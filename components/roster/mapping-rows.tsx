@@ -10,7 +10,7 @@ import {
 import type { RosterTable } from '@/domain/roster/read-table';
 import { joinDetails } from '@/utils/format';
 import { ColumnRow, describeColumns } from './column-row';
-import { SheetRow } from './sheet-row';
+import { SettingsRow } from './settings-row';
 
 const MAIN_FIELDS = ['id', 'name', 'group'] as const;
 const OTHER_FIELDS = {
@@ -40,7 +40,7 @@ function ContactRows({ table, mapping, onChange }: MappingProps): ReactNode {
   return (
     <>
       {mapping.contacts.map(({ columns }, contactIndex) => (
-        <SheetRow
+        <SettingsRow
           key={contactIndex}
           title={t('roster.columns.contact', { number: contactIndex + 1 })}
           subtitle={
@@ -59,7 +59,7 @@ function ContactRows({ table, mapping, onChange }: MappingProps): ReactNode {
               onChange={(indexes) => setColumns(contactIndex, field, indexes)}
             />
           ))}
-        </SheetRow>
+        </SettingsRow>
       ))}
       {mapping.layout === 'contactColumns' && (
         <Button
@@ -93,18 +93,18 @@ export function MappingRows({ table, mapping, onChange }: MappingProps): ReactNo
   return (
     <>
       {MAIN_FIELDS.map(renderStudentField)}
-      <SheetRow
+      <SettingsRow
         title={t('roster.columns.more')}
         subtitle={listHeaders(otherFields.flatMap((field) => mapping.student[field] ?? []))}
       >
         {otherFields.map(renderStudentField)}
-      </SheetRow>
-      <SheetRow
+      </SettingsRow>
+      <SettingsRow
         title={t('roster.columns.contacts')}
         subtitle={listHeaders(mapping.contacts.flatMap(({ columns }) => columns.name ?? []))}
       >
         <ContactRows table={table} mapping={mapping} onChange={onChange} />
-      </SheetRow>
+      </SettingsRow>
     </>
   );
 }

@@ -9,7 +9,7 @@ import { Photo } from '@/components/ui/photo';
 import type { Student } from '@/domain/school/student';
 import type { AuthorizedPerson } from '@/domain/student-log/receivers';
 import { useCommand } from '@/hooks/data/use-command';
-import { useGateRecord } from '@/hooks/student-log/use-gate-record';
+import { useGateRecord } from '@/hooks/gate/use-gate-record';
 import { useFormatters } from '@/hooks/time/use-formatters';
 import { joinDetails } from '@/utils/format';
 

@@ -13,7 +13,7 @@ import { SPACING } from '@/constants/theme';
 import { logStateSchema, type StudentLogFilter } from '@/domain/student-log/student-log';
 import { useGateCollection } from '@/hooks/gate/use-gate-records';
 import { useExitSchedules, useSortedByName } from '@/hooks/school/use-school-records';
-import { useGateRecord } from '@/hooks/student-log/use-gate-record';
+import { useGateRecord } from '@/hooks/gate/use-gate-record';
 import { joinDetails } from '@/utils/format';
 
 /** The option for a null filter field. No id is empty. */

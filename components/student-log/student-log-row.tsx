@@ -9,7 +9,7 @@ import type { ExitValidation } from '@/domain/exit-validations/exit-validation';
 import type { ReleaseTransition } from '@/domain/gate/student-status';
 import { useStudentMaster, useStudentValidation } from '@/hooks/exit-validations/use-student-validation';
 import { useValidationProgress } from '@/hooks/exit-validations/use-validation-progress';
-import { useGateRecord } from '@/hooks/student-log/use-gate-record';
+import { useGateRecord } from '@/hooks/gate/use-gate-record';
 import { useStudentStatus } from '@/hooks/student-log/use-student-status';
 import { useFormatters } from '@/hooks/time/use-formatters';
 import { ManualEntryButton } from './manual-entry-button';

@@ -4,7 +4,7 @@ import { WarningChip } from '@/components/ui/chip';
 import { ChipRow, type ChipRowProps } from '@/components/ui/chip-row';
 import { Photo } from '@/components/ui/photo';
 import type { Student } from '@/domain/school/student';
-import { useGateRecord } from '@/hooks/student-log/use-gate-record';
+import { useGateRecord } from '@/hooks/gate/use-gate-record';
 import { joinDetails } from '@/utils/format';
 import type { StudentSheetTarget } from './student-sheets';
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useGateRecord } from '@/hooks/student-log/use-gate-record';
+import { useGateRecord } from '@/hooks/gate/use-gate-record';
 import { LoneExitSheet } from './lone-exit';
 import { StudentDetailsSheet } from './student-details-sheet';
 

@@ -3,20 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import type { Visit } from '@/domain/visits/visit';
-import { useCommand } from '@/hooks/data/use-command';
-import { showToast } from '@/stores/toast-store';
+import { useSaveCommand } from '@/hooks/school/use-save-command';
 
 export function EndVisitButton({ visit }: { visit: Visit }): ReactNode {
   const { t } = useTranslation();
-  const { runCommand, isPending, refusal } = useCommand('endVisit');
   const [isConfirming, setIsConfirming] = useState(false);
-
-  async function endVisit(): Promise<void> {
-    const result = await runCommand({ visitId: visit.id });
-    if (!result.isAccepted) return;
-    showToast(t('visits.end.done'));
-    setIsConfirming(false);
-  }
+  const closeSheet = (): void => setIsConfirming(false);
+  const { runCommand, isPending, refusal } = useSaveCommand('endVisit', closeSheet, t('visits.end.done'));
 
   return (
     <>
@@ -28,8 +21,8 @@ export function EndVisitButton({ visit }: { visit: Visit }): ReactNode {
           confirmLabel={t('visits.end.confirm')}
           isPending={isPending}
           refusal={refusal}
-          onConfirm={endVisit}
-          onClose={() => setIsConfirming(false)}
+          onConfirm={() => runCommand({ visitId: visit.id })}
+          onClose={closeSheet}
         />
       )}
     </>

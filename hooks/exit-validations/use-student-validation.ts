@@ -1,7 +1,7 @@
 import type { User } from '@/domain/account/user';
 import type { ExitValidation } from '@/domain/exit-validations/exit-validation';
 import type { Student } from '@/domain/school/student';
-import { useGateRecord } from '@/hooks/student-log/use-gate-record';
+import { useGateRecord } from '@/hooks/gate/use-gate-record';
 import { useStudentStatus } from '@/hooks/student-log/use-student-status';
 
 /** The student's current exit validation, from the gate directory. A request to a previous family does not count. */

@@ -1,25 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { findById } from '@/domain/directory/directory';
 import type { Subject } from '@/domain/gate/subject';
+import { usePersonSummary } from '@/hooks/people/use-person-summary';
 import { joinDetails } from '@/utils/format';
 import { useGateCollection } from './use-gate-records';
 
 /** Returns a function that says who a subject is: "Father · Ruiz family" or "Student · 4 B". */
 export function useSubjectDetails(): (subject: Subject) => string {
   const { t } = useTranslation();
-  const families = useGateCollection('families');
+  const getPersonSummary = usePersonSummary();
   const groups = useGateCollection('groups');
 
   return (subject) => {
     switch (subject.type) {
-      case 'user': {
-        const { familyId, relationship, role } = subject.user;
-        const family = findById(families, familyId);
-        return joinDetails(
-          relationship ? t(`common.relationships.${relationship}`) : t(`common.roles.${role}`),
-          family && t('common.familyName', { name: family.name }),
-        );
-      }
+      case 'user':
+        return getPersonSummary(subject.user);
       case 'student':
         return joinDetails(t('gate.verdicts.student'), findById(groups, subject.student.groupId)?.name);
       case 'authorization':

@@ -8,7 +8,7 @@ import { createManualExit } from '@/domain/student-log/manual-actions';
 import { useIsOnline } from '@/hooks/data/use-is-online';
 import { useStudentValidation } from '@/hooks/exit-validations/use-student-validation';
 import { type GateActionState, useGateAction } from '@/hooks/gate/use-gate-action';
-import { useGateRecord } from './use-gate-record';
+import { useGateRecord } from '@/hooks/gate/use-gate-record';
 import { useStudentStatus } from './use-student-status';
 
 export interface LoneExit {

@@ -8,21 +8,13 @@ import { Row } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { type CarouselEntry, type FlagReason, flagReasonSchema } from '@/domain/carousel/carousel-entry';
-import { useCommand } from '@/hooks/data/use-command';
-import { showToast } from '@/stores/toast-store';
+import { useSaveCommand } from '@/hooks/school/use-save-command';
 
 export function FlagEntrySheet({ entry, onClose }: { entry: CarouselEntry; onClose(): void }): ReactNode {
   const { t } = useTranslation();
-  const { runCommand, isPending, refusal } = useCommand('flagCarouselEntry');
+  const { runCommand, isPending, refusal } = useSaveCommand('flagCarouselEntry', onClose, t('carousel.flag.done'));
   const [reason, setReason] = useState<FlagReason>(entry.flag?.reason ?? 'unknownPerson');
   const { name, photoUrl } = entry.receiverRef;
-
-  async function flagEntry(): Promise<void> {
-    const result = await runCommand({ entryId: entry.id, reason });
-    if (!result.isAccepted) return;
-    showToast(t('carousel.flag.done'));
-    onClose();
-  }
 
   return (
     <Sheet
@@ -34,7 +26,7 @@ export function FlagEntrySheet({ entry, onClose }: { entry: CarouselEntry; onClo
           icon="flag"
           label={t('carousel.flag.confirm')}
           isLoading={isPending}
-          onPress={flagEntry}
+          onPress={() => runCommand({ entryId: entry.id, reason })}
         />
       }
     >

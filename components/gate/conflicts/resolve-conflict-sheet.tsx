@@ -3,21 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { ReasonSheet } from '@/components/ui/reason-sheet';
 import { findById } from '@/domain/directory/directory';
 import type { Conflict } from '@/domain/gate/conflict';
-import { useCommand } from '@/hooks/data/use-command';
 import { useGateCollection } from '@/hooks/gate/use-gate-records';
-import { showToast } from '@/stores/toast-store';
+import { useSaveCommand } from '@/hooks/school/use-save-command';
 
 export function ResolveConflictSheet({ conflict, onClose }: { conflict: Conflict; onClose(): void }): ReactNode {
   const { t } = useTranslation();
   const student = findById(useGateCollection('students'), conflict.studentId);
-  const { runCommand, isPending, refusal } = useCommand('resolveConflict');
-
-  async function resolveConflict(note: string): Promise<void> {
-    const result = await runCommand({ conflictId: conflict.id, note });
-    if (!result.isAccepted) return;
-    showToast(t('gate.conflicts.resolved'));
-    onClose();
-  }
+  const { runCommand, isPending, refusal } = useSaveCommand('resolveConflict', onClose, t('gate.conflicts.resolved'));
 
   return (
     <ReasonSheet
@@ -28,7 +20,7 @@ export function ResolveConflictSheet({ conflict, onClose }: { conflict: Conflict
       confirmLabel={t('gate.conflicts.confirm')}
       isPending={isPending}
       refusal={refusal}
-      onConfirm={resolveConflict}
+      onConfirm={(note) => runCommand({ conflictId: conflict.id, note })}
       onClose={onClose}
     />
   );

@@ -1,11 +1,11 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SheetRow } from '@/components/school/sheet-row';
 import { Button } from '@/components/ui/button';
-import { Row } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
 
 /** A row that summarizes settings, and opens them in a sheet. Each change applies at once. */
-export function SheetRow({
+export function SettingsRow({
   title,
   subtitle,
   children,
@@ -15,16 +15,13 @@ export function SheetRow({
   children: ReactNode;
 }): ReactNode {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
-  const closeSheet = (): void => setIsOpen(false);
   return (
-    <>
-      <Row title={title} subtitle={subtitle} onPress={() => setIsOpen(true)} />
-      {isOpen && (
+    <SheetRow title={title} subtitle={subtitle}>
+      {(closeSheet) => (
         <Sheet title={title} onClose={closeSheet} footer={<Button label={t('common.done')} onPress={closeSheet} />}>
           {children}
         </Sheet>
       )}
-    </>
+    </SheetRow>
   );
 }
