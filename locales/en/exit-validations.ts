@@ -14,7 +14,7 @@ export const exitValidations = {
     notRequested: {
       title: 'Needs master validation',
       chip: 'Not asked',
-      message: 'Exit asks the master relative whether {{name}} may leave alone.',
+      message: 'Tap Exit to ask the master relative whether {{name}} may leave alone.',
     },
     waiting: {
       title: 'Waiting for the master',

@@ -88,7 +88,7 @@ export const people = {
     action: 'Reissue credential',
     title: 'Reissue the credential of {{name}}?',
     message:
-      'Their QR, credential ID and tag stop working, and they are signed out of every phone. They get the new credential when they sign in again.',
+      'Their QR, credential ID and tag stop working, and they are signed out of every phone. They get the new credential when they sign in again. If they have registered, their registration code stops working too.',
     done: 'Credential reissued',
   },
   suspend: {

@@ -1,7 +1,7 @@
 import type * as en from '@/locales/en/dashboard';
 
 export const dashboard: typeof en.dashboard = {
-  onCampus: 'Dentro',
+  onCampus: 'Adentro',
   released: 'Salieron',
   visitors: 'Visitas',
   chart: 'Entregas cada 5 min',

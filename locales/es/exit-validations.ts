@@ -14,7 +14,7 @@ export const exitValidations: typeof en.exitValidations = {
     notRequested: {
       title: 'Requiere validación del titular',
       chip: 'Sin preguntar',
-      message: 'Salida le pregunta al titular si {{name}} puede salir sin acompañante.',
+      message: 'Toca Salida para preguntar al titular si {{name}} puede salir sin acompañante.',
     },
     waiting: {
       title: 'Esperando al titular',
@@ -82,7 +82,7 @@ export const exitValidations: typeof en.exitValidations = {
   phone: {
     open: 'Registrar respuesta telefónica',
     title: 'Respuesta por teléfono',
-    message: 'Registra solo lo que te dijo el titular. Queda en la bitácora con tu nombre y se le notifica.',
+    message: 'Registra solo lo que te dijo el titular. Queda en el registro con tu nombre y se le notifica.',
     answers: { approved: 'Sí, la aprobó', denied: 'No, la rechazó' },
     reasonHint: 'Con quién hablaste y cómo supiste que era esa persona.',
     confirm: 'Registrar respuesta',

@@ -131,9 +131,9 @@ export const gate: typeof en.gate = {
   },
   morningEntry: {
     title: 'Entrada matutina',
-    hint: 'Apunta a su credencial o pase',
+    hint: 'Apunta a su tarjeta o pase',
     readyTitle: 'Listo para el primer alumno',
-    readyMessage: 'Cada credencial registra la entrada por sí sola. No hay que tocar nada.',
+    readyMessage: 'Cada tarjeta registra la entrada por sí sola. No hay que tocar nada.',
     pending: 'Registrando…',
     confirmed: 'Entrada registrada',
     acceptedOffline: 'Entrada registrada · por enviar',
@@ -262,6 +262,6 @@ export const gateReasons: typeof en.gateReasons = {
   offlineCarousel: 'El carrusel necesita conexión. Usa Salida para entregar directamente a la familia.',
   storageFull: 'El teléfono no pudo guardarlo. Libera espacio y vuelve a intentarlo.',
   directoryMissing: 'Este teléfono aún no tiene la lista de la escuela. Conéctalo una vez para descargarla.',
-  studentCardRequired: 'No es la credencial de un alumno. Usa Escanear para los adultos.',
+  studentCardRequired: 'No es la tarjeta de un alumno. Usa Escanear para los adultos.',
   conflictAlreadyResolved: 'Alguien más ya resolvió este conflicto.',
 };

@@ -88,7 +88,7 @@ export const people: typeof en.people = {
     action: 'Reponer credencial',
     title: '¿Reponer la credencial de {{name}}?',
     message:
-      'Su QR, su ID de credencial y su etiqueta dejan de servir, y se cierra su sesión en todos los teléfonos. Recibe la nueva credencial al volver a entrar.',
+      'Su QR, su ID de credencial y su etiqueta dejan de servir, y se cierra su sesión en todos los teléfonos. Recibe la nueva credencial al volver a entrar. Si ya se registró, su código de registro también deja de servir.',
     done: 'Credencial repuesta',
   },
   suspend: {

@@ -59,13 +59,13 @@ export const studentLog: typeof en.studentLog = {
   cancel: {
     entry: {
       title: '¿Cancelar esta entrada?',
-      message: '{{name}} ya no aparecerá en la escuela. La entrada queda en la bitácora y la familia recibe el motivo.',
+      message: '{{name}} ya no aparecerá en la escuela. La entrada queda en el registro y la familia recibe el motivo.',
       confirm: 'Cancelar entrada',
       done: 'Entrada cancelada: {{name}}',
     },
     release: {
       title: '¿Cancelar esta salida?',
-      message: 'Hazlo solo si {{name}} no se ha ido. La salida queda en la bitácora y la familia recibe el motivo.',
+      message: 'Hazlo solo si {{name}} no se ha ido. La salida queda en el registro y la familia recibe el motivo.',
       confirm: 'Cancelar salida',
       done: 'Salida cancelada: {{name}}',
     },
