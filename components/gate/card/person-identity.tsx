@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MissingPhotoNotice } from '@/components/gate/missing-photo-notice';
 import { Photo } from '@/components/ui/photo';
@@ -24,7 +23,6 @@ interface PersonIdentityProps {
 
 /** The large photo that staff compare with the person in front of them. */
 export function PersonIdentity({ name, photoUrl, details, isCompact }: PersonIdentityProps): ReactNode {
-  const { t } = useTranslation();
   const { height, fontScale } = useWindowDimensions();
   const isStacked = !isCompact && height >= MIN_STACKED_HEIGHT;
   const stackedPhotoSize = Math.min(MAX_PHOTO_SIZE, Math.round(height * PHOTO_HEIGHT_FRACTION));
