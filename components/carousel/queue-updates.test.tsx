@@ -28,7 +28,8 @@ const entries = Object.entries({ Ana: 'blue', Ben: 'green', Cleo: 'blue', Dev: '
 const openFlagSheet = jest.fn();
 const getRenderedStudents = () => Photo.mock.calls.map(([{ name }]) => name).filter((name) => name !== 'Receiver');
 const advanceTimers = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
-const pressDeliver = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name: `Deliver ${name}` })));
+const pressDeliver = (name) =>
+  act(async () => fireEvent.press(screen.getByRole('button', { name: `Deliver ${name}` })));
 
 let gateStore;
 

@@ -2,11 +2,10 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { openSettings } from 'expo-linking';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useLatestCallback from 'use-latest-callback';
-import { Button, TextButton } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
+import { Button } from '@/components/ui/button';
 import { navigateBack } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
 import { LightStatusBar } from '@/components/ui/light-status-bar';
@@ -20,6 +19,7 @@ import { useCameraPermission } from '@/hooks/gate/use-camera-permission';
 import { useScreenAwake } from '@/hooks/ui/use-screen-awake';
 import type { QrPreviewProps } from '@/services/camera/camera';
 import { createRepeatFilter } from '@/utils/repeat-filter';
+import { CameraProblem } from './camera-problem';
 import { DirectoryAge } from './directory-age';
 import { SyncChip } from './sync-chip';
 import { Viewfinder } from './viewfinder';
@@ -58,33 +58,25 @@ export function QrScanner({ title, hint, isTab, isPaused, onCode }: QrScannerPro
   const { permission, requestPermission } = useCameraPermission();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [isUnavailable, setIsUnavailable] = useState(false);
+  const canRequestPermission = permission === 'requestable';
   const isRunning = permission === 'granted' && !isUnavailable;
   const { width, fontScale } = useWindowDimensions();
   const isChipInHeader = isTab && width >= MIN_SINGLE_ROW_WIDTH * fontScale;
   useScreenAwake();
 
-  const permissionActions = (
-    <>
-      {permission === 'requestable' && (
-        <Button variant="gold" label={t('gate.camera.allow')} onPress={requestPermission} />
-      )}
-      <TextButton label={t('common.openSettings')} onPress={openSettings} />
-    </>
-  );
   const problem = isUnavailable ? (
-    <EmptyState
-      icon="videocam-off-outline"
-      title={t('gate.camera.unavailableTitle')}
-      message={t('gate.camera.unavailableMessage')}
-      action={<TextButton label={t('common.tryAgain')} onPress={() => setIsUnavailable(false)} />}
-    />
+    <CameraProblem problem="unavailable">
+      <Button variant="gold" label={t('common.tryAgain')} onPress={() => setIsUnavailable(false)} />
+    </CameraProblem>
   ) : (
-    <EmptyState
-      icon="camera-outline"
-      title={t('gate.camera.deniedTitle')}
-      message={t('gate.camera.deniedMessage')}
-      action={permissionActions}
-    />
+    <CameraProblem problem="denied">
+      {canRequestPermission && <Button variant="gold" label={t('gate.camera.allow')} onPress={requestPermission} />}
+      <Button
+        variant={canRequestPermission ? 'secondary' : 'gold'}
+        label={t('common.openSettings')}
+        onPress={openSettings}
+      />
+    </CameraProblem>
   );
 
   return (
@@ -124,11 +116,7 @@ export function QrScanner({ title, hint, isTab, isPaused, onCode }: QrScannerPro
           {!isChipInHeader && <SyncChip />}
           <DirectoryAge />
         </View>
-        {isRunning || permission === null ? (
-          <Viewfinder hint={hint} />
-        ) : (
-          <ScrollView contentContainerStyle={styles.problem}>{problem}</ScrollView>
-        )}
+        {isRunning || permission === null ? <Viewfinder hint={hint} /> : problem}
       </View>
     </DarkThemeScope>
   );
@@ -143,5 +131,4 @@ const styles = StyleSheet.create({
     marginTop: SPACING.tight,
   },
   scrim: { position: 'absolute', top: 0, left: 0, right: 0 },
-  problem: { flexGrow: 1 },
 });

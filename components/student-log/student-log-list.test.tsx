@@ -12,7 +12,6 @@ import { StudentLogList } from './student-log-list';
 // Each row renders one Photo, so the calls identify the rows that rendered.
 jest.mock('@/components/ui/photo', () => ({ Photo: jest.fn(() => null) }));
 
-
 const students = Array.from({ length: 5000 }, (_, index) =>
   buildStudent({ id: `s${index}`, name: `Student ${index}` }),
 );
@@ -26,7 +25,7 @@ function StudentLog() {
 
 async function renderStudentLog() {
   const { gateStore, wrapper } = createGateWrapper({ ...EMPTY_GATE_RECORDS, students: indexById(students) });
-render(<StudentLog />, { wrapper });
+  render(<StudentLog />, { wrapper });
   await act(() => jest.advanceTimersByTimeAsync(1000));
   return gateStore;
 }

@@ -42,7 +42,7 @@ export const carousel: typeof en.carousel = {
     summary: '{{queued}} en fila · entregas: {{delivered}}',
     live: 'En vivo',
     reconnecting: 'Reconectando',
-    foreignBanner: '{{receiver}} no es familiar y recoge a {{students}} en {{island}}',
+    foreignBanner: '{{receiver}} no es familiar y recoge a {{students}} en la isla {{island}}',
     moreForeign: 'Y {{count}} más en la lista',
     noIslands: { title: 'Aún no hay islas', message: 'La administración agrega los puntos de entrega en Islas.' },
   },

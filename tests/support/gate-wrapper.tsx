@@ -13,7 +13,6 @@ export function createGateWrapper(records = BASE_RECORDS) {
   const account = { school, user: staff };
   const appStores = {
     connection: createStore(() => ({ isOnline: true })),
-    
   };
   const gateStore = {
     ...createStore(() => ({ records })),

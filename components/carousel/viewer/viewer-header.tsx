@@ -26,10 +26,12 @@ export function ViewerHeader({ board, isWide }: { board: Loadable<ViewerBoard>; 
       <IconButton variant="translucent" icon="arrow-back" label={t('common.back')} onPress={navigateBack} />
       {isWide && <Logo size={48} />}
       <View style={layout.fill}>
-        <Text variant="section" color="gold" numberOfLines={1}>
-          {school.name}
-        </Text>
-        <Text role="heading" variant={isWide ? 'heading' : 'title'}>
+        {isWide && (
+          <Text variant="section" color="gold" numberOfLines={1}>
+            {school.name}
+          </Text>
+        )}
+        <Text role="heading" variant={isWide ? 'heading' : 'title'} maxFontSizeMultiplier={1.3}>
           {board.status === 'ready'
             ? t('carousel.viewer.summary', { queued: board.data.queue.length, delivered: board.data.deliveredCount })
             : t('home.menu.viewer')}
