@@ -19,6 +19,10 @@ type OpenDevice = (login: TestLoginId | { email: string } | null, options?: Devi
 /** Chromium logs every refused or failed request, and react-native-web logs that it has no native animation driver. */
 const BROWSER_ONLY_MESSAGE = /^(Failed to load resource|Animated: `useNativeDriver`)/;
 
+export function waitUntilLoaded(page: Page) {
+  return expect(page.getByRole('progressbar', { name: /^(Loading|Cargando)$/ })).toHaveCount(0);
+}
+
 /** Also waits for the stored session and the push registration, which an immediate reload would interrupt. */
 async function waitUntilSignedIn(page: Page) {
   const isSessionStored = async () => {
@@ -29,6 +33,8 @@ async function waitUntilSignedIn(page: Page) {
   };
   await expect(page.getByRole('tablist', { includeHidden: true })).toBeAttached();
   await expect.poll(() => page.evaluate(isSessionStored), { intervals: [50] }).toBe(true);
+  // Home's tiles move when its first card loads.
+  await waitUntilLoaded(page);
 }
 
 export const test = base.extend<{ openDevice: OpenDevice }>({
