@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -18,6 +18,7 @@ import { useIsOnline } from '@/hooks/data/use-is-online';
 import type { AttendedEvent } from '@/hooks/events/use-event-attendance';
 import { useSubjectDetails } from '@/hooks/gate/use-subject-details';
 import { useFormatters } from '@/hooks/time/use-formatters';
+import { useMountedCallback } from '@/hooks/ui/use-mounted-callback';
 import { showToast } from '@/stores/toast-store';
 
 /** The verdict comes from the gate directory, so it needs no connection. Registering the attendance does. */
@@ -38,12 +39,8 @@ export function AttendanceCard({
   const [earlierAttendance] = useState(() =>
     attendances.find((attendance) => attendance.id === getEventAttendanceId(event.id, id)),
   );
-  const [isRegistered, setIsRegistered] = useState(false);
-
-  // An effect does not run after an unmount, so a late answer cannot close the next person's card.
-  useEffect(() => {
-    if (isRegistered) onClose();
-  }, [isRegistered, onClose]);
+  // A late answer must not close the next person's card.
+  const closeCard = useMountedCallback(onClose);
 
   const accessReason = checkScan(records, scan);
   if (accessReason)
@@ -65,7 +62,7 @@ export function AttendanceCard({
   async function registerAttendance(): Promise<void> {
     if (!(await runCommand({ eventId: event.id, identification: scan.identification })).isAccepted) return;
     showToast(t('events.scan.done', { name }));
-    setIsRegistered(true);
+    closeCard();
   }
 
   const verdict = getVerdict();

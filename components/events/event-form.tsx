@@ -19,6 +19,7 @@ import { eventFormSchema } from '@/domain/events/commands';
 import { EVENT_KINDS, type SchoolEvent } from '@/domain/events/event';
 import { useSaveCommand } from '@/hooks/school/use-save-command';
 import { useSchoolDay } from '@/hooks/time/use-school-day';
+import { useMountedCallback } from '@/hooks/ui/use-mounted-callback';
 import { useSchemaForm } from '@/hooks/ui/use-schema-form';
 
 const NEW_EVENT_VALUES: z.input<typeof eventFormSchema> = {
@@ -39,7 +40,7 @@ export function EventForm({ event }: { event: SchoolEvent | null }): ReactNode {
   const schoolDay = useSchoolDay();
   const { runCommand, refusal } = useSaveCommand(
     'saveEvent',
-    navigateBack,
+    useMountedCallback(navigateBack),
     t(event ? 'common.saved' : 'events.form.created'),
   );
   const { control, handleSubmit, formState } = useSchemaForm(eventFormSchema, event ?? NEW_EVENT_VALUES);

@@ -13,6 +13,7 @@ import { useAccount } from '@/contexts/account-context';
 import { schoolSettingsFormSchema } from '@/domain/school/forms';
 import { schoolPolicySchema } from '@/domain/school/school';
 import { useSaveCommand } from '@/hooks/school/use-save-command';
+import { useMountedCallback } from '@/hooks/ui/use-mounted-callback';
 import { useSchemaForm } from '@/hooks/ui/use-schema-form';
 
 const SWITCH_FIELDS = {
@@ -24,7 +25,7 @@ const SWITCH_FIELDS = {
 export default function PoliciesScreen(): ReactNode {
   const { t } = useTranslation();
   const { name, language, policy, attendanceStatusVisible, timeZone, privacyNotice } = useAccount().school;
-  const { runCommand, refusal } = useSaveCommand('updateSchoolSettings', navigateBack);
+  const { runCommand, refusal } = useSaveCommand('updateSchoolSettings', useMountedCallback(navigateBack));
   const { control, handleSubmit, formState } = useSchemaForm(schoolSettingsFormSchema, {
     name,
     language,

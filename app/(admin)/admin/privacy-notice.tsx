@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/text';
 import { useAccount } from '@/contexts/account-context';
 import { MAX_PRIVACY_NOTICE_LENGTH, privacyNoticeFormSchema } from '@/domain/school/forms';
 import { useSaveCommand } from '@/hooks/school/use-save-command';
+import { useMountedCallback } from '@/hooks/ui/use-mounted-callback';
 import { useSchemaForm } from '@/hooks/ui/use-schema-form';
 
 const VISIBLE_LINE_COUNT = 16;
@@ -15,7 +16,7 @@ const VISIBLE_LINE_COUNT = 16;
 export default function EditPrivacyNoticeScreen(): ReactNode {
   const { t } = useTranslation();
   const { privacyNotice } = useAccount().school;
-  const { runCommand, refusal } = useSaveCommand('updatePrivacyNotice', navigateBack);
+  const { runCommand, refusal } = useSaveCommand('updatePrivacyNotice', useMountedCallback(navigateBack));
   const { control, handleSubmit, formState } = useSchemaForm(privacyNoticeFormSchema, { privacyNotice });
   const { length } = useWatch({ control, name: 'privacyNotice' });
 

@@ -17,6 +17,7 @@ import { visitDetailsSchema } from '@/domain/visits/commands';
 import { suggestEndTime } from '@/domain/visits/visit-status';
 import { useCommand } from '@/hooks/data/use-command';
 import { useUpload } from '@/hooks/media/use-upload';
+import { useMountedCallback } from '@/hooks/ui/use-mounted-callback';
 import { useSchemaForm } from '@/hooks/ui/use-schema-form';
 import type { PickedFile } from '@/services/file-picker/file-picker';
 import { showToast } from '@/stores/toast-store';
@@ -46,13 +47,14 @@ export default function NewVisitScreen(): ReactNode {
     label: t(`gate.verdicts.${value}`),
   }));
 
+  const openVisit = useMountedCallback((visitId: string) => router.replace(`/visits/${visitId}`));
   const submitForm = handleSubmit(async ({ photo, ...details }) => {
     const uploadResult = photo && (await upload.uploadFile(photo.bytes));
     if (uploadResult && !uploadResult.isAccepted) return;
     const result = await command.runCommand({ ...details, photoUrl: uploadResult?.output ?? null });
     if (!result.isAccepted) return;
     showToast(t('visits.form.done'));
-    router.replace(`/visits/${result.output.visitId}`);
+    openVisit(result.output.visitId);
   });
 
   const footer = (

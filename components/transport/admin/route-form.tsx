@@ -18,6 +18,7 @@ import { layout } from '@/constants/layout';
 import { routeFormSchema, type RouteFormValues } from '@/domain/transport/commands';
 import { MAX_ROUTE_STOP_COUNT, type Route } from '@/domain/transport/route';
 import { useSaveCommand } from '@/hooks/school/use-save-command';
+import { useMountedCallback } from '@/hooks/ui/use-mounted-callback';
 import { useSchemaForm } from '@/hooks/ui/use-schema-form';
 
 const NEW_STOP: RouteFormValues['stops'][number] = { stopId: null, name: '', time: '' };
@@ -27,7 +28,7 @@ export function RouteForm({ route }: { route: Route | null }): ReactNode {
   const { t } = useTranslation();
   const { runCommand, refusal } = useSaveCommand(
     'saveRoute',
-    ({ routeId }) => (route ? navigateBack() : router.replace(`/admin/routes/${routeId}`)),
+    useMountedCallback(({ routeId }) => (route ? navigateBack() : router.replace(`/admin/routes/${routeId}`))),
     t('transport.form.saved'),
   );
   const { control, handleSubmit, formState } = useSchemaForm(routeFormSchema, {

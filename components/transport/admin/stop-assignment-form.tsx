@@ -14,6 +14,7 @@ import { stopAssignmentFormSchema } from '@/domain/transport/commands';
 import type { Route } from '@/domain/transport/route';
 import { useGateCollection } from '@/hooks/gate/use-gate-records';
 import { useSaveCommand } from '@/hooks/school/use-save-command';
+import { useMountedCallback } from '@/hooks/ui/use-mounted-callback';
 import { useSchemaForm } from '@/hooks/ui/use-schema-form';
 import { joinDetails } from '@/utils/format';
 import { formatStop } from '@/utils/transport/format-stop';
@@ -47,7 +48,11 @@ export function StopAssignmentForm({
   initialStudentIds: string[];
 }): ReactNode {
   const { t } = useTranslation();
-  const { runCommand, refusal } = useSaveCommand('assignRouteStop', navigateBack, t('transport.assign.done'));
+  const { runCommand, refusal } = useSaveCommand(
+    'assignRouteStop',
+    useMountedCallback(navigateBack),
+    t('transport.assign.done'),
+  );
   const { control, handleSubmit, formState } = useSchemaForm(stopAssignmentFormSchema, {
     stopId: '',
     studentIds: initialStudentIds,

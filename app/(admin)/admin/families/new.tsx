@@ -12,6 +12,7 @@ import { findById } from '@/domain/directory/directory';
 import { newFamilySchema } from '@/domain/people/forms';
 import { useGateCollection } from '@/hooks/gate/use-gate-records';
 import { useSaveCommand } from '@/hooks/school/use-save-command';
+import { useMountedCallback } from '@/hooks/ui/use-mounted-callback';
 import { useSchemaForm } from '@/hooks/ui/use-schema-form';
 
 export default function NewFamilyScreen(): ReactNode {
@@ -21,7 +22,7 @@ export default function NewFamilyScreen(): ReactNode {
   const student = findById(useGateCollection('students'), studentId);
   const { runCommand, refusal } = useSaveCommand(
     'createFamily',
-    ({ familyId }) => router.replace(`/admin/families/${familyId}`),
+    useMountedCallback(({ familyId }) => router.replace(`/admin/families/${familyId}`)),
     t('people.families.added'),
   );
   const form = useSchemaForm(newFamilySchema, { ...createEmptyContact(school.language), familyName: '', studentId });

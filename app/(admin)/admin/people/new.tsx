@@ -12,6 +12,7 @@ import { SelectField } from '@/components/ui/select-field';
 import { useAccount } from '@/contexts/account-context';
 import { NEW_PERSON_ROLES, newPersonSchema } from '@/domain/people/forms';
 import { useSaveCommand } from '@/hooks/school/use-save-command';
+import { useMountedCallback } from '@/hooks/ui/use-mounted-callback';
 import { useSchemaForm } from '@/hooks/ui/use-schema-form';
 
 export default function NewPersonScreen(): ReactNode {
@@ -21,7 +22,7 @@ export default function NewPersonScreen(): ReactNode {
   const familyOptions = useFamilyOptions();
   const { runCommand, refusal } = useSaveCommand(
     'createPerson',
-    ({ userId }) => router.replace(`/admin/people/${userId}`),
+    useMountedCallback(({ userId }) => router.replace(`/admin/people/${userId}`)),
     t('people.added'),
   );
   const form = useSchemaForm(newPersonSchema, {

@@ -14,6 +14,7 @@ import { Screen } from '@/components/ui/screen';
 import { SegmentedField } from '@/components/ui/segmented-field';
 import { useDirectoryStatus } from '@/hooks/gate/use-gate-records';
 import { type RestrictionValues, useRestrictionForm } from '@/hooks/restrictions/use-restriction-form';
+import { useMountedCallback } from '@/hooks/ui/use-mounted-callback';
 import { showToast } from '@/stores/toast-store';
 
 const KINDS = ['account', 'person'] as const;
@@ -27,11 +28,12 @@ export default function NewRestrictionScreen(): ReactNode {
   const kind = useWatch({ control, name: 'kind' });
   const [valuesToConfirm, setValuesToConfirm] = useState<RestrictionValues | null>(null);
 
+  const openList = useMountedCallback(() => router.dismissTo('/admin/restrictions'));
   const reviewForm = handleSubmit((values) => setValuesToConfirm(values));
   const submitForm = handleSubmit(async (values) => {
     if (!(await saveRestriction(values))) return;
     showToast(t('restrictions.form.done'));
-    router.dismissTo('/admin/restrictions');
+    openList();
   });
 
   const personFields = (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StudentForm } from '@/components/school/students/student-form';
 import { useAccount } from '@/contexts/account-context';
 import { useSaveCommand } from '@/hooks/school/use-save-command';
+import { useMountedCallback } from '@/hooks/ui/use-mounted-callback';
 
 export default function NewStudentScreen(): ReactNode {
   const { t } = useTranslation();
@@ -11,7 +12,7 @@ export default function NewStudentScreen(): ReactNode {
   const { familyId = null } = useLocalSearchParams<{ familyId?: string }>();
   const { runCommand, refusal } = useSaveCommand(
     'enrollStudent',
-    ({ studentId }) => router.replace(`/admin/students/${studentId}`),
+    useMountedCallback(({ studentId }) => router.replace(`/admin/students/${studentId}`)),
     t('school.students.added'),
   );
 

@@ -10,12 +10,13 @@ import type { User } from '@/domain/account/user';
 import { personDetailsSchema } from '@/domain/people/forms';
 import { usePerson } from '@/hooks/people/use-person';
 import { useSaveCommand } from '@/hooks/school/use-save-command';
+import { useMountedCallback } from '@/hooks/ui/use-mounted-callback';
 import { useSchemaForm } from '@/hooks/ui/use-schema-form';
 
 function PersonForm({ user }: { user: User }): ReactNode {
   const { t } = useTranslation();
   const { id, name, relationship, phone, email, language } = user;
-  const { runCommand, refusal } = useSaveCommand('updatePerson', navigateBack);
+  const { runCommand, refusal } = useSaveCommand('updatePerson', useMountedCallback(navigateBack));
   const form = useSchemaForm(personDetailsSchema, {
     userId: id,
     name,

@@ -8,12 +8,13 @@ import { studentsCollection } from '@/domain/school/student';
 import { useGateCollection } from '@/hooks/gate/use-gate-records';
 import { useSaveCommand } from '@/hooks/school/use-save-command';
 import { useDirectoryRecord } from '@/hooks/school/use-school-records';
+import { useMountedCallback } from '@/hooks/ui/use-mounted-callback';
 
 export default function EditStudentScreen(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const student = useDirectoryRecord(studentsCollection, useGateCollection('students'), id);
-  const { runCommand, refusal } = useSaveCommand('updateStudent', navigateBack);
+  const { runCommand, refusal } = useSaveCommand('updateStudent', useMountedCallback(navigateBack));
 
   return (
     <RecordScreen title={t('school.students.edit')} loadable={student}>
