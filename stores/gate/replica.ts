@@ -12,6 +12,9 @@ import { createReplicaStorage } from './replica-storage';
  */
 export const CURSOR_OVERLAP_MS = 10 * SECOND_MS;
 
+/** Firestore bills a listener's whole result set again after a long disconnection, so a larger one restarts from the cursor. */
+const MAX_LISTENER_DOCUMENT_COUNT = 20;
+
 export interface ReplicaStatus {
   state: 'loading' | 'cached' | 'live' | 'failed';
   /** When the replica last matched the server. Null before the first complete download. */
@@ -39,6 +42,7 @@ export function startReplica<T extends StoredDocument>(
   let unsavedDocuments: T[] = [];
   let cursor = 0;
   let latestUpdatedAt = 0;
+  let listenerDocumentCount = 0;
   let isIdle = false;
   let isStopped = false;
   let unsubscribe: Unsubscribe | undefined;
@@ -60,6 +64,7 @@ export function startReplica<T extends StoredDocument>(
     publishChange(changes.documents, isFromCache ? { state: 'cached' } : { state: 'live', syncedAt: clock.getTime() });
     unsavedDocuments = unsavedDocuments.concat(changes.documents);
     latestUpdatedAt = Math.max(latestUpdatedAt, changes.latestUpdatedAt);
+    listenerDocumentCount += changes.documents.length;
     isIdle = false;
     // A cached snapshot can be incomplete, so it must not advance the cursor.
     if (!isFromCache) saveCheckpoint(CURSOR_OVERLAP_MS);
@@ -71,6 +76,8 @@ export function startReplica<T extends StoredDocument>(
   }
 
   function subscribeToChanges(): void {
+    unsubscribe?.();
+    listenerDocumentCount = 0;
     unsubscribe = database.subscribeToChanges(
       collection,
       schoolId,
@@ -88,11 +95,11 @@ export function startReplica<T extends StoredDocument>(
   }
 
   const timer = setInterval(() => {
-    if (status.state === 'failed') {
-      unsubscribe?.();
-      subscribeToChanges();
+    if (status.state === 'failed') subscribeToChanges();
+    if (status.state === 'live' && isIdle) {
+      status = { ...status, syncedAt: saveCheckpoint(0) };
+      if (listenerDocumentCount > MAX_LISTENER_DOCUMENT_COUNT) subscribeToChanges();
     }
-    if (status.state === 'live' && isIdle) status = { ...status, syncedAt: saveCheckpoint(0) };
     isIdle = true;
   }, CURSOR_OVERLAP_MS);
 
