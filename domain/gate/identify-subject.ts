@@ -3,7 +3,7 @@ import type { GateRecords } from './gate-records';
 import type { Proof } from './operation';
 import type { IdentificationReason } from './reasons';
 import { createStudentSubject, getSubjectProfile, type Subject, type SubjectProfile } from './subject';
-import { getUnknownProofReason, verifyProof } from './verify-proof';
+import { getUnknownProofReason, listSubjectKeys, verifyProof } from './verify-proof';
 
 export type LocalIdentification =
   | { status: 'identified'; subject: Subject }
@@ -20,6 +20,20 @@ function listSubjects(records: SubjectRecords): Subject[] {
     ...Array.from(records.students.values(), (student) => createStudentSubject(records, student)),
     ...Array.from(records.visits.values(), (visit): Subject => ({ type: 'visit', visit })),
   ];
+}
+
+const indexCache = new WeakMap<object, { sources: object[]; subjectByKey: Map<string, Subject> }>();
+
+/** Built again only after one of the source maps is replaced, so a scan costs the same in a school of any size. */
+function getSubjectIndex(records: SubjectRecords): Map<string, Subject> {
+  const sources = [records.students, records.visits, records.boardingPasses];
+  const cached = indexCache.get(records.users);
+  if (cached?.sources.every((source, index) => source === sources[index])) return cached.subjectByKey;
+
+  const subjectByKey = new Map<string, Subject>();
+  for (const subject of listSubjects(records)) for (const key of listSubjectKeys(subject)) subjectByKey.set(key, subject);
+  indexCache.set(records.users, { sources, subjectByKey });
+  return subjectByKey;
 }
 
 function isRemoved(subject: Subject): boolean {
@@ -46,7 +60,7 @@ export function identifySubject(
   const verification = verifyProof(proof, qrPublicKey, scannedAt);
   if (!verification.isValid) return { status: 'refused', reason: verification.reason };
 
-  const subject = listSubjects(records).find(verification.matchesSubject);
+  const subject = getSubjectIndex(records).get(verification.subjectKey);
   if (subject) return { status: 'identified', subject };
   return verification.mayBePickupCode
     ? { status: 'needsLookup' }

@@ -3,39 +3,29 @@ import { verifyQrToken } from './qr-token';
 import type { IdentificationReason } from './reasons';
 import { getSubjectProfile, type Subject } from './subject';
 
-export type ProofVerification =
-  | { isValid: true; matchesSubject: (subject: Subject) => boolean; mayBePickupCode: boolean }
-  | { isValid: false; reason: IdentificationReason };
+export type ProofVerification = { isValid: true; subjectKey: string; mayBePickupCode: boolean } | { isValid: false; reason: IdentificationReason };
 
-/** Verifies `proof` at `scannedAt` and returns a predicate for the subject that it identifies. */
+/** A proof identifies a subject when its `subjectKey` is one of these. */
+export function listSubjectKeys(subject: Subject): string[] {
+  const { tokenIds, nfcTagId, manualCode } = getSubjectProfile(subject);
+  return Object.entries({ ...tokenIds, tag: nfcTagId, code: manualCode }).flatMap(([kind, id]) => (id ? `${kind}:${id}` : []));
+}
+
+/** Verifies `proof` at `scannedAt`. A proof with no token, tag or code gets a key that no subject has. */
 export function verifyProof(proof: Proof, qrPublicKey: string, scannedAt: number): ProofVerification {
   switch (proof.method) {
     case 'qr': {
       const verification = verifyQrToken(proof.qrToken, qrPublicKey, scannedAt);
       if (!verification.isValid) return verification;
       const { type, id } = verification.payload;
-      return {
-        isValid: true,
-        matchesSubject: (subject) => getSubjectProfile(subject).tokenIds[type] === id,
-        mayBePickupCode: type === 'pickup',
-      };
+      return { isValid: true, subjectKey: `${type}:${id}`, mayBePickupCode: type === 'pickup' };
     }
     case 'nfc':
-      return {
-        isValid: true,
-        matchesSubject: (subject) => getSubjectProfile(subject).nfcTagId === proof.tagId,
-        mayBePickupCode: false,
-      };
+      return { isValid: true, subjectKey: `tag:${proof.tagId}`, mayBePickupCode: false };
     case 'manual':
-      return {
-        isValid: true,
-        matchesSubject: (subject) =>
-          proof.code === null ? subject.type === 'student' : getSubjectProfile(subject).manualCode === proof.code,
-        mayBePickupCode: /[A-Z]/.test(proof.code ?? ''),
-      };
+      return { isValid: true, subjectKey: `code:${proof.code ?? ''}`, mayBePickupCode: /[A-Z]/.test(proof.code ?? '') };
     case 'photo':
-      // The holder of a pickup code must present it.
-      return { isValid: true, matchesSubject: (subject) => subject.type !== 'authorization', mayBePickupCode: false };
+      return { isValid: true, subjectKey: '', mayBePickupCode: false };
   }
 }
 
@@ -50,7 +40,11 @@ export function checkProof(
   qrPublicKey: string,
   scannedAt: number,
 ): IdentificationReason | null {
+  // The holder of a pickup code must present it.
+  if (proof.method === 'photo' && subject.type !== 'authorization') return null;
+  if (proof.method === 'manual' && proof.code === null && subject.type === 'student') return null;
+
   const verification = verifyProof(proof, qrPublicKey, scannedAt);
   if (!verification.isValid) return verification.reason;
-  return verification.matchesSubject(subject) ? null : getUnknownProofReason(proof);
+  return listSubjectKeys(subject).includes(verification.subjectKey) ? null : getUnknownProofReason(proof);
 }
