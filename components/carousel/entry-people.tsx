@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/text';
 import { layout } from '@/constants/layout';
 import type { CarouselEntry } from '@/domain/carousel/carousel-entry';
 import type { QueueItem } from '@/domain/carousel/queue';
+import { findById } from '@/domain/directory/directory';
 import { MINUTE_MS } from '@/domain/time/duration';
 import { useGateCollection } from '@/hooks/gate/use-gate-records';
 import { useNow } from '@/hooks/time/use-now';
@@ -16,6 +17,7 @@ import { IslandChip } from './island-chip';
 export function EntryStudent({ entry, position }: QueueItem): ReactNode {
   const { t } = useTranslation();
   const island = useGateCollection('islands').get(entry.islandId);
+  const group = findById(useGateCollection('groups'), entry.groupId);
   const minutes = Math.floor((useNow(MINUTE_MS / 4) - entry.createdAt) / MINUTE_MS);
   return (
     <View style={styles.person}>
@@ -27,7 +29,7 @@ export function EntryStudent({ entry, position }: QueueItem): ReactNode {
         <View style={styles.studentText}>
           <Text variant="title">{entry.studentName}</Text>
           <Text variant="caption" color="muted">
-            {joinDetails(entry.groupName, minutes < 1 ? t('carousel.justAdded') : t('carousel.waiting', { minutes }))}
+            {joinDetails(group?.name, minutes < 1 ? t('carousel.justAdded') : t('carousel.waiting', { minutes }))}
           </Text>
         </View>
         {island && <IslandChip island={island} />}

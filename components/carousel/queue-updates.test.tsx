@@ -38,7 +38,7 @@ function Carousel() {
 }
 
 function Viewer() {
-  return <IslandGrid board={{ islands, queue: useQueue() }} width={1000} onEntryPress={openFlagSheet} />;
+  return <IslandGrid board={{ islands, groups: [], queue: useQueue() }} width={1000} onEntryPress={openFlagSheet} />;
 }
 
 async function renderQueue(Component) {

@@ -6,7 +6,6 @@ import { applyOperations } from '@/domain/gate/apply-operations';
 import { evaluateOperation } from '@/domain/gate/evaluate-operation';
 import { EMPTY_GATE_RECORDS, type GateChanges, type GateRecords, indexById } from '@/domain/gate/gate-records';
 import { type GateAction, getActionStudentIds, type Identification } from '@/domain/gate/operation';
-import { groupsCollection } from '@/domain/school/group';
 import { islandsCollection } from '@/domain/school/island';
 import { type Student, studentsCollection } from '@/domain/school/student';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time/duration';
@@ -36,7 +35,6 @@ function createActionRunner(context: SeedContext): RunAction {
     ...EMPTY_GATE_RECORDS,
     users: indexById(context.list(usersCollection)),
     students: indexById(context.list(studentsCollection)),
-    groups: indexById(context.list(groupsCollection)),
     islands: indexById(context.list(islandsCollection)),
     authorizations: indexById(context.list(authorizationsCollection)),
   };

@@ -18,7 +18,7 @@ const carouselEntrySchema = z.object({
   // Copied because the viewer role cannot read students.
   studentName: z.string(),
   studentPhotoUrl: mediaUrlSchema.nullable(),
-  groupName: z.string().nullable(),
+  groupId: idSchema.nullable(),
   receiverRef: receiverRefSchema,
   /** The photos of the student and the receiver. The viewer role may download only these. */
   photoUrls: z.array(mediaUrlSchema),

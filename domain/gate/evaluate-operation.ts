@@ -12,6 +12,7 @@ import { registerEntry } from './actions/register-entry';
 import { registerExit } from './actions/register-exit';
 import type { GateRecords } from './gate-records';
 import { type GateOperation, getActionStudentIds } from './operation';
+import type { QrPublicKey } from './qr-token';
 import type { IdentificationReason } from './reasons';
 import { findSubject } from './subject';
 import { checkProof } from './verify-proof';
@@ -24,7 +25,7 @@ export interface EvaluationOptions {
   timeZone: string;
   submittedBy: string;
   /** Null skips the proof check. A device passes null, because it verified the proof when it identified the subject. */
-  qrPublicKey: string | null;
+  qrPublicKey: QrPublicKey | null;
 }
 
 export function getOperationTime(operation: GateOperation, now: number): number {

@@ -39,14 +39,21 @@ export function formatQrToken(payload: QrPayload, signature: string): string {
 export type QrTokenReason = 'tokenInvalid' | 'tokenExpired' | 'tokenNotYetValid';
 export type QrVerification = { isValid: true; payload: QrPayload } | { isValid: false; reason: QrTokenReason };
 
-/** Verifies the Ed25519 signature of `qrToken` with `publicKey` (base64url), and its validity at `scannedAt`. */
-export function verifyQrToken(qrToken: string, publicKey: string, scannedAt: number): QrVerification {
+/** An Ed25519 key in base64url, or a function that verifies with one. The server has a faster, native implementation. */
+export type QrPublicKey = string | ((signature: Uint8Array, message: Uint8Array) => boolean);
+
+function isSignatureValid(signature: Uint8Array, message: Uint8Array, publicKey: QrPublicKey): boolean {
+  return typeof publicKey === 'string' ? ed25519.verify(signature, message, base64urlnopad.decode(publicKey)) : publicKey(signature, message);
+}
+
+/** Verifies the signature of `qrToken` with `publicKey`, and its validity at `scannedAt`. */
+export function verifyQrToken(qrToken: string, publicKey: QrPublicKey, scannedAt: number): QrVerification {
   const [, typeText, id, expText, signature] = TOKEN_PATTERN.exec(qrToken) ?? [];
   const type = qrTokenTypeSchema.safeParse(typeText).data;
   if (!type || !id || !signature) return { isValid: false, reason: 'tokenInvalid' };
 
   const payload = { type, id, exp: Number(expText) };
-  if (!ed25519.verify(base64urlnopad.decode(signature), getSignedBytes(payload), base64urlnopad.decode(publicKey))) {
+  if (!isSignatureValid(base64urlnopad.decode(signature), getSignedBytes(payload), publicKey)) {
     return { isValid: false, reason: 'tokenInvalid' };
   }
 

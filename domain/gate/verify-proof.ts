@@ -1,5 +1,5 @@
 import type { Proof } from './operation';
-import { verifyQrToken } from './qr-token';
+import { type QrPublicKey, verifyQrToken } from './qr-token';
 import type { IdentificationReason } from './reasons';
 import { getSubjectProfile, type Subject } from './subject';
 
@@ -12,7 +12,7 @@ export function listSubjectKeys(subject: Subject): string[] {
 }
 
 /** Verifies `proof` at `scannedAt`. A proof with no token, tag or code gets a key that no subject has. */
-export function verifyProof(proof: Proof, qrPublicKey: string, scannedAt: number): ProofVerification {
+export function verifyProof(proof: Proof, qrPublicKey: QrPublicKey, scannedAt: number): ProofVerification {
   switch (proof.method) {
     case 'qr': {
       const verification = verifyQrToken(proof.qrToken, qrPublicKey, scannedAt);
@@ -37,7 +37,7 @@ export function getUnknownProofReason(proof: Proof): IdentificationReason {
 export function checkProof(
   subject: Subject,
   proof: Proof,
-  qrPublicKey: string,
+  qrPublicKey: QrPublicKey,
   scannedAt: number,
 ): IdentificationReason | null {
   // The holder of a pickup code must present it.

@@ -16,11 +16,12 @@ const MIN_COLUMN_WIDTH = 250;
 
 interface IslandColumnProps {
   island: Island;
+  groups: ViewerBoard['groups'];
   queue: readonly QueueItem[];
   onEntryPress(entry: CarouselEntry): void;
 }
 
-function IslandColumn({ island, queue, onEntryPress }: IslandColumnProps): ReactNode {
+function IslandColumn({ island, groups, queue, onEntryPress }: IslandColumnProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
@@ -39,7 +40,7 @@ function IslandColumn({ island, queue, onEntryPress }: IslandColumnProps): React
       </View>
       <View style={styles.entries}>
         {queue.map((item) => (
-          <ViewerEntry key={item.entry.id} {...item} onPress={onEntryPress} />
+          <ViewerEntry key={item.entry.id} {...item} groupName={groups.find(({ id }) => id === item.entry.groupId)?.name} onPress={onEntryPress} />
         ))}
         {queue.length === 0 && (
           <Text color="muted" isCentered style={styles.empty}>
@@ -56,7 +57,7 @@ interface IslandGridProps extends Pick<IslandColumnProps, 'onEntryPress'> {
   width: number;
 }
 
-export function IslandGrid({ board: { islands, queue }, width, onEntryPress }: IslandGridProps): ReactNode {
+export function IslandGrid({ board: { islands, groups, queue }, width, onEntryPress }: IslandGridProps): ReactNode {
   const rowCount = Math.ceil(islands.length / Math.max(1, Math.floor(width / MIN_COLUMN_WIDTH)));
   const rows = splitIntoBatches(islands, Math.ceil(islands.length / rowCount));
   return (
@@ -66,7 +67,7 @@ export function IslandGrid({ board: { islands, queue }, width, onEntryPress }: I
           {rowIslands.map((island) => (
             <IslandColumn
               key={island.id}
-              island={island}
+              island={island} groups={groups}
               queue={queue.filter(({ entry }) => entry.islandId === island.id)}
               onEntryPress={onEntryPress}
             />

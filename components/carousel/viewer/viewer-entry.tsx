@@ -14,15 +14,16 @@ import type { QueueItem } from '@/domain/carousel/queue';
 import { joinDetails } from '@/utils/format';
 
 interface ViewerEntryProps extends QueueItem {
+  groupName: string | undefined;
   onPress(entry: CarouselEntry): void;
 }
 
-export const ViewerEntry = memo(function ViewerEntry({ entry, position, onPress }: ViewerEntryProps): ReactNode {
+export const ViewerEntry = memo(function ViewerEntry({ entry, position, groupName, onPress }: ViewerEntryProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { studentName, receiverRef, foreign, flag } = entry;
   const details = joinDetails(
-    entry.groupName,
+    groupName,
     foreign ? receiverRef.name : t(`common.relationships.${receiverRef.relationship ?? 'other'}`),
   );
   const unflaggedBorderColor = foreign ? colors.verdictForeign : colors.row;

@@ -32,7 +32,7 @@ function enqueueStudent(
     familyId: student.familyId,
     studentName: student.name,
     studentPhotoUrl: student.photoUrl,
-    groupName: findById(context.records.groups, student.groupId)?.name ?? null,
+    groupId: student.groupId,
     receiverRef,
     photoUrls: [student.photoUrl, receiverRef.photoUrl].filter((url) => url !== null),
     foreign: isForeignRelease(request),

@@ -1,4 +1,4 @@
-import { createPrivateKey, createPublicKey, generateKeyPairSync, type KeyObject, sign } from 'node:crypto';
+import { createPrivateKey, createPublicKey, generateKeyPairSync, type KeyObject, sign, verify } from 'node:crypto';
 import { formatQrToken, getSignedBytes, type QrPayload } from '@/domain/gate/qr-token';
 
 export interface TokenSigner {
@@ -6,6 +6,7 @@ export interface TokenSigner {
   getPublicKey(): string;
   createSignature(payload: QrPayload): string;
   createToken(payload: QrPayload): string;
+  verifySignature(signature: Uint8Array, message: Uint8Array): boolean;
 }
 
 /** Returns a new private key as base64 PKCS #8, the format of the QR_SIGNING_KEY secret. */
@@ -32,6 +33,7 @@ export function createTokenSigner(getSigningKey: () => string): TokenSigner {
   return {
     getPublicKey: () => getKeyPair().publicKey,
     createSignature,
+    verifySignature: (signature, message) => verify(null, message, getKeyPair().privateKey, signature),
     createToken: (payload) => formatQrToken(payload, createSignature(payload)),
   };
 }

@@ -8,7 +8,6 @@ import { EMPTY_GATE_RECORDS, type GateRecords, indexById } from '@/domain/gate/g
 import { type GateAction, getActionStudentIds, type Identification } from '@/domain/gate/operation';
 import { type DailyStudentStatus, dailyStudentStatusesCollection } from '@/domain/gate/student-status';
 import { pickupRestrictionsCollection } from '@/domain/restrictions/pickup-restriction';
-import { groupsCollection } from '@/domain/school/group';
 import { islandsCollection } from '@/domain/school/island';
 import { studentsCollection } from '@/domain/school/student';
 import { boardingPassesCollection } from '@/domain/transport/boarding-pass';
@@ -67,7 +66,7 @@ export async function loadRelatedRecords(
   const students = [...named.students.values()];
   const receiverRefs = Array.from(named.carouselEntries.values(), (entry) => entry.receiverRef);
   const adultIds = students.length === 0 ? getSubjectIds(action, 'user', 'authorization', 'visit') : [];
-  const [statuses, presences, groups, receivers, receiverAuthorizations] = await Promise.all([
+  const [statuses, presences, receivers, receiverAuthorizations] = await Promise.all([
     reader.getMany(
       dailyStudentStatusesCollection,
       students.map(({ id }) => getDailyRecordId(schoolDay, id)),
@@ -76,7 +75,6 @@ export async function loadRelatedRecords(
       campusPresencesCollection,
       adultIds.map((id) => getDailyRecordId(schoolDay, id)),
     ),
-    reader.getMany(groupsCollection, action.type === 'enqueue' ? students.map(({ groupId }) => groupId) : []),
     reader.getMany(
       usersCollection,
       receiverRefs.map(({ userId }) => userId),
@@ -102,7 +100,6 @@ export async function loadRelatedRecords(
     dailyStudentStatuses: indexById(statuses),
     campusPresences: indexById(presences),
     exitValidations: indexById(exitValidations),
-    groups: indexById(groups),
     users: indexById([...named.users.values(), ...receivers]),
     carouselEntries: indexById([...named.carouselEntries.values(), ...openEntries]),
     authorizations: indexById([...named.authorizations.values(), ...receiverAuthorizations, ...usedAuthorizations]),
