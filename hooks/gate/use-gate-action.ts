@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useGateStore } from '@/contexts/stores-context';
 import type { Refusal } from '@/domain/commands/result';
 import type { GateAction, GateActionType } from '@/domain/gate/operation';
+import { overlayStore } from '@/stores/overlay-store';
 import { showToast } from '@/stores/toast-store';
 import { playHaptic } from '@/utils/haptics';
 import { useRefusalToast } from './use-refusal-toast';
@@ -44,6 +45,7 @@ export function useGateAction({ isInListRow = false } = {}): GateActionControl {
     isSubmitting.current = true;
     setState({ status: 'pending', actionType: action.type });
 
+    const initialOverlayIds = overlayStore.getState().overlayIds;
     const firstOutcome = await gateStore.submitAction(action);
     if (firstOutcome.status === 'unconfirmed') {
       setState({ status: 'unconfirmed', actionType: action.type });
@@ -59,7 +61,11 @@ export function useGateAction({ isInListRow = false } = {}): GateActionControl {
       setState(outcome);
       return false;
     }
+    // A late green toast must not cover the next person's verdict.
+    const isOtherOverlayOpen = !isMounted.current && overlayStore.getState().overlayIds.some((id) => !initialOverlayIds.includes(id));
+    if (!isOtherOverlayOpen) {
     showToast(outcome.status === 'acceptedOffline' ? t('gate.toSync', { message: successMessage }) : successMessage);
+}
     setState({ status: 'idle' });
     return isMounted.current;
   }

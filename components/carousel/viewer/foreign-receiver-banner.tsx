@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { Entrance } from '@/components/ui/entrance';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -24,7 +24,6 @@ export function ForeignReceiverBanner({
   const { colors } = useTheme();
   const foreignEntries = queue.map(({ entry }) => entry).filter((entry) => entry.foreign);
   const entryByAuthorizationId = new Map(foreignEntries.map((entry) => [entry.receiverRef.authorizationId, entry]));
-  if (entryByAuthorizationId.size === 0) return null;
 
   const lines = Array.from(entryByAuthorizationId.values(), ({ receiverRef, islandId }) => {
     const studentNames = foreignEntries
@@ -40,16 +39,22 @@ export function ForeignReceiverBanner({
   const overflowLines =
     lines.length > maxLineCount ? [t('carousel.viewer.moreForeign', { count: lines.length - maxLineCount })] : [];
 
+  const message = [...lines.slice(0, maxLineCount), ...overflowLines].join('\n');
+
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  if (!message) return null;
   return (
     <Entrance
       role="alert"
-      aria-live="polite"
       offsetY={-8}
       style={[layout.row, styles.banner, { backgroundColor: colors.verdictForeign }]}
     >
       <Icon name="warning" size={26} color="navy" />
       <Text variant={isWide ? 'header' : 'label'} color="navy" maxFontSizeMultiplier={1.2} style={layout.fill}>
-        {[...lines.slice(0, maxLineCount), ...overflowLines].join('\n')}
+        {message}
       </Text>
     </Entrance>
   );
