@@ -64,7 +64,7 @@ describe.each([
   ['a cancelled exit', async () => buildCancelEvent(student, await recordHandover()), 'accepted', null],
   ['a second handover', () => recordHandover().then(() => handover), 'alreadyRegistered', null],
   ['another family', () => buildExit(identifyUser(stranger, NOW), [student]), 'notAuthorized', null],
-  ['a restricted relative', () => buildExit(identifyUser(relative, NOW), [student]), 'receiverRestricted', null],
+  ['a restricted relative', () => buildExit(identifyUser(relative, NOW), [sibling]), 'receiverRestricted', null],
   ['the wrong route', () => buildBoard(studentScan, 'south'), 'wrongRoute', null],
   ['a card left open', () => buildExit(identifyUser(master, NOW - 5 * MINUTE_MS), [student]), 'scanExpired', null],
   ['a pickup code', () => foreignHandover, 'accepted', 'offlineForeignReceiver'],
@@ -92,7 +92,7 @@ describe.each([
     ['online', onlineVerdict],
     ['offline', offlineRefusalReason ?? onlineVerdict],
   ])('%s is %s', async (mode, expectedVerdict) => {
-    server.setDocuments({ pickupRestrictions: [buildRestriction(student, relative.id)] });
+    server.setDocuments({ pickupRestrictions: [buildRestriction(sibling, relative.id)] });
     const action = await buildAction();
     await gate.setNetworkMode(mode);
 
