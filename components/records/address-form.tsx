@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { FormScreen } from '@/components/school/form-screen';
 import { Card } from '@/components/ui/card';
 import { FormTextField } from '@/components/ui/form-field';
@@ -39,7 +40,7 @@ export function AddressForm({ address }: { address: Address | null }): ReactNode
           control={control}
           name="city"
           label={t('records.address.city')}
-          autoComplete="postal-address-locality"
+          autoComplete={Platform.select({ android: 'postal-address-locality' })}
           textContentType="addressCity"
           autoCapitalize="words"
           returnKeyType="next"
