@@ -31,7 +31,8 @@ function getSubjectIndex(records: SubjectRecords): Map<string, Subject> {
   if (cached?.sources.every((source, index) => source === sources[index])) return cached.subjectByKey;
 
   const subjectByKey = new Map<string, Subject>();
-  for (const subject of listSubjects(records)) for (const key of listSubjectKeys(subject)) subjectByKey.set(key, subject);
+  for (const subject of listSubjects(records))
+    for (const key of listSubjectKeys(subject)) subjectByKey.set(key, subject);
   indexCache.set(records.users, { sources, subjectByKey });
   return subjectByKey;
 }

@@ -43,7 +43,9 @@ export type QrVerification = { isValid: true; payload: QrPayload } | { isValid: 
 export type QrPublicKey = string | ((signature: Uint8Array, message: Uint8Array) => boolean);
 
 function isSignatureValid(signature: Uint8Array, message: Uint8Array, publicKey: QrPublicKey): boolean {
-  return typeof publicKey === 'string' ? ed25519.verify(signature, message, base64urlnopad.decode(publicKey)) : publicKey(signature, message);
+  return typeof publicKey === 'string'
+    ? ed25519.verify(signature, message, base64urlnopad.decode(publicKey))
+    : publicKey(signature, message);
 }
 
 /** Verifies the signature of `qrToken` with `publicKey`, and its validity at `scannedAt`. */

@@ -3,12 +3,15 @@ import { type QrPublicKey, verifyQrToken } from './qr-token';
 import type { IdentificationReason } from './reasons';
 import { getSubjectProfile, type Subject } from './subject';
 
-export type ProofVerification = { isValid: true; subjectKey: string; mayBePickupCode: boolean } | { isValid: false; reason: IdentificationReason };
+export type ProofVerification =
+  { isValid: true; subjectKey: string; mayBePickupCode: boolean } | { isValid: false; reason: IdentificationReason };
 
 /** A proof identifies a subject when its `subjectKey` is one of these. */
 export function listSubjectKeys(subject: Subject): string[] {
   const { tokenIds, nfcTagId, manualCode } = getSubjectProfile(subject);
-  return Object.entries({ ...tokenIds, tag: nfcTagId, code: manualCode }).flatMap(([kind, id]) => (id ? `${kind}:${id}` : []));
+  return Object.entries({ ...tokenIds, tag: nfcTagId, code: manualCode }).flatMap(([kind, id]) =>
+    id ? `${kind}:${id}` : [],
+  );
 }
 
 /** Verifies `proof` at `scannedAt`. A proof with no token, tag or code gets a key that no subject has. */

@@ -18,7 +18,9 @@ export function useDeliveredCount(schoolDay: string, queuedEntries: Loadable<Car
     function requestCount(): void {
       nextRequestAt.current = performance.now() + MIN_INTERVAL_MS;
       // A failure keeps the last count. Reconnecting changes `queuedEntries`, which counts again.
-      database.countDocuments(carouselEntriesCollection, schoolId, createEntryQuery(schoolDay, 'delivered')).then(setDeliveredCount, () => undefined);
+      database
+        .countDocuments(carouselEntriesCollection, schoolId, createEntryQuery(schoolDay, 'delivered'))
+        .then(setDeliveredCount, () => undefined);
     }
     const timer = setTimeout(requestCount, Math.max(0, nextRequestAt.current - performance.now()));
     return () => clearTimeout(timer);

@@ -62,10 +62,11 @@ export function useGateAction({ isInListRow = false } = {}): GateActionControl {
       return false;
     }
     // A late green toast must not cover the next person's verdict.
-    const isOtherOverlayOpen = !isMounted.current && overlayStore.getState().overlayIds.some((id) => !initialOverlayIds.includes(id));
+    const isOtherOverlayOpen =
+      !isMounted.current && overlayStore.getState().overlayIds.some((id) => !initialOverlayIds.includes(id));
     if (!isOtherOverlayOpen) {
-    showToast(outcome.status === 'acceptedOffline' ? t('gate.toSync', { message: successMessage }) : successMessage);
-}
+      showToast(outcome.status === 'acceptedOffline' ? t('gate.toSync', { message: successMessage }) : successMessage);
+    }
     setState({ status: 'idle' });
     return isMounted.current;
   }

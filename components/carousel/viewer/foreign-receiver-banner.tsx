@@ -47,11 +47,7 @@ export function ForeignReceiverBanner({
 
   if (!message) return null;
   return (
-    <Entrance
-      role="alert"
-      offsetY={-8}
-      style={[layout.row, styles.banner, { backgroundColor: colors.verdictForeign }]}
-    >
+    <Entrance role="alert" offsetY={-8} style={[layout.row, styles.banner, { backgroundColor: colors.verdictForeign }]}>
       <Icon name="warning" size={26} color="navy" />
       <Text variant={isWide ? 'header' : 'label'} color="navy" maxFontSizeMultiplier={1.2} style={layout.fill}>
         {message}

@@ -40,7 +40,12 @@ function IslandColumn({ island, groups, queue, onEntryPress }: IslandColumnProps
       </View>
       <View style={styles.entries}>
         {queue.map((item) => (
-          <ViewerEntry key={item.entry.id} {...item} groupName={groups.find(({ id }) => id === item.entry.groupId)?.name} onPress={onEntryPress} />
+          <ViewerEntry
+            key={item.entry.id}
+            {...item}
+            groupName={groups.find(({ id }) => id === item.entry.groupId)?.name}
+            onPress={onEntryPress}
+          />
         ))}
         {queue.length === 0 && (
           <Text color="muted" isCentered style={styles.empty}>
@@ -67,7 +72,8 @@ export function IslandGrid({ board: { islands, groups, queue }, width, onEntryPr
           {rowIslands.map((island) => (
             <IslandColumn
               key={island.id}
-              island={island} groups={groups}
+              island={island}
+              groups={groups}
               queue={queue.filter(({ entry }) => entry.islandId === island.id)}
               onEntryPress={onEntryPress}
             />

@@ -18,7 +18,12 @@ interface ViewerEntryProps extends QueueItem {
   onPress(entry: CarouselEntry): void;
 }
 
-export const ViewerEntry = memo(function ViewerEntry({ entry, position, groupName, onPress }: ViewerEntryProps): ReactNode {
+export const ViewerEntry = memo(function ViewerEntry({
+  entry,
+  position,
+  groupName,
+  onPress,
+}: ViewerEntryProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { studentName, receiverRef, foreign, flag } = entry;

@@ -111,11 +111,18 @@ const timeZoneBySchoolId = new Map<string, string>();
  * A status id depends on the school's time zone. Using the one that this instance saw last puts the statuses in the
  * transaction's first read, which saves a round trip. A wrong guess only wastes the read.
  */
-async function prefetchStatuses(reader: DocumentReader, operation: GateOperation, { schoolId, now }: SyncRequest): Promise<void> {
+async function prefetchStatuses(
+  reader: DocumentReader,
+  operation: GateOperation,
+  { schoolId, now }: SyncRequest,
+): Promise<void> {
   const timeZone = timeZoneBySchoolId.get(schoolId);
   if (!timeZone) return;
   const schoolDay = getSchoolDay(getOperationTime(operation, now), timeZone);
-  await reader.getMany(dailyStudentStatusesCollection, getActionStudentIds(operation.action).map((studentId) => getDailyRecordId(schoolDay, studentId)));
+  await reader.getMany(
+    dailyStudentStatusesCollection,
+    getActionStudentIds(operation.action).map((studentId) => getDailyRecordId(schoolDay, studentId)),
+  );
 }
 
 function processOperation(request: SyncRequest, operation: GateOperation): Promise<OperationResult> {
