@@ -4,8 +4,8 @@ import { GateStoreContext } from '@/contexts/stores-context';
 import type { GateStore } from '@/stores/gate/gate-store';
 
 function createPausedStore(store: GateStore): GateStore {
-  const subscribe = () => () => undefined;
-  return { ...store, subscribe, directory: { ...store.directory, subscribe } };
+  const ignoreListener = () => () => undefined;
+  return { ...store, subscribe: ignoreListener, directory: { ...store.directory, subscribe: ignoreListener } };
 }
 
 /** Stops gate updates to `children` while their tab is hidden. Tabs stay mounted, and would recompute on each scan. */

@@ -15,7 +15,7 @@ const listKeysContaining = async (text) => (await gate.storage.listKeys('')).fil
 
 async function restartOffline() {
   await gate.setNetworkMode('offline');
-  await gate.restart();
+  await gate.restartApp();
 }
 
 beforeEach(async () => {
@@ -65,7 +65,7 @@ describe('an offline restart', () => {
     await gate.setNetworkMode('offline');
     jest.setSystemTime(NOW + 3 * HOUR_MS);
 
-    await gate.restart();
+    await gate.restartApp();
 
     expect(gate.getStore().directory.getState()).toMatchObject({ state: 'cached', syncedAt: NOW + 60 * SECOND_MS });
   });
@@ -75,7 +75,7 @@ describe('a warm start', () => {
   beforeEach(waitUntilCursorSaved);
 
   it('reads no document when nothing changed', async () => {
-    await gate.restart();
+    await gate.restartApp();
 
     expect(gate.getReadCount()).toBe(0);
   });
@@ -93,7 +93,7 @@ describe('a warm start', () => {
   it('downloads the directory again when its shards are missing', async () => {
     await gate.storage.removeItems(await listKeysContaining(':shard:'));
 
-    await gate.restart();
+    await gate.restartApp();
 
     expect(getRecords().users).toEqual(BASE_RECORDS.users);
   });
@@ -102,7 +102,7 @@ describe('a warm start', () => {
     jest.spyOn(console, 'error').mockImplementation();
     for (const key of await listKeysContaining(':shard:')) await gate.storage.setItem(key, '{"version":');
 
-    await gate.restart();
+    await gate.restartApp();
 
     expect(getRecords().users).toEqual(BASE_RECORDS.users);
   });

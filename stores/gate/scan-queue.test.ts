@@ -28,9 +28,9 @@ beforeEach(async () => {
 
 it('sends the scans of two runs in their original order', async () => {
   await submitAlternatingScans(30);
-  await gate.restart();
+  await gate.restartApp();
   await submitAlternatingScans(20);
-  await gate.restart();
+  await gate.restartApp();
 
   await gate.setNetworkMode('online');
 
@@ -50,7 +50,7 @@ it('erases a scan once it is synced', async () => {
 it('sends a scan from the session of the next staff member after a sign-out', async () => {
   await submitExit([student]);
   await gate.storage.removeItems(await gate.storage.listKeys(ACCOUNT_KEY_PREFIX));
-  await gate.restart('nextStaff');
+  await gate.restartApp('nextStaff');
 
   await gate.setNetworkMode('online');
 
@@ -60,7 +60,7 @@ it('sends a scan from the session of the next staff member after a sign-out', as
 it('sends a scan of the previous day with that day', async () => {
   await submitExit([student]);
   jest.setSystemTime(NOW + DAY_MS);
-  await gate.restart();
+  await gate.restartApp();
 
   await gate.setNetworkMode('online');
 
@@ -72,7 +72,7 @@ it('keeps a scan with a conflict across a restart', async () => {
   server.setDocuments({ users: [{ ...master, status: 'suspended' }] });
 
   await gate.setNetworkMode('online');
-  await gate.restart();
+  await gate.restartApp();
 
   expect(gate.getScans().map(getScanStatus)).toEqual(['conflict']);
 });
@@ -102,7 +102,7 @@ describe('a refused scan between two valid ones', () => {
   });
 
   it('keeps its reason across a restart', async () => {
-    await gate.restart();
+    await gate.restartApp();
 
     expect(gate.getScans()).toMatchObject([{ result: { reason: 'studentWithdrawn' } }]);
   });
@@ -110,7 +110,7 @@ describe('a refused scan between two valid ones', () => {
   it('stays dismissed after a restart', async () => {
     gate.getStore().queue.removeAnsweredScans([requestId]);
 
-    await gate.restart();
+    await gate.restartApp();
 
     expect(gate.getScans()).toEqual([]);
   });

@@ -125,7 +125,7 @@ describe('offline', () => {
 
   it('refuses a second release after a restart', async () => {
     await gate.submitAction(handover);
-    await gate.restart();
+    await gate.restartApp();
 
     expect(getVerdict(await gate.submitAction(handover))).toBe('alreadyRegistered');
   });

@@ -39,7 +39,7 @@ export async function startFakeGateDevice(server) {
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }
 
-  async function restart(staffId = staff.id) {
+  async function restartApp(staffId = staff.id) {
     stopStore?.();
     signedInStaffId = staffId;
     readCount = 0;
@@ -55,10 +55,10 @@ export async function startFakeGateDevice(server) {
     await jest.advanceTimersByTimeAsync(0);
   }
 
-  await restart();
+  await restartApp();
   return {
     storage,
-    restart,
+    restartApp,
     getStore: () => store,
     getScans: () => store.queue.getState().scans,
     /** The number of documents downloaded since the last restart. */

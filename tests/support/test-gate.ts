@@ -30,7 +30,7 @@ export async function createTestGate(staff) {
   return { ...client, sendOperations, sendAction, enqueueStudent };
 }
 
-/** Runs the app's gate store on a signed-in `client`, with a storage that survives `restart`. */
+/** Runs the app's gate store on a signed-in `client`, with a storage that survives `restartApp`. */
 export async function startGateDevice(client, school, staff) {
   const requestIds: string[] = [];
   const services = {
@@ -71,7 +71,7 @@ export async function startGateDevice(client, school, staff) {
     getLastRequestId: () => requestIds.at(-1),
     waitUntilSynced,
     stop: stopStores,
-    async restart() {
+    async restartApp() {
       stopStores();
       await startStores();
     },

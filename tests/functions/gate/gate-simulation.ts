@@ -111,7 +111,7 @@ export async function createGateSimulation({ school, stranger, gateClients, obse
         case 'reconnect':
           return reconnectGate(gate);
         case 'restart':
-          return gate.restart();
+          return gate.restartApp();
         case 'revokeCode':
           return revokeReceiver('pickupCode', 'revokeAuthorization', { authorizationId: authorization.id });
         case 'deleteRelative':

@@ -75,7 +75,7 @@ it('records 50 scans with their original times after a restart and a lost respon
   device.network.setMode('dropResponses');
   await device.getStore().queue.flushScans();
   device.network.setMode('offline');
-  await device.restart();
+  await device.restartApp();
 
   device.network.setMode('online');
 
