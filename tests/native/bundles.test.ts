@@ -33,6 +33,12 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
     expect(readOutputFile(platform, '.hbc').toString('hex', 0, 8)).toBe(HERMES_MAGIC_HEX);
   });
 
+  it('has no font other than Ionicons', () => {
+    const { sources } = JSON.parse(readOutputFile(platform, '.map'));
+
+    expect(sources.filter((source) => source.endsWith('.ttf'))).toEqual([expect.stringContaining('Ionicons')]);
+  });
+
   it('has the real adapters and nothing from dev/', () => {
     const { sources } = JSON.parse(readOutputFile(platform, '.map'));
 
