@@ -19,10 +19,20 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
   return formatter;
 }
 
-export function getLocalDateTime(timestamp: number, timeZone: string): { schoolDay: string; timeOfDay: string } {
+type LocalDateTime = Readonly<{ schoolDay: string; timeOfDay: string }>;
+
+// A gate converts the time of every queued scan on each change, and consecutive scans usually share a minute.
+let lastConversion: { minuteIndex: number; timeZone: string; result: LocalDateTime } | undefined;
+
+export function getLocalDateTime(timestamp: number, timeZone: string): LocalDateTime {
+  const minuteIndex = Math.floor(timestamp / MINUTE_MS);
+  if (lastConversion?.minuteIndex === minuteIndex && lastConversion.timeZone === timeZone) return lastConversion.result;
+
   // The en-US field order is fixed. formatToParts is avoided because its output differs between Hermes platforms.
   const [month, day, year, hour, minute] = getFormatter(timeZone).format(timestamp).match(/\d+/g) ?? [];
-  return { schoolDay: `${year}-${month}-${day}`, timeOfDay: `${hour}:${minute}` };
+  const result = { schoolDay: `${year}-${month}-${day}`, timeOfDay: `${hour}:${minute}` };
+  lastConversion = { minuteIndex, timeZone, result };
+  return result;
 }
 
 /** Returns the YYYY-MM-DD date of `timestamp` in `timeZone`. */

@@ -41,13 +41,13 @@ export function createScanQueue({ api, generateUuid, storage }: ScanQueueService
   const saveScan = (scan: QueuedScan): Promise<void> =>
     createPersistedValue(storage, `${keyPrefix}${scan.operation.requestId}`, queuedScanSchema).save(scan);
 
-  function replaceScan(scan: QueuedScan): Promise<void> {
-    // The write starts first, because a subscriber can remove the scan as soon as the state changes.
-    const save = saveScan(scan);
-    store.setState(({ scans }) => ({
-      scans: scans.map((other) => (other.operation.requestId === scan.operation.requestId ? scan : other)),
-    }));
-    return save;
+  /** Changes the state once, because each change makes the gate apply its whole queue again. */
+  async function replaceScans(replacements: readonly QueuedScan[]): Promise<void> {
+    // The writes start first, because a subscriber can remove a scan as soon as the state changes.
+    const saves = replacements.map(saveScan);
+    const scanById = new Map(replacements.map((scan) => [scan.operation.requestId, scan]));
+    store.setState(({ scans }) => ({ scans: scans.map((scan) => scanById.get(scan.operation.requestId) ?? scan) }));
+    await Promise.all(saves);
   }
 
   async function loadScans(): Promise<void> {
@@ -62,16 +62,23 @@ export function createScanQueue({ api, generateUuid, storage }: ScanQueueService
     store.setState({ scans });
   }
 
-  function recordResult(sentOperation: GateOperation, result: OperationResult | undefined): void {
+  function applyResult(sentOperation: GateOperation, result: OperationResult | undefined): QueuedScan | null {
     const scan = findScan(sentOperation.requestId);
-    if (!scan || !result) return;
-    if (isServerError(result)) return void replaceScan({ ...scan, hasServerError: true }).catch(reportError);
+    if (!scan || !result) return null;
+    if (isServerError(result)) return { ...scan, hasServerError: true };
     // Staff saw it accepted while the request was in flight. It is sent again, so that the server records the conflict.
-    if (!result.isAccepted && scan.operation.isAcceptedOffline && !sentOperation.isAcceptedOffline) return;
+    if (!result.isAccepted && scan.operation.isAcceptedOffline && !sentOperation.isAcceptedOffline) return null;
+    return { ...scan, result };
+  }
 
-    replaceScan({ ...scan, result }).catch(reportError);
-    resolveByRequestId.get(sentOperation.requestId)?.(result);
-    resolveByRequestId.delete(sentOperation.requestId);
+  function recordResults(sentOperations: readonly GateOperation[], results: readonly OperationResult[]): void {
+    const updatedScans = sentOperations.flatMap((operation, index) => applyResult(operation, results[index]) ?? []);
+    replaceScans(updatedScans).catch(reportError);
+    for (const { operation, result } of updatedScans) {
+      if (!result) continue;
+      resolveByRequestId.get(operation.requestId)?.(result);
+      resolveByRequestId.delete(operation.requestId);
+    }
   }
 
   /** Skips `failedIds`, the operations that threw on the server during this flush, so that they block no other. */
@@ -85,7 +92,7 @@ export function createScanQueue({ api, generateUuid, storage }: ScanQueueService
 
     const response = await api.syncScans(schoolId, operations);
     if (!response.isAccepted) return;
-    operations.forEach((operation, index) => recordResult(operation, response.output[index]));
+    recordResults(operations, response.output);
     const failedOperations = operations.filter((_, index) => isServerError(response.output[index]));
     return sendUnansweredScans(new Set([...failedIds, ...failedOperations.map(({ requestId }) => requestId)]));
   }
@@ -145,7 +152,7 @@ export function createScanQueue({ api, generateUuid, storage }: ScanQueueService
     async markAcceptedOffline(requestId) {
       const scan = findScan(requestId);
       if (scan)
-        await replaceScan({ ...scan, operation: { ...scan.operation, isAcceptedOffline: true } }).catch(reportError);
+        await replaceScans([{ ...scan, operation: { ...scan.operation, isAcceptedOffline: true } }]).catch(reportError);
     },
     waitForResult: (requestId) => new Promise((resolve) => resolveByRequestId.set(requestId, resolve)),
     flushScans,
