@@ -69,7 +69,10 @@ export async function startGateDevice(client, school, staff) {
     } catch (error) {
       // Running stores would keep their timers and fail later test files.
       stopStores();
-      throw new Error(`The gate did not sync: isOnline (${connection.getState().isOnline}), directory state (${store.directory.getState().state})`, { cause: error });
+      throw new Error(
+        `The gate did not sync: isOnline (${connection.getState().isOnline}), directory state (${store.directory.getState().state})`,
+        { cause: error },
+      );
     } finally {
       clearInterval(timer);
     }
