@@ -8,9 +8,6 @@ import { getOutput, signInAs } from './test-client';
 import { readDocuments } from './test-school';
 import { waitUntil } from './wait-until';
 
-const RECONNECT_INTERVAL_MS = 8000;
-const SYNC_TIMEOUT_MS = 45_000;
-
 /** Sends gate actions straight to `syncScans` as `staff`. */
 export async function createTestGate(staff) {
   const client = await signInAs(staff);
@@ -61,11 +58,9 @@ export async function startGateDevice(client, school, staff) {
     store.directory.getState().state === 'live' &&
     store.queue.getState().scans.every(({ result }) => result !== null);
 
-  /** Reconnects while it waits, as resuming the app does, because a listener can stall on a busy emulator. */
   async function waitUntilSynced() {
-    const timer = setInterval(() => connection.reconnect(), RECONNECT_INTERVAL_MS);
     try {
-      await waitUntil(isSynced, SYNC_TIMEOUT_MS);
+      await waitUntil(isSynced);
     } catch (error) {
       // Running stores would keep their timers and fail later test files.
       stopStores();
@@ -73,8 +68,6 @@ export async function startGateDevice(client, school, staff) {
         `The gate did not sync: isOnline (${connection.getState().isOnline}), directory state (${store.directory.getState().state})`,
         { cause: error },
       );
-    } finally {
-      clearInterval(timer);
     }
   }
 
