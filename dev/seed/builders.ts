@@ -5,7 +5,8 @@ import { DEFAULT_SCHOOL_POLICY, type School } from '@/domain/school/school';
 import type { Student } from '@/domain/school/student';
 import { HOUR_MS, SECOND_MS } from '@/domain/time/duration';
 import { devTokenSigner } from '@/dev/functions/dev-token-signer';
-import { computeSha256, generateCode } from '@/functions/src/codes/generate-code';
+import { generateCode } from '@/functions/src/codes/generate-code';
+import { computeSha256 } from '@/functions/src/codes/sha256';
 
 type Fields<T, Required extends keyof T> = Pick<T, Required> & Partial<T>;
 

@@ -1,4 +1,4 @@
-import { computeSha256 } from '@/functions/src/codes/generate-code';
+import { computeSha256 } from '@/functions/src/codes/sha256';
 
 export interface Random {
   /** Returns an integer from 0 to `bound - 1`. */

@@ -4,7 +4,7 @@ import { createMediaUrl, type MediaFile, type MediaKind } from '@/domain/media/m
 import { type School, schoolsCollection } from '@/domain/school/school';
 import { type Student, studentsCollection } from '@/domain/school/student';
 import { getSchoolDay } from '@/domain/time/school-time';
-import { reservedCodesCollection } from '@/functions/src/codes/generate-code';
+import { reservedCodesCollection } from '@/functions/src/codes/reserved-codes';
 import { type MediaAudience, mediaCollection } from '@/functions/src/media/media-metadata';
 import { createMediaDocuments, mediaChunksCollection } from '@/functions/src/media/media-storage';
 import { type BatchWriter, createBatchWriter } from './batch-writer';

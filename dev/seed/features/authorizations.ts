@@ -4,7 +4,7 @@ import { usersCollection } from '@/domain/account/user';
 import { type Authorization, authorizationsCollection } from '@/domain/authorizations/authorization';
 import { getEndOfDay } from '@/domain/authorizations/validity';
 import { addDays, getTimestamp } from '@/domain/time/school-time';
-import { reservedCodesCollection } from '@/functions/src/codes/generate-code';
+import { reservedCodesCollection } from '@/functions/src/codes/reserved-codes';
 
 /** Codes of the Ruiz family, by status. */
 export const SAMPLE_PICKUP_CODES = { active: '7KQM4XDP', used: 'H3TB9VWA', expired: 'R8CN2JFY', revoked: 'D5ZG6SEK' };

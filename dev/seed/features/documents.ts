@@ -12,7 +12,7 @@ import { indexById } from '@/domain/gate/gate-records';
 import { groupsCollection } from '@/domain/school/group';
 import { studentsCollection } from '@/domain/school/student';
 import { DAY_MS, MINUTE_MS } from '@/domain/time/duration';
-import { computeSha256 } from '@/functions/src/codes/generate-code';
+import { computeSha256 } from '@/functions/src/codes/sha256';
 
 const RESPONSE_INTERVAL_MS = 23 * MINUTE_MS;
 const TEST_LOGIN_FAMILY_IDS = ['ruiz', 'kim'];

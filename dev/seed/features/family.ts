@@ -1,7 +1,7 @@
 import { addStudent, addUser, type SeedContext } from '@/dev/seed/seed-context';
 import { familiesCollection } from '@/domain/family/family';
 import { HOUR_MS } from '@/domain/time/duration';
-import { computeSha256 } from '@/functions/src/codes/generate-code';
+import { computeSha256 } from '@/functions/src/codes/sha256';
 import { LINK_CODE_VALIDITY_MS, linkCodesCollection } from '@/functions/src/family/link-code';
 
 /** Links Emilia Soto, who has no family and no photo. */

@@ -5,7 +5,7 @@ import { CODE_ALPHABET, CODE_LENGTH } from '@/domain/codes/code';
 import { studentsCollection } from '@/domain/school/student';
 import { boardingPassesCollection } from '@/domain/transport/boarding-pass';
 import { type Route, routesCollection } from '@/domain/transport/route';
-import { reservedCodesCollection } from '@/functions/src/codes/generate-code';
+import { reservedCodesCollection } from '@/functions/src/codes/reserved-codes';
 import { signPassCredential } from '@/functions/src/transport/pass-credential';
 
 /** By student id. Sofía rides the North route and Arjun the Riverside route. */

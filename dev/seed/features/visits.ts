@@ -6,7 +6,7 @@ import { getDailyRecordId } from '@/domain/gate/daily-record';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time/duration';
 import { getTimestamp } from '@/domain/time/school-time';
 import { visitsCollection } from '@/domain/visits/visit';
-import { reservedCodesCollection } from '@/functions/src/codes/generate-code';
+import { reservedCodesCollection } from '@/functions/src/codes/reserved-codes';
 
 export const SAMPLE_VISIT_CODES = { visitor: 'V7SK3TRA', supplier: 'F9DE4VRY' };
 

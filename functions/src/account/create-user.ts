@@ -1,5 +1,6 @@
 import { type User, usersCollection } from '@/domain/account/user';
-import { generateId, reserveCredentialId } from '@/functions/src/codes/generate-code';
+import { generateId } from '@/functions/src/codes/generate-code';
+import { reserveCredentialId } from '@/functions/src/codes/reserved-codes';
 import type { SchoolContext } from '@/functions/src/commands/context';
 
 export type NewUserFields = Pick<User, 'role' | 'name'> &

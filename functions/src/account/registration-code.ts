@@ -2,7 +2,8 @@ import { z } from 'zod';
 import type { User } from '@/domain/account/user';
 import { defineCollection } from '@/domain/database/collection';
 import { idSchema } from '@/domain/database/fields';
-import { computeSha256, generateCode, generateUnusedValue } from '@/functions/src/codes/generate-code';
+import { generateCode, generateUnusedValue } from '@/functions/src/codes/generate-code';
+import { computeSha256 } from '@/functions/src/codes/sha256';
 import type { DocumentReader } from '@/functions/src/database/document-reader';
 import type { DocumentStore } from '@/functions/src/database/document-store';
 

@@ -1,6 +1,7 @@
 import { createRefusal } from '@/domain/commands/result';
 import { SECOND_MS } from '@/domain/time/duration';
-import { generateId, reserveGateCode } from '@/functions/src/codes/generate-code';
+import { generateId } from '@/functions/src/codes/generate-code';
+import { reserveGateCode } from '@/functions/src/codes/reserved-codes';
 import type { CommandHandler } from '@/functions/src/commands/handler';
 import { attachMedia } from '@/functions/src/media/attach-media';
 import { resolveFamilyScope } from './family-scope';

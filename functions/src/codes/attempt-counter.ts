@@ -3,7 +3,7 @@ import { defineCollection } from '@/domain/database/collection';
 import { timestampSchema } from '@/domain/database/fields';
 import { DAY_MS } from '@/domain/time/duration';
 import type { DocumentStore } from '@/functions/src/database/document-store';
-import { computeSha256 } from './generate-code';
+import { computeSha256 } from './sha256';
 
 const attemptCountersCollection = defineCollection(
   'attemptCounters',

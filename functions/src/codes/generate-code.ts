@@ -1,8 +1,5 @@
-import { createHash, randomInt } from 'node:crypto';
-import { z } from 'zod';
+import { randomInt } from 'node:crypto';
 import { CODE_ALPHABET, CODE_LENGTH } from '@/domain/codes/code';
-import { defineCollection } from '@/domain/database/collection';
-import type { DocumentStore } from '@/functions/src/database/document-store';
 
 const DIGITS = '0123456789';
 const ID_ALPHABET = `${DIGITS}ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz`;
@@ -32,25 +29,4 @@ export async function generateUnusedValue(
 ): Promise<string> {
   const value = generateValue();
   return (await findRecord(value)) === null ? value : generateUnusedValue(generateValue, findRecord);
-}
-
-export function computeSha256(data: string | Uint8Array): string {
-  return createHash('sha256').update(data).digest('hex');
-}
-
-export const reservedCodesCollection = defineCollection('reservedCodes', z.object({ id: z.string() }));
-
-async function reserveUniqueValue(store: DocumentStore, generateValue: () => string): Promise<string> {
-  const value = await generateUnusedValue(generateValue, (candidate) => store.get(reservedCodesCollection, candidate));
-  store.set(reservedCodesCollection, { id: value });
-  return value;
-}
-
-/** Returns a code for the gate's manual field that no pickup code, visit or boarding pass of the school has had. */
-export function reserveGateCode(store: DocumentStore): Promise<string> {
-  return reserveUniqueValue(store, generateCode);
-}
-
-export function reserveCredentialId(store: DocumentStore): Promise<string> {
-  return reserveUniqueValue(store, () => generateDigits(CODE_LENGTH));
 }

@@ -9,7 +9,7 @@ import {
 } from '@/domain/commands/command-table';
 import { createRefusal, type Result } from '@/domain/commands/result';
 import { MINUTE_MS } from '@/domain/time/duration';
-import { computeSha256 } from '@/functions/src/codes/generate-code';
+import { computeSha256 } from '@/functions/src/codes/sha256';
 import { runTransaction } from '@/functions/src/database/document-store';
 import type { ServerServices } from '@/functions/src/services';
 import { loadCaller } from './caller';

@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { defineCollection } from '@/domain/database/collection';
 import { CONFIRMATION_CODE_LENGTH, type DocumentConfirmation } from '@/domain/documents/confirmation';
 import { DAY_MS } from '@/domain/time/duration';
-import { computeSha256, generateDigits } from '@/functions/src/codes/generate-code';
+import { generateDigits } from '@/functions/src/codes/generate-code';
+import { computeSha256 } from '@/functions/src/codes/sha256';
 import type { CommandContext } from '@/functions/src/commands/context';
 
 const confirmationCodesCollection = defineCollection(

@@ -1,6 +1,7 @@
 import { createRefusal } from '@/domain/commands/result';
 import { studentsCollection } from '@/domain/school/student';
-import { computeSha256, generateCode, generateUnusedValue } from '@/functions/src/codes/generate-code';
+import { generateCode, generateUnusedValue } from '@/functions/src/codes/generate-code';
+import { computeSha256 } from '@/functions/src/codes/sha256';
 import { acceptCommand, type CommandHandler } from '@/functions/src/commands/handler';
 import { LINK_CODE_VALIDITY_MS, linkCodesCollection } from './link-code';
 import { revokeLinkCode } from './revoke-link-code';

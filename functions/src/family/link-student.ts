@@ -3,7 +3,7 @@ import { MAX_FAMILY_STUDENT_COUNT } from '@/domain/family/family';
 import { type Student, studentsCollection } from '@/domain/school/student';
 import { MINUTE_MS } from '@/domain/time/duration';
 import { type AttemptLimit, loadAttemptCounter } from '@/functions/src/codes/attempt-counter';
-import { computeSha256 } from '@/functions/src/codes/generate-code';
+import { computeSha256 } from '@/functions/src/codes/sha256';
 import type { SchoolContext } from '@/functions/src/commands/context';
 import { acceptCommand, type CommandHandler } from '@/functions/src/commands/handler';
 import { saveStudentFamily } from '@/functions/src/school/move-student';

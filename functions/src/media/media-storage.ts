@@ -2,7 +2,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { defineCollection } from '@/domain/database/collection';
 import { createMediaUrl, getMediaId } from '@/domain/media/media';
-import { computeSha256 } from '@/functions/src/codes/generate-code';
+import { computeSha256 } from '@/functions/src/codes/sha256';
 import type { DocumentReader } from '@/functions/src/database/document-reader';
 import { type DocumentStore, runTransaction } from '@/functions/src/database/document-store';
 import { mediaCollection, type MediaMetadata } from './media-metadata';

@@ -9,7 +9,8 @@ import {
   notificationTextSchema,
 } from '@/domain/notifications/notification';
 import { DAY_MS } from '@/domain/time/duration';
-import { computeSha256, generateId } from '@/functions/src/codes/generate-code';
+import { generateId } from '@/functions/src/codes/generate-code';
+import { computeSha256 } from '@/functions/src/codes/sha256';
 import { loadSchoolContext, type SchoolContext } from '@/functions/src/commands/context';
 import { openReader } from '@/functions/src/database/document-reader';
 import { runTransaction } from '@/functions/src/database/document-store';

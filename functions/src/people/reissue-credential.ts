@@ -2,7 +2,7 @@ import { usersCollection } from '@/domain/account/user';
 import { createRefusal } from '@/domain/commands/result';
 import { invalidateCredential } from '@/functions/src/account/invalidate-credential';
 import { revokeRegistrationCode } from '@/functions/src/account/registration-code';
-import { reserveCredentialId } from '@/functions/src/codes/generate-code';
+import { reserveCredentialId } from '@/functions/src/codes/reserved-codes';
 import { acceptCommand, type CommandHandler } from '@/functions/src/commands/handler';
 import { loadPerson } from './person-records';
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { defineCollection } from '@/domain/database/collection';
 import { idSchema, timestampSchema } from '@/domain/database/fields';
 import { DAY_MS } from '@/domain/time/duration';
-import { computeSha256 } from '@/functions/src/codes/generate-code';
+import { computeSha256 } from '@/functions/src/codes/sha256';
 
 /** Maps a key from a roster to the users or families that it named. It outlives a deleted account, so the key is hashed. */
 export const rosterLinksCollection = defineCollection(

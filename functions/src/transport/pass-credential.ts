@@ -1,7 +1,7 @@
 import { PRINTED_TOKEN_VALIDITY_MS } from '@/domain/gate/qr-token';
 import { SECOND_MS } from '@/domain/time/duration';
 import type { BoardingPass } from '@/domain/transport/boarding-pass';
-import { reserveGateCode } from '@/functions/src/codes/generate-code';
+import { reserveGateCode } from '@/functions/src/codes/reserved-codes';
 import type { SchoolContext } from '@/functions/src/commands/context';
 import type { TokenSigner } from '@/functions/src/credential/token-signer';
 

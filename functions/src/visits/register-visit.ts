@@ -2,7 +2,8 @@ import { createRefusal } from '@/domain/commands/result';
 import { SECOND_MS } from '@/domain/time/duration';
 import { getTimestamp } from '@/domain/time/school-time';
 import { visitsCollection } from '@/domain/visits/visit';
-import { generateId, reserveGateCode } from '@/functions/src/codes/generate-code';
+import { generateId } from '@/functions/src/codes/generate-code';
+import { reserveGateCode } from '@/functions/src/codes/reserved-codes';
 import { acceptCommand, type CommandHandler } from '@/functions/src/commands/handler';
 import { attachMedia } from '@/functions/src/media/attach-media';
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { advanceServerClock } from '@/dev/backend';
 import { drawSignature } from '@/dev/seed/sample-files';
 import { MINUTE_MS } from '@/domain/time/duration';
-import { computeSha256 } from '@/functions/src/codes/generate-code';
+import { computeSha256 } from '@/functions/src/codes/sha256';
 import { createTestPdf, getWrongCode, uploadTestFile } from '@/tests/support/test-documents';
 import { createDocumentFixture } from './document-fixture';
 

@@ -11,7 +11,7 @@ import {
   hasAuthAccount,
   saveAuthAccount,
 } from '@/functions/src/account/auth-accounts';
-import { computeSha256 } from '@/functions/src/codes/generate-code';
+import { computeSha256 } from '@/functions/src/codes/sha256';
 import type { SchoolContext } from '@/functions/src/commands/context';
 import { writeActivityLog } from '@/functions/src/commands/write-activity-log';
 import type { RedemptionContext } from './redemption-context';
