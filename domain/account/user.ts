@@ -54,6 +54,8 @@ export const userSchema = z.object({
   /** An ID token whose `auth_time` is earlier than this is rejected. */
   sessionsValidAfter: timestampSchema,
   registeredAt: timestampSchema.nullable(),
+  /** When the master confirmed the account. Only a relative who joined with an invitation key has it. */
+  confirmedAt: timestampSchema.optional(),
   isProfileComplete: z.boolean(),
   createdAt: timestampSchema,
 });

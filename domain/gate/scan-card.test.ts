@@ -47,6 +47,12 @@ describe('listCardStudents', () => {
   it.each([
     ['a carpool holder', [{ userId: 'daniel' }], carpoolScan],
     ['a relative', [], masterScan],
+    ['a newer relative', [{ userId: 'daniel' }], scanSubject({ type: 'user', user: { ...master, createdAt: 1 } })],
+    [
+      'a relative who was confirmed later',
+      [{ userId: 'daniel' }],
+      scanSubject({ type: 'user', user: { ...master, confirmedAt: 1 } }),
+    ],
   ])('lists a restricted account on the card of %s as %j', (_, expectedPeople, scan) => {
     gate.setDocuments({ pickupRestrictions: [buildRestriction(student, 'daniel')] });
 

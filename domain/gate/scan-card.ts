@@ -68,19 +68,20 @@ function isOwnStudent(subject: Subject, student: Student): boolean {
 /** Returns the students whom the scanned adult may collect, or the scanned student. */
 export function listCardStudents(records: GateRecords, scan: Scan, schoolDay: string): CardStudent[] {
   const { subject } = scan;
+  const user = subject.type === 'user' ? subject.user : null;
   const students = [...records.students.values()].filter(
     (student) =>
       student.status === 'enrolled' && (isOwnStudent(subject, student) || findUsableAuthorization(scan, student)),
   );
   return sortByName(students).flatMap((student) => {
     const restriction = findById(records.pickupRestrictions, student.id);
-    if (subject.type === 'user' && isUserRestricted(restriction, subject.user.id)) return [];
+    if (user && isUserRestricted(restriction, user.id)) return [];
     const isForeignReceiver = !isOwnStudent(subject, student);
     return {
       student,
       status: getStudentStatus(records.dailyStudentStatuses, student, schoolDay),
       authorization: isForeignReceiver ? findUsableAuthorization(scan, student) : null,
-      peopleToAcknowledge: getPeopleToAcknowledge(restriction, { isForeignReceiver }),
+      peopleToAcknowledge: getPeopleToAcknowledge(restriction, { isForeignReceiver, user }),
     };
   });
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { User } from '@/domain/account/user';
 import { defineCollection } from '@/domain/database/collection';
 import { idSchema, timestampSchema } from '@/domain/database/fields';
 import { mediaUrlSchema } from '@/domain/media/media';
@@ -30,13 +31,24 @@ export function isUserRestricted(restriction: PickupRestriction | null, userId: 
   return restriction?.people.some((person) => person.userId === userId) ?? false;
 }
 
+interface ReceiverDetails {
+  isForeignReceiver?: boolean;
+  /** The receiver's account, if any. */
+  user?: User | null;
+}
+
 /**
- * Returns the restricted people whom staff acknowledge before a release: those with no account. For a foreign receiver
- * it returns all of them, because a person whose account is restricted can present someone else's pickup code.
+ * Returns the restricted people whom staff acknowledge before a release. A person with no account is always included.
+ * A person whose account is restricted is included when they could be the receiver: when the receiver is foreign, since
+ * anyone can present a pickup code, or when `user` gained access after the restriction, since it can be their new account.
  */
 export function getPeopleToAcknowledge(
   restriction: PickupRestriction | null,
-  { isForeignReceiver = false }: { isForeignReceiver?: boolean } = {},
+  { isForeignReceiver = false, user = null }: ReceiverDetails = {},
 ): RestrictedPerson[] {
-  return restriction?.people.filter((person) => isForeignReceiver || person.userId === null) ?? [];
+  const isNewerAccount = (person: RestrictedPerson): boolean =>
+    user !== null && (user.confirmedAt ?? user.createdAt) > person.createdAt;
+  return (restriction?.people ?? []).filter(
+    (person) => person.userId === null || isForeignReceiver || isNewerAccount(person),
+  );
 }
