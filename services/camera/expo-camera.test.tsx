@@ -1,3 +1,4 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { expoCamera } from './expo-camera';
 
@@ -9,4 +10,27 @@ it.each([
   jest.spyOn(Camera, 'requestCameraPermissionsAsync').mockResolvedValue(response);
 
   expect(await expoCamera.requestPermission()).toBe(expected);
+});
+
+describe('QrPreview', () => {
+  const onCode = jest.fn();
+  const onUnavailable = jest.fn();
+
+  beforeEach(() => render(<expoCamera.QrPreview isTorchOn={false} onCode={onCode} onUnavailable={onUnavailable} />));
+
+  function emitNativeEvent(name: string, nativeEvent: object) {
+    fireEvent(screen.root, name, { nativeEvent });
+  }
+
+  it('reports the text of a scanned QR', () => {
+    emitNativeEvent('barcodeScanned', { type: 'qr', data: 'token' });
+
+    expect(onCode).toHaveBeenCalledWith('token');
+  });
+
+  it('reports a camera that cannot start', () => {
+    emitNativeEvent('mountError', { message: 'Camera could not be started' });
+
+    expect(onUnavailable).toHaveBeenCalled();
+  });
 });

@@ -53,6 +53,12 @@ describe('pickPhoto', () => {
     expect(await picker.pickPhoto('camera', 'portrait')).toEqual({ status: 'permissionDenied' });
   });
 
+  it('reports a storage permission that is denied on Android 9', async () => {
+    launchCameraAsync.mockRejectedValue(Object.assign(new Error(), { code: 'ERR_USER_REJECTED_PERMISSIONS' }));
+
+    expect(await picker.pickPhoto('camera', 'portrait')).toEqual({ status: 'permissionDenied' });
+  });
+
   it('reports a device with no camera', async () => {
     launchCameraAsync.mockRejectedValue(new Error('Camera not available'));
 

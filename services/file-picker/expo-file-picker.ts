@@ -7,6 +7,7 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
+import { hasErrorCode } from '@/services/error-code';
 import type { FileStore } from '@/services/files/file-store';
 import type { FilePicker, PhotoFormat, PhotoSource, PickResult } from './file-picker';
 
@@ -20,6 +21,12 @@ async function encodeJpeg(asset: ImagePickerAsset, format: PhotoFormat): Promise
   if (asset.width === 0 || asset.width > MAX_WIDTH[format]) context.resize({ width: MAX_WIDTH[format] });
   const image = await context.renderAsync();
   return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
+}
+
+/** The native modules reject for missing hardware and for a file that cannot be read or decoded. */
+function convertError(error: unknown): PickResult {
+  // On Android 9 and earlier, launchCameraAsync also requests the storage permission.
+  return { status: hasErrorCode(error, 'ERR_USER_REJECTED_PERMISSIONS') ? 'permissionDenied' : 'unavailable' };
 }
 
 export function createExpoFilePicker(files: FileStore): FilePicker {
@@ -48,9 +55,8 @@ export function createExpoFilePicker(files: FileStore): FilePicker {
     return { status: 'picked', file: { name, uri, bytes: await files.readBytes(uri) } };
   }
 
-  // The native modules reject for missing hardware and for a file that cannot be read or decoded.
   return {
-    pickPhoto: (source, format) => pickPhoto(source, format).catch(() => ({ status: 'unavailable' })),
-    pickFile: (mimeTypes, maxByteCount) => pickFile(mimeTypes, maxByteCount).catch(() => ({ status: 'unavailable' })),
+    pickPhoto: (source, format) => pickPhoto(source, format).catch(convertError),
+    pickFile: (mimeTypes, maxByteCount) => pickFile(mimeTypes, maxByteCount).catch(convertError),
   };
 }

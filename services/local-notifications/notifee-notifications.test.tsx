@@ -1,4 +1,5 @@
 import notifee, { AuthorizationStatus, EventType } from '@notifee/react-native';
+import { existsSync } from 'node:fs';
 import { Platform } from 'react-native';
 import { createNotifeeNotifications } from './notifee-notifications';
 
@@ -42,6 +43,13 @@ it('displays a message in the channel that it created', async () => {
   expect(notifee.displayNotification.mock.calls[0][0].android.channelId).toBe(
     notifee.createChannel.mock.calls[0][0].id,
   );
+});
+
+it('displays a message with a small icon that the Android project has', async () => {
+  await createNotifeeNotifications().displayMessage({ title: 'Title', body: 'Body', data });
+
+  const { smallIcon } = notifee.displayNotification.mock.calls[0][0].android;
+  expect(existsSync(`assets/android/drawable/${smallIcon}.xml`)).toBe(true);
 });
 
 it('reports a denied permission', async () => {

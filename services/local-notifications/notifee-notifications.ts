@@ -8,11 +8,14 @@ import notifee, {
 } from '@notifee/react-native';
 import escapeHtml from 'escape-html';
 import { Platform } from 'react-native';
+import { LIGHT_COLORS } from '@/constants/theme';
 import { type PushData, pushDataSchema } from '@/domain/notifications/push';
 import { reportError } from '@/utils/report-error';
 import type { LocalNotifications } from './local-notifications';
 
 const CHANNEL_ID = 'school';
+/** The name of a drawable in assets/android. */
+const SMALL_ICON = 'notification_icon';
 
 /** Notifee renders the title and the body as HTML on Android, and both can contain text that a user wrote. */
 function encodeText(text: string): string {
@@ -60,6 +63,9 @@ export function createNotifeeNotifications(): LocalNotifications {
         data: data.subject,
         android: {
           channelId: CHANNEL_ID,
+          smallIcon: SMALL_ICON,
+          color: LIGHT_COLORS.primary,
+          showTimestamp: true,
           pressAction: { id: 'default' },
           style: { type: AndroidStyle.BIGTEXT, text: encodeText(body || title) },
         },

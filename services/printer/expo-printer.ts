@@ -1,4 +1,5 @@
 import { printAsync } from 'expo-print';
+import { hasErrorCode } from '@/services/error-code';
 import type { Printer } from './printer';
 
 export const expoPrinter: Printer = {
@@ -7,8 +8,7 @@ export const expoPrinter: Printer = {
       await printAsync({ html });
     } catch (error) {
       // iOS rejects when the user closes the dialog without printing.
-      const isDismissed = error instanceof Error && 'code' in error && error.code === 'ERR_PRINT_INCOMPLETE';
-      if (!isDismissed) throw error;
+      if (!hasErrorCode(error, 'ERR_PRINT_INCOMPLETE')) throw error;
     }
   },
 };

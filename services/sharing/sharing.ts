@@ -1,6 +1,6 @@
 import type { View } from 'react-native';
 
-/** The system's share sheet. */
+/** The system's share sheet. A method rejects when the sheet cannot open, and may resolve before it closes. */
 export interface Sharing {
   shareText(text: string): Promise<void>;
   shareFile(fileName: string, bytes: Uint8Array, mimeType: string): Promise<void>;
