@@ -1,42 +1,35 @@
-const { withAndroidManifest, withGradleProperties, withInfoPlist } = require('expo/config-plugins');
 const path = require('node:path');
 const { version } = require('./package.json');
+const {
+  withAndroidResources,
+  withLargeAsyncStorage,
+  withLegacyCameraPermission,
+  withOptionalCamera,
+  withoutDeviceTransfer,
+} = require('./plugins/android');
+const { withoutDevClientPermission } = require('./plugins/ios');
 
 const NAVY = '#0F172A';
-const CAMERA_PERMISSION = 'Bellgate uses the camera to scan credentials and to take photos of people and documents.';
 
-/** Raises AsyncStorage's 6 MB limit on Android, which the gate directory of a large school exceeds. */
-function withLargeAsyncStorage(config) {
-  return withGradleProperties(config, (gradleConfig) => {
-    const otherProperties = gradleConfig.modResults.filter(({ key }) => key !== 'AsyncStorage_db_size_in_MB');
-    return {
-      ...gradleConfig,
-      modResults: [...otherProperties, { type: 'property', key: 'AsyncStorage_db_size_in_MB', value: '100' }],
-    };
-  });
-}
-
-/** expo-image-picker needs WRITE_EXTERNAL_STORAGE to open the camera on Android 9 and earlier only. */
-function withLegacyCameraPermission(config) {
-  const name = 'android.permission.WRITE_EXTERNAL_STORAGE';
-  return withAndroidManifest(config, (manifestConfig) => {
-    const { manifest } = manifestConfig.modResults;
-    manifest['uses-permission'] = [
-      ...manifest['uses-permission'].filter((permission) => permission.$['android:name'] !== name),
-      { $: { 'android:name': name, 'android:maxSdkVersion': '28', 'tools:replace': 'android:maxSdkVersion' } },
-    ];
-    return manifestConfig;
-  });
-}
-
-/** Prebuild applies the development client's plugin to every project in the workspace, but only dev/device links it. */
-function withoutDevClientPermission(config) {
-  return withInfoPlist(config, (plistConfig) => {
-    delete plistConfig.modResults.NSLocalNetworkUsageDescription;
-    delete plistConfig.modResults.NSBonjourServices;
-    return plistConfig;
-  });
-}
+// The share sheet's "Save Image" action terminates an app that has no NSPhotoLibraryAddUsageDescription.
+const USAGE_DESCRIPTIONS = {
+  en: {
+    NFCReaderUsageDescription: 'Bellgate reads the NFC tags of school credentials.',
+    NSCameraUsageDescription:
+      'Bellgate uses the camera to scan credentials and to take photos of people and documents.',
+    NSFaceIDUsageDescription: 'Bellgate uses Face ID to unlock the app.',
+    NSPhotoLibraryAddUsageDescription: 'Bellgate saves the codes and images that you choose to your photos.',
+    NSPhotoLibraryUsageDescription: 'Bellgate uses the photos that you choose for credentials and justifications.',
+  },
+  es: {
+    NFCReaderUsageDescription: 'Bellgate lee las etiquetas NFC de las credenciales escolares.',
+    NSCameraUsageDescription:
+      'Bellgate usa la cámara para escanear credenciales y tomar fotos de personas y documentos.',
+    NSFaceIDUsageDescription: 'Bellgate usa Face ID para desbloquear la app.',
+    NSPhotoLibraryAddUsageDescription: 'Bellgate guarda en tus fotos los códigos y las imágenes que elijas.',
+    NSPhotoLibraryUsageDescription: 'Bellgate usa las fotos que elijas para credenciales y justificantes.',
+  },
+};
 
 module.exports = ({ projectRoot }) => {
   // dev/device and dev/browser re-export this file from other project roots.
@@ -50,7 +43,8 @@ module.exports = ({ projectRoot }) => {
     platforms: ['ios', 'android'],
     icon: getAssetPath('icon.png'),
     userInterfaceStyle: 'automatic',
-    ios: { bundleIdentifier: 'app.bellgate', supportsTablet: true },
+    locales: { en: { ios: USAGE_DESCRIPTIONS.en }, es: { ios: USAGE_DESCRIPTIONS.es } },
+    ios: { bundleIdentifier: 'app.bellgate', supportsTablet: true, infoPlist: { ...USAGE_DESCRIPTIONS.en } },
     android: {
       package: 'app.bellgate',
       allowBackup: false,
@@ -62,21 +56,17 @@ module.exports = ({ projectRoot }) => {
         'DOWNLOAD_WITHOUT_NOTIFICATION',
         'SCHEDULE_EXACT_ALARM',
         'RECORD_AUDIO',
+        'ACCESS_WIFI_STATE',
+        'FOREGROUND_SERVICE',
+        'RECEIVE_BOOT_COMPLETED',
       ].map((name) => `android.permission.${name}`),
     },
     plugins: [
       ['expo-router', { sitemap: false }],
       ['expo-splash-screen', { image: getAssetPath('splash-icon.png'), imageWidth: 120, backgroundColor: NAVY }],
-      ['expo-camera', { cameraPermission: CAMERA_PERMISSION, microphonePermission: false, recordAudioAndroid: false }],
-      [
-        'expo-image-picker',
-        {
-          cameraPermission: CAMERA_PERMISSION,
-          photosPermission: 'Bellgate uses the photos that you choose for credentials and justifications.',
-          microphonePermission: false,
-        },
-      ],
-      ['expo-local-authentication', { faceIDPermission: 'Bellgate uses Face ID to unlock the app.' }],
+      ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
+      ['expo-image-picker', { microphonePermission: false }],
+      'expo-local-authentication',
       ['expo-localization', { supportedLocales: ['en', 'es'] }],
       [
         'expo-build-properties',
@@ -91,7 +81,6 @@ module.exports = ({ projectRoot }) => {
       [
         'react-native-nfc-manager',
         {
-          nfcPermission: 'Bellgate reads the NFC tags of school credentials.',
           includeNdefEntitlement: false,
           // iOS reports an ISO 7816 card only when it has a listed application: DESFire and NDEF.
           selectIdentifiers: ['D2760000850100', 'D2760000850101'],
@@ -99,8 +88,11 @@ module.exports = ({ projectRoot }) => {
       ],
       '@config-plugins/react-native-blob-util',
       '@config-plugins/react-native-pdf',
+      withAndroidResources,
       withLargeAsyncStorage,
       withLegacyCameraPermission,
+      withOptionalCamera,
+      withoutDeviceTransfer,
       ...(projectRoot === __dirname ? [withoutDevClientPermission] : []),
     ],
   };
