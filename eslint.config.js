@@ -33,20 +33,69 @@ const PLATFORM_PATTERN = forbidPackages(
   'domain/ is pure: no React and no I/O.',
 );
 
-const GLOBALS_MISSING_ON_HERMES = ['Blob', 'Buffer', 'crypto', 'document', 'Iterator', 'localStorage', 'window'];
+// These lists describe Hermes 0.14, with the globals that React Native 0.83 and Expo add.
+const GLOBALS_MISSING_ON_HERMES = [
+  'Blob',
+  'Buffer',
+  'crypto',
+  'document',
+  'FinalizationRegistry',
+  'Iterator',
+  'localStorage',
+  'MessageChannel',
+  'SharedArrayBuffer',
+  'window',
+];
+const STATIC_MEMBERS_MISSING_ON_HERMES = {
+  AbortSignal: ['abort', 'any', 'timeout'],
+  Array: ['fromAsync'],
+  Intl: ['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter', 'supportedValuesOf'],
+  Map: ['groupBy'],
+  Object: ['groupBy'],
+  process: ['nextTick'],
+  Promise: ['try', 'withResolvers'],
+  Uint8Array: ['fromBase64', 'fromHex'],
+};
+const METHODS_MISSING_ON_HERMES = [
+  'difference',
+  'intersection',
+  'isDisjointFrom',
+  'isSubsetOf',
+  'isSupersetOf',
+  'isWellFormed',
+  'symmetricDifference',
+  'throwIfAborted',
+  'toBase64',
+  'toHex',
+  'toSorted',
+  'toWellFormed',
+  'union',
+];
 const PROPERTIES_MISSING_ON_HERMES = [
-  ...[
-    'DisplayNames',
-    'ListFormat',
-    'Locale',
-    'PluralRules',
-    'RelativeTimeFormat',
-    'Segmenter',
-    'supportedValuesOf',
-  ].map((property) => ({ object: 'Intl', property })),
-  ...['difference', 'fromAsync', 'groupBy', 'isSubsetOf', 'toSorted', 'withResolvers'].map((property) => ({
-    property,
-  })),
+  ...Object.entries(STATIC_MEMBERS_MISSING_ON_HERMES).flatMap(([object, properties]) =>
+    properties.map((property) => ({ object, property })),
+  ),
+  ...METHODS_MISSING_ON_HERMES.map((property) => ({ property, allowObjects: ['z'] })),
+];
+const SYNTAX_MISSING_ON_HERMES = [
+  {
+    // Matches map.values().filter(), and not Object.values(record).filter(), which has an argument.
+    selector:
+      'MemberExpression[property.name!="next"] > CallExpression.object[arguments.length=0][callee.property.name=/^(entries|keys|values)$/]',
+    message: 'Hermes has no iterator helpers. Spread the iterator into an array.',
+  },
+  {
+    selector: 'MemberExpression[property.name!="next"] > CallExpression.object[callee.property.name="matchAll"]',
+    message: 'Hermes has no iterator helpers. Pass the iterator to Array.from.',
+  },
+  {
+    selector: 'NewExpression[callee.name="TextDecoder"] > Literal[value!="utf-8"]',
+    message: "Expo's TextDecoder supports only utf-8.",
+  },
+  {
+    selector: 'Literal[value=/\\{\\{\\w+, *(list|relativetime)/]',
+    message: 'This i18next format needs Intl.ListFormat or Intl.RelativeTimeFormat, which Hermes lacks.',
+  },
 ];
 
 const restrictImports = (directory, patterns) => ({
@@ -95,6 +144,7 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-globals': ['error', ...GLOBALS_MISSING_ON_HERMES],
       'no-restricted-properties': ['error', ...PROPERTIES_MISSING_ON_HERMES],
+      'no-restricted-syntax': ['error', ...SYNTAX_MISSING_ON_HERMES],
     },
   },
   restrictImports('functions', [forbidDirectories(APP_LAYERS.filter((layer) => layer !== 'domain'))]),
