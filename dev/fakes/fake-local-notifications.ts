@@ -15,6 +15,7 @@ export function createFakeLocalNotifications(): FakeLocalNotifications {
   return {
     getMessages: () => messages,
     getBadgeCount: () => badgeCount,
+    hasPermission: async () => true,
     requestPermission: async () => true,
     onPress: presses.subscribe,
     async displayMessage(message) {

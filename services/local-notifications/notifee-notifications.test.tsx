@@ -58,6 +58,21 @@ it('reports a denied permission', async () => {
   expect(await createNotifeeNotifications().requestPermission('School notices')).toBe(false);
 });
 
+it.each([
+  { status: 'AUTHORIZED', isChannelBlocked: false, expected: true },
+  { status: 'AUTHORIZED', isChannelBlocked: true, expected: false },
+  { status: 'DENIED', isChannelBlocked: false, expected: false },
+  { status: 'NOT_DETERMINED', isChannelBlocked: false, expected: false },
+])(
+  'has permission: $expected for $status with isChannelBlocked $isChannelBlocked',
+  async ({ status, isChannelBlocked, expected }) => {
+    notifee.getNotificationSettings.mockResolvedValue({ authorizationStatus: AuthorizationStatus[status] });
+    notifee.isChannelBlocked.mockResolvedValue(isChannelBlocked);
+
+    expect(await createNotifeeNotifications().hasPermission()).toBe(expected);
+  },
+);
+
 it('displays markup as text', async () => {
   await createNotifeeNotifications().displayMessage({ title: '<b>', body: '', data });
 

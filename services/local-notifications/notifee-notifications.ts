@@ -5,6 +5,7 @@ import notifee, {
   type Event,
   EventType,
   type Notification,
+  type NotificationSettings,
 } from '@notifee/react-native';
 import escapeHtml from 'escape-html';
 import { Platform } from 'react-native';
@@ -20,6 +21,10 @@ const SMALL_ICON = 'notification_icon';
 /** Notifee renders the title and the body as HTML on Android, and both can contain text that a user wrote. */
 function encodeText(text: string): string {
   return Platform.OS === 'android' ? escapeHtml(text) : text;
+}
+
+function isAuthorized({ authorizationStatus }: NotificationSettings): boolean {
+  return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
 }
 
 /** Call at startup, outside React: Notifee requires its background handler to be registered that early. */
@@ -53,8 +58,10 @@ export function createNotifeeNotifications(): LocalNotifications {
         importance: AndroidImportance.HIGH,
         sound: 'default',
       });
-      return (await notifee.requestPermission()).authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+      return isAuthorized(await notifee.requestPermission());
     },
+    hasPermission: async () =>
+      isAuthorized(await notifee.getNotificationSettings()) && !(await notifee.isChannelBlocked(CHANNEL_ID)),
     async displayMessage({ title, body, data }) {
       await notifee.displayNotification({
         id: data.notificationId,
