@@ -28,6 +28,27 @@ describe('getTimestamp', () => {
   });
 });
 
+describe('with the h24 hour cycle of Hermes on Android', () => {
+  // Formatters are cached by time zone, so no other test may use this one.
+  const BOGOTA = 'America/Bogota';
+
+  beforeAll(() => {
+    const { DateTimeFormat } = Intl;
+    jest
+      .spyOn(Intl, 'DateTimeFormat')
+      .mockImplementation((locale, options) => new DateTimeFormat(locale, { ...options, hourCycle: 'h24' }));
+  });
+  afterAll(() => jest.restoreAllMocks());
+
+  it('formats the first hour as 00', () => {
+    expect(getTimeOfDay(Date.parse('2027-01-09T00:05:00-05:00'), BOGOTA)).toBe('00:05');
+  });
+
+  it.each(['00:00', '05:30'])('returns the timestamp of %s', (timeOfDay) => {
+    expect(getTimestamp('2027-01-09', timeOfDay, BOGOTA)).toBe(Date.parse(`2027-01-09T${timeOfDay}:00-05:00`));
+  });
+});
+
 describe('addDays', () => {
   it('crosses a year boundary', () => {
     expect(addDays('2027-01-01', -1)).toBe('2026-12-31');

@@ -30,7 +30,8 @@ export function getLocalDateTime(timestamp: number, timeZone: string): LocalDate
 
   // The en-US field order is fixed. formatToParts is avoided because its output differs between Hermes platforms.
   const [month, day, year, hour, minute] = getFormatter(timeZone).format(timestamp).match(/\d+/g) ?? [];
-  const result = { schoolDay: `${year}-${month}-${day}`, timeOfDay: `${hour}:${minute}` };
+  // Hermes on Android treats hourCycle h23 as h24, which formats the first hour of a day as 24.
+  const result = { schoolDay: `${year}-${month}-${day}`, timeOfDay: `${hour === '24' ? '00' : hour}:${minute}` };
   lastConversion = { minuteIndex, timeZone, result };
   return result;
 }
