@@ -2,15 +2,12 @@ import { usersCollection } from '@/domain/account/user';
 import { pickupRestrictionsCollection } from '@/domain/restrictions/pickup-restriction';
 import { setPhotoAs } from '@/tests/functions/account/photo-helpers';
 import { buildExit, identifyUser } from '@/tests/support/gate-actions';
+import { runCommandAs } from '@/tests/support/school-life';
 import { getOutput, signInAs } from '@/tests/support/test-client';
 import { createTestUser, readDocument } from '@/tests/support/test-school';
 import { createRestrictionCampus } from './restriction-campus';
 
 let campus;
-
-async function runCommandAs(user, name, input) {
-  return (await signInAs(user)).api.runCommand(name, input);
-}
 
 async function readRestrictedPerson() {
   return (await readDocument(campus.school, pickupRestrictionsCollection, campus.student.id)).people[0];
