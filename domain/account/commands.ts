@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { defineCommand } from '@/domain/commands/define-command';
-import { idSchema, languageSchema, optionalPhoneSchema, reasonTextSchema } from '@/domain/database/fields';
+import {
+  idSchema,
+  languageSchema,
+  optionalPhoneSchema,
+  passwordSchema,
+  reasonTextSchema,
+} from '@/domain/database/fields';
 import { mediaUrlSchema } from '@/domain/media/media';
 import { photoSubjectTypeSchema } from './photo-permission';
 import { relationshipSchema, ROLES } from './user';
@@ -19,6 +25,13 @@ export const accountCommands = {
     roles: ROLES,
     statuses: ['active', 'pending'],
     input: z.object({ subjectType: photoSubjectTypeSchema, subjectId: idSchema, photoUrl: mediaUrlSchema }),
+    output: z.null(),
+  }),
+  changePassword: defineCommand({
+    roles: ROLES,
+    // The password is set after the commit, so a stored acceptance would not prove that it changed.
+    replay: 'refuse',
+    input: z.object({ newPassword: passwordSchema }),
     output: z.null(),
   }),
   replaceOwnRegistrationCode: defineCommand({

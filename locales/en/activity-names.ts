@@ -12,6 +12,7 @@ export const activityNames: Record<ActivityAction, string> = {
   cancelInvitation: 'Invitation cancelled',
   cancelQueued: 'Pickup cancelled',
   cancelSchoolEvent: 'Event cancelled',
+  changePassword: 'Password changed',
   changePersonRole: 'Role changed',
   completeDeletionRequest: 'Account deleted',
   completeProfile: 'Profile completed',

@@ -12,6 +12,7 @@ export const activitySentences: Record<ActivityAction, string> = {
   cancelInvitation: '{{actor}} cancelled an invitation',
   cancelQueued: '{{actor}} took {{students}} out of the line: {{label}}',
   cancelSchoolEvent: '{{actor}} cancelled the event “{{label}}”',
+  changePassword: '{{actor}} changed their password',
   changePersonRole: '{{actor}} changed the role of {{person}} to {{label}}',
   completeDeletionRequest: '{{actor}} deleted an account at its owner’s request',
   completeProfile: '{{actor}} completed their profile',

@@ -12,6 +12,7 @@ export const activityNames: Record<ActivityAction, string> = {
   cancelInvitation: 'Invitación cancelada',
   cancelQueued: 'Entrega cancelada',
   cancelSchoolEvent: 'Evento cancelado',
+  changePassword: 'Contraseña cambiada',
   changePersonRole: 'Rol cambiado',
   completeDeletionRequest: 'Cuenta eliminada',
   completeProfile: 'Perfil completado',

@@ -12,6 +12,7 @@ export const activitySentences: Record<ActivityAction, string> = {
   cancelInvitation: '{{actor}} canceló una invitación',
   cancelQueued: '{{actor}} sacó a {{students}} de la fila: {{label}}',
   cancelSchoolEvent: '{{actor}} canceló el evento “{{label}}”',
+  changePassword: '{{actor}} cambió su contraseña',
   changePersonRole: '{{actor}} cambió el rol de {{person}} a {{label}}',
   completeDeletionRequest: '{{actor}} eliminó una cuenta a petición de su titular',
   completeProfile: '{{actor}} completó su perfil',

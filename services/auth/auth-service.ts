@@ -4,10 +4,8 @@ import type { Unsubscribe } from '@/utils/emitter';
 export interface AuthService {
   signIn(email: string, password: string): Promise<Result<null>>;
   signInWithToken(customToken: string): Promise<Result<null>>;
-  /** Checks the password of the signed-in user. Requires a connection. */
+  /** Checks the password of the signed-in user, and renews the session's tokens and auth_time. Requires a connection. */
   verifyPassword(password: string): Promise<Result<null>>;
-  /** Requires a recent `verifyPassword`. Auth then revokes the refresh tokens of the user's other devices. */
-  changePassword(newPassword: string): Promise<Result<null>>;
   signOut(): Promise<void>;
   getUserId(): string | null;
   /** The output is null when signed out. */

@@ -7,7 +7,6 @@ import {
   signInWithCustomToken,
   signInWithEmailAndPassword,
   signOut,
-  updatePassword,
 } from 'firebase/auth';
 import type { ReasonCode } from '@/domain/commands/reason-code';
 import { createRefusal, type Result } from '@/domain/commands/result';
@@ -46,11 +45,6 @@ export function createFirebaseAuthService(auth: Auth): AuthService {
       const credential = EmailAuthProvider.credential(user.email, password);
       const result = await runAuthCall(() => reauthenticateWithCredential(user, credential).then(() => null));
       return !result.isAccepted && result.reason === 'wrongPassword' ? createRefusal('wrongCurrentPassword') : result;
-    },
-    async changePassword(newPassword) {
-      const user = auth.currentUser;
-      if (!user) return createRefusal('sessionEnded');
-      return runAuthCall(() => updatePassword(user, newPassword).then(() => null));
     },
     signOut: () => signOut(auth),
     getUserId: () => auth.currentUser?.uid ?? null,

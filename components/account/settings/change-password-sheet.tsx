@@ -4,9 +4,8 @@ import { CurrentPasswordField, NewPasswordField } from '@/components/account/acc
 import { AccountSubmitButton } from '@/components/account/account-submit-button';
 import { InputSheet } from '@/components/ui/input-sheet';
 import { Text } from '@/components/ui/text';
-import { useServices } from '@/contexts/services-context';
 import { changePasswordFormSchema } from '@/domain/account/sign-in-form';
-import { useAccountRequest } from '@/hooks/account/use-account-request';
+import { usePasswordChange } from '@/hooks/account/use-password-change';
 import { useSchemaForm } from '@/hooks/ui/use-schema-form';
 import { showToast } from '@/stores/toast-store';
 
@@ -14,15 +13,11 @@ const EMPTY_FORM = { password: '', newPassword: '' };
 
 export function ChangePasswordSheet({ onClose }: { onClose(): void }): ReactNode {
   const { t } = useTranslation();
-  const { auth } = useServices();
-  const request = useAccountRequest();
+  const { request, changePassword } = usePasswordChange();
   const { control, handleSubmit, setFocus, formState } = useSchemaForm(changePasswordFormSchema, EMPTY_FORM);
 
   const submitForm = handleSubmit(async ({ password, newPassword }) => {
-    const result = await request.sendRequest(async () => {
-      const verification = await auth.verifyPassword(password);
-      return verification.isAccepted ? auth.changePassword(newPassword) : verification;
-    });
+    const result = await changePassword(password, newPassword);
     if (!result.isAccepted) return;
     showToast(t('account.settings.password.changed'));
     onClose();

@@ -1,3 +1,4 @@
+import { changePassword } from './change-password';
 import { completeProfile } from './complete-profile';
 import { completeDeletionRequest } from './deletion/complete-deletion-request';
 import { declineDeletionRequest } from './deletion/decline-deletion-request';
@@ -8,6 +9,7 @@ import { setPhoto } from './set-photo';
 import { updatePreferences } from './update-preferences';
 
 export const accountHandlers = {
+  changePassword,
   completeDeletionRequest,
   completeProfile,
   declineDeletionRequest,

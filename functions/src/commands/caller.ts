@@ -4,8 +4,17 @@ import { type User, usersCollection } from '@/domain/account/user';
 import { SECOND_MS } from '@/domain/time/duration';
 import type { DocumentReader } from '@/functions/src/database/document-reader';
 
+export interface CallerSession {
+  caller: User;
+  /** When the session signed in or last confirmed its password, by the wall clock. */
+  authenticatedAt: number;
+}
+
 /** Loads the user of `token`. An ID token outlives its revocation by up to an hour, so `auth_time` is checked here. */
-export async function loadCaller(reader: DocumentReader, token: DecodedIdToken | undefined): Promise<User> {
+export async function loadCallerSession(
+  reader: DocumentReader,
+  token: DecodedIdToken | undefined,
+): Promise<CallerSession> {
   if (!token) throw new HttpsError('unauthenticated', 'The request has no valid ID token');
 
   const caller = await reader.get(usersCollection, token.uid);
@@ -19,5 +28,5 @@ export async function loadCaller(reader: DocumentReader, token: DecodedIdToken |
       `auth_time (${authenticatedAt}) is before sessionsValidAfter (${caller.sessionsValidAfter})`,
     );
   }
-  return caller;
+  return { caller, authenticatedAt };
 }

@@ -1,8 +1,8 @@
-import type { User } from '@/domain/account/user';
 import { type School, schoolsCollection } from '@/domain/school/school';
 import { getSchoolDay } from '@/domain/time/school-time';
 import type { DocumentStore } from '@/functions/src/database/document-store';
 import type { ServerServices } from '@/functions/src/services';
+import type { CallerSession } from './caller';
 
 /** One transaction in one school. */
 export interface SchoolContext {
@@ -13,8 +13,7 @@ export interface SchoolContext {
   schoolDay: string;
 }
 
-export interface CommandContext extends SchoolContext {
-  caller: User;
+export interface CommandContext extends SchoolContext, CallerSession {
   requestId: string;
 }
 

@@ -12,7 +12,7 @@ import { MINUTE_MS } from '@/domain/time/duration';
 import { computeSha256 } from '@/functions/src/codes/sha256';
 import { runTransaction } from '@/functions/src/database/document-store';
 import type { ServerServices } from '@/functions/src/services';
-import { loadCaller } from './caller';
+import { loadCallerSession } from './caller';
 import { type CommandContext, loadSchoolContext } from './context';
 import { HANDLERS } from './handler-table';
 import { parseRequest } from './parse-request';
@@ -86,7 +86,7 @@ export async function runCommand(
   const { name, requestId, input } = parseRequest(commandRequestSchema, request.data);
 
   return runTransaction(services.firestore, null, async (rootStore) => {
-    const caller = await loadCaller(rootStore, request.auth?.token);
+    const { caller, authenticatedAt } = await loadCallerSession(rootStore, request.auth?.token);
     assertCallerAllowed(caller, name, now);
     const parsedInput = parseRequest<ParsedCommandInput<CommandName>>(COMMANDS[name].input, input);
 
@@ -94,7 +94,7 @@ export async function runCommand(
       loadSchoolContext(services, rootStore, caller.schoolId, now),
       rootStore.scopeToSchool(caller.schoolId).get(activityLogsCollection, requestId),
     ]);
-    const context = { ...schoolContext, caller, requestId };
+    const context = { ...schoolContext, caller, authenticatedAt, requestId };
     return previousRow
       ? replayCommand(context, name, parsedInput, previousRow)
       : executeCommand(context, name, parsedInput);

@@ -21,7 +21,7 @@ import {
 } from '@/domain/gate/operation';
 import { dailyStudentStatusesCollection } from '@/domain/gate/student-status';
 import { getSchoolDay } from '@/domain/time/school-time';
-import { loadCaller } from '@/functions/src/commands/caller';
+import { loadCallerSession } from '@/functions/src/commands/caller';
 import { loadSchoolContext, type SchoolContext } from '@/functions/src/commands/context';
 import { parseRequest } from '@/functions/src/commands/parse-request';
 import { writeActivityLog } from '@/functions/src/commands/write-activity-log';
@@ -41,7 +41,7 @@ interface SyncRequest {
 }
 
 async function loadGateCaller(reader: DocumentReader, { token, now }: SyncRequest): Promise<User> {
-  const caller = await loadCaller(reader, token);
+  const { caller } = await loadCallerSession(reader, token);
   if (!isActiveUser(caller, now) || !hasRole(caller, GATE_ROLES)) {
     throw new HttpsError(
       'permission-denied',
