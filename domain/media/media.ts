@@ -21,7 +21,7 @@ export const MEDIA_LIMITS: Record<MediaKind, { maxByteCount: number; mimeTypes: 
   document: { maxByteCount: 10 * MEGABYTE, mimeTypes: ['application/pdf'] },
 };
 
-export type MediaReason = 'fileTooLarge' | 'fileTypeNotAllowed' | 'fileNotFound';
+export type MediaReason = 'fileTooLarge' | 'fileTypeNotAllowed' | 'fileNotFound' | 'uploadLimitReached';
 
 const MEDIA_URL_PREFIX = 'media://';
 export const mediaUrlSchema = z.string('fileRequired').regex(/^media:\/\/[A-Za-z0-9][\w-]{0,99}$/, 'fileRequired');

@@ -118,4 +118,5 @@ export const commonReasons: Record<CommonReason | MediaReason, string> = {
   fileTooLarge: 'This file is too large. The limit is 10 MB.',
   fileTypeNotAllowed: 'This type of file is not accepted here. Use a photo or a PDF, as the form asks.',
   fileNotFound: 'This file is not available. Attach it again.',
+  uploadLimitReached: 'You have reached your daily limit for photos and files. Try again tomorrow.',
 };

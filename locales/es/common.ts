@@ -112,4 +112,5 @@ export const commonReasons: typeof en.commonReasons = {
   fileTooLarge: 'El archivo es demasiado grande. El límite es de 10 MB.',
   fileTypeNotAllowed: 'Aquí no se acepta este tipo de archivo. Usa una foto o un PDF, según pida el formulario.',
   fileNotFound: 'El archivo no está disponible. Adjúntalo de nuevo.',
+  uploadLimitReached: 'Llegaste a tu límite diario de fotos y archivos. Vuelve a intentarlo mañana.',
 };

@@ -82,6 +82,7 @@ const READERS_BY_PATH = {
   'attemptCounters/record': [],
   'media/record': [],
   'mediaChunks/record': [],
+  'uploadUsages/master': [],
   [SCHOOL_PATH]: MEMBERS,
   ...Object.fromEntries(
     Object.entries(READERS_BY_SCHOOL_PATH).map(([path, readers]) => [`${SCHOOL_PATH}/${path}`, readers]),

@@ -1,6 +1,7 @@
 import { getMediaId, type MediaKind } from '@/domain/media/media';
 import type { CommandContext } from '@/functions/src/commands/context';
 import { type MediaAudience, mediaCollection, type MediaMetadata } from './media-metadata';
+import { claimUnattachedFile } from './upload-quota';
 
 /**
  * Grants `audience` access to a file that the caller uploaded and has not attached before.
@@ -13,8 +14,7 @@ export async function attachMedia(
   audience: MediaAudience,
 ): Promise<MediaMetadata | null> {
   const metadata = await store.get(mediaCollection, getMediaId(mediaUrl));
-  if (metadata?.uploadedBy !== caller.id || metadata.kind !== kind || metadata.audience.type !== 'uploader')
-    return null;
+  if (metadata?.kind !== kind || !(await claimUnattachedFile(store, caller.id, mediaUrl))) return null;
 
   const attachedMetadata = { ...metadata, audience };
   store.set(mediaCollection, attachedMetadata);

@@ -3,16 +3,18 @@ import { z } from 'zod';
 import type { User } from '@/domain/account/user';
 import { createRefusal, type Result } from '@/domain/commands/result';
 import { idSchema } from '@/domain/database/fields';
-import { mediaKindSchema, MEGABYTE, validateMedia } from '@/domain/media/media';
+import { createMediaUrl, mediaKindSchema, MEGABYTE, validateMedia } from '@/domain/media/media';
 import { encodeMediaBatch, MAX_MEDIA_BATCH_SIZE } from '@/domain/media/media-batch';
 import { generateId } from '@/functions/src/codes/generate-code';
-import { loadCaller } from '@/functions/src/commands/caller';
+import { loadCallerSession } from '@/functions/src/commands/caller';
 import { parseRequest } from '@/functions/src/commands/parse-request';
 import { openReader } from '@/functions/src/database/document-reader';
+import { runTransaction } from '@/functions/src/database/document-store';
 import type { ServerServices } from '@/functions/src/services';
 import { canReadMedia, canUploadMedia } from './media-access';
 import { mediaCollection } from './media-metadata';
 import { readMediaBytes, writeMedia } from './media-storage';
+import { deleteUnattachedFiles, reserveUpload, UNATTACHED_FILE_LIFETIME_MS } from './upload-quota';
 
 type Response = Parameters<HttpsFunction>[1];
 
@@ -29,7 +31,7 @@ const downloadQuerySchema = z.object({
 async function authenticateRequest({ auth, firestore }: ServerServices, request: Request): Promise<User> {
   const idToken = request.get('Authorization')?.replace(/^Bearer /, '') ?? '';
   const token = await auth.verifyIdToken(idToken).catch(() => undefined);
-  return loadCaller(openReader(firestore, null), token);
+  return (await loadCallerSession(openReader(firestore, null), token)).caller;
 }
 
 async function uploadMedia(
@@ -47,8 +49,14 @@ async function uploadMedia(
   const validation = validateMedia(kind, bytes);
   if (!validation.isValid) return createRefusal(validation.reason);
 
+  await deleteUnattachedFiles(firestore, caller.id, now - UNATTACHED_FILE_LIFETIME_MS);
+  const id = generateId();
+  const file = { url: createMediaUrl(id), byteCount: bytes.length };
+  const isReserved = await runTransaction(firestore, null, (store) => reserveUpload(store, caller, file, now));
+  if (!isReserved) return createRefusal('uploadLimitReached');
+
   const attributes = {
-    id: generateId(),
+    id,
     schoolId: caller.schoolId,
     kind,
     mime: validation.mime,

@@ -40,16 +40,19 @@ export function createMediaDocuments(
   return { metadata, chunks };
 }
 
-/** Commits each chunk separately, to stay below the 10 MiB request limit, and the metadata last. Returns the URL. */
+/**
+ * Commits each chunk separately, to stay below the 10 MiB request limit, and returns the URL. The metadata is first, so
+ * that `deleteMedia` finds the chunks of a write that failed halfway.
+ */
 export async function writeMedia(
   firestore: Firestore,
   attributes: MediaAttributes,
   bytes: Uint8Array,
 ): Promise<string> {
   const { metadata, chunks } = createMediaDocuments(attributes, bytes);
+  await runTransaction(firestore, null, async (store) => store.set(mediaCollection, metadata));
   for (const chunk of chunks)
     await runTransaction(firestore, null, async (store) => store.set(mediaChunksCollection, chunk));
-  await runTransaction(firestore, null, async (store) => store.set(mediaCollection, metadata));
   return createMediaUrl(metadata.id);
 }
 

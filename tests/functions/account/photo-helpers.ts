@@ -3,7 +3,7 @@ import { mediaCollection } from '@/functions/src/media/media-metadata';
 import { getOutput, signInAs } from '@/tests/support/test-client';
 import { readDocument } from '@/tests/support/test-school';
 
-const JPEG_BYTES = Uint8Array.of(0xff, 0xd8, 0xff, 0xe0);
+export const JPEG_BYTES = Uint8Array.of(0xff, 0xd8, 0xff, 0xe0);
 
 export async function uploadPhoto(client) {
   return getOutput<string>(await client.mediaStore.put('photo', JPEG_BYTES, 'image/jpeg'));
