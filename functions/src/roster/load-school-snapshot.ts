@@ -63,7 +63,6 @@ function addUserLinks(links: Map<string, string[]>, users: readonly User[]): voi
       links.set(key, [...(links.get(key) ?? []), user.id]);
 }
 
-/** With `isInitialLoad`, every stored person came from this import and has a link, so no query searches for others. */
 /** True when an earlier import linked the master and every student, so the master needs no search by name. */
 function isFamilyImported(
   { students, relatives: [master] }: PlannedFamily,
@@ -74,6 +73,7 @@ function isFamilyImported(
   return isMasterLinked && students.every((student) => studentLinks.has(getStudentKey(student)));
 }
 
+/** With `isInitialLoad`, every stored person came from this import and has a link, so no query searches for others. */
 export async function loadSchoolSnapshot(
   context: SchoolContext,
   families: readonly PlannedFamily[],

@@ -58,14 +58,23 @@ describe('register', () => {
     expect(guest.auth.getUserId()).toBe(user.id);
   });
 
-  it('logs the registration, and stores neither the code nor the password', async () => {
+  it('logs the registration', async () => {
+    const { user, code } = await createUnregisteredUser(school);
+
+    await guest.redeemCode(buildRegistration(code));
+
+    expect(await readDocuments(school, activityLogsCollection)).toMatchObject([
+      { action: 'register', userId: user.id },
+    ]);
+  });
+
+  it('stores neither the code nor the password', async () => {
     const { user, code } = await createUnregisteredUser(school);
 
     await guest.redeemCode(buildRegistration(code));
 
     const rows = await readDocuments(school, activityLogsCollection);
     const codes = await backend.firestore.collection('registrationCodes').where('userId', '==', user.id).get();
-    expect(rows).toMatchObject([{ action: 'register', userId: user.id }]);
     expect(JSON.stringify([rows, codes.docs[0].data()])).not.toMatch(new RegExp(`${code}|${NEW_PASSWORD}`));
   });
 

@@ -1,8 +1,18 @@
 import { isFamilyMember, usersCollection } from '@/domain/account/user';
 import { studentsCollection } from '@/domain/school/student';
 import { signInAs } from '@/tests/support/test-client';
-import { buildRosterCsv, prepareRosterImport, type RosterCells } from '@/tests/support/test-roster';
+import { buildRosterCsv, prepareRosterImport, ROSTER_CELLS, type RosterCells } from '@/tests/support/test-roster';
 import { createTestSchool, createTestUser, readDocuments } from '@/tests/support/test-school';
+
+const { sofia, mateo, elena, daniel } = ROSTER_CELLS;
+export const SOFIA_ROWS = [
+  { ...sofia, ...elena },
+  { ...sofia, ...daniel },
+];
+export const MATEO_ROWS = [
+  { ...mateo, ...elena },
+  { ...mateo, ...daniel },
+];
 
 /** Creates an empty school with a signed-in admin. */
 export async function createRosterSchool() {
