@@ -22,16 +22,16 @@ export default function SyncScreen(): ReactNode {
   // A string is the label of a section.
   const items = SECTION_STATUSES.flatMap((status): (string | QueuedScan)[] => {
     const sectionScans = scans.filter((scan) => getScanStatus(scan) === status);
-    const label = joinDetails(t(`gate.sync.sections.${status}`), String(sectionScans.length));
+    const label = joinDetails(t(`sync.sections.${status}`), String(sectionScans.length));
     return sectionScans.length > 0 ? [label, ...sectionScans] : [];
   });
 
   return (
     <Screen
-      title={t('gate.sync.title')}
+      title={t('sync.title')}
       isScrollable={false}
       hasConnectionBanner={false}
-      footer={<Button icon="sync" label={t('gate.sync.syncNow')} isLoading={isSyncing} onPress={syncScans} />}
+      footer={<Button icon="sync" label={t('sync.syncNow')} isLoading={isSyncing} onPress={syncScans} />}
     >
       <List
         header={<SyncStatusCard />}
@@ -46,11 +46,7 @@ export default function SyncScreen(): ReactNode {
           )
         }
         emptyState={
-          <EmptyState
-            icon="checkmark-done-outline"
-            title={t('gate.sync.empty.title')}
-            message={t('gate.sync.empty.message')}
-          />
+          <EmptyState icon="checkmark-done-outline" title={t('sync.empty.title')} message={t('sync.empty.message')} />
         }
       />
     </Screen>

@@ -18,17 +18,13 @@ export function SyncChip(): ReactNode {
   const label = joinDetails(
     !isOnline && t('gate.offline'),
     unsentCount > 0 && t('gate.toSyncCount', { count: unsentCount }),
-    reviewCount > 0 && t('gate.sync.toReviewCount', { count: reviewCount }),
+    reviewCount > 0 && t('sync.toReviewCount', { count: reviewCount }),
   );
   if (label === '') return null;
 
   const onlineIcon = reviewCount > 0 ? 'warning' : 'sync';
   return (
-    <Touchable
-      label={t('gate.sync.open', { status: label })}
-      onPress={() => router.push('/sync')}
-      style={styles.button}
-    >
+    <Touchable label={t('sync.open', { status: label })} onPress={() => router.push('/sync')} style={styles.button}>
       <WarningChip icon={isOnline ? onlineIcon : 'cloud-offline'} label={label} />
     </Touchable>
   );

@@ -13,8 +13,8 @@ export function useDirectoryAgeText(): string {
   const isLive = useStore(directory, ({ state }) => state === 'live');
   const syncedAt = useStore(directory, (state) => state.syncedAt);
   const now = useNow(RESOLUTION_MS);
-  if (syncedAt === null) return t('gate.sync.directoryMissing');
-  if (isLive) return t('gate.sync.directoryLive');
+  if (syncedAt === null) return t('sync.directoryMissing');
+  if (isLive) return t('sync.directoryLive');
 
   const ageMs = now - syncedAt;
   if (ageMs < MINUTE_MS) return t('gate.directoryAge.now');

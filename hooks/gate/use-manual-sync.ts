@@ -17,9 +17,9 @@ export function useManualSync(): { isSyncing: boolean; syncScans(): Promise<void
     if (connection.getState().isOnline) await queue.flushScans();
     setIsSyncing(false);
 
-    if (!connection.getState().isOnline) showToast(t('gate.sync.stillOffline'), 'warning');
-    else if (queue.getState().scans.some(({ result }) => !result)) showToast(t('gate.sync.incomplete'), 'warning');
-    else showToast(t('gate.sync.complete'));
+    if (!connection.getState().isOnline) showToast(t('sync.stillOffline'), 'warning');
+    else if (queue.getState().scans.some(({ result }) => !result)) showToast(t('sync.incomplete'), 'warning');
+    else showToast(t('sync.complete'));
   }
 
   return { isSyncing, syncScans };

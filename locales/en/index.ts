@@ -7,6 +7,7 @@ import { authorizations, authorizationsReasons } from './authorizations';
 import { brigades, brigadesReasons } from './brigades';
 import { carousel } from './carousel';
 import { common, validation, commonReasons } from './common';
+import { conflicts } from './conflicts';
 import { credential } from './credential';
 import { dashboard } from './dashboard';
 import { deletion } from './deletion';
@@ -33,6 +34,7 @@ import { schoolLife } from './school-life';
 import { school, schoolReasons } from './school';
 import { signUp } from './sign-up';
 import { studentLog } from './student-log';
+import { sync } from './sync';
 import { transport, transportReasons } from './transport';
 import { visits, visitsReasons } from './visits';
 
@@ -47,6 +49,7 @@ export const en = {
   carousel,
   common,
   validation,
+  conflicts,
   credential,
   dashboard,
   deletion,
@@ -72,6 +75,7 @@ export const en = {
   school,
   signUp,
   studentLog,
+  sync,
   transport,
   visits,
   reasons: {

@@ -8,6 +8,7 @@ import { authorizations, authorizationsReasons } from './authorizations';
 import { brigades, brigadesReasons } from './brigades';
 import { carousel } from './carousel';
 import { common, validation, commonReasons } from './common';
+import { conflicts } from './conflicts';
 import { credential } from './credential';
 import { dashboard } from './dashboard';
 import { deletion } from './deletion';
@@ -34,6 +35,7 @@ import { schoolLife } from './school-life';
 import { school, schoolReasons } from './school';
 import { signUp } from './sign-up';
 import { studentLog } from './student-log';
+import { sync } from './sync';
 import { transport, transportReasons } from './transport';
 import { visits, visitsReasons } from './visits';
 
@@ -48,6 +50,7 @@ export const es: typeof en = {
   carousel,
   common,
   validation,
+  conflicts,
   credential,
   dashboard,
   deletion,
@@ -73,6 +76,7 @@ export const es: typeof en = {
   school,
   signUp,
   studentLog,
+  sync,
   transport,
   visits,
   reasons: {

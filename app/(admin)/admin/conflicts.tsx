@@ -22,19 +22,19 @@ export default function ConflictsScreen(): ReactNode {
   const loadable = combineLoadables(documents, useDirectoryStatus());
   const options = conflictSchema.shape.status.options.map((value) => ({
     value,
-    label: t(`gate.conflicts.statuses.${value}`),
+    label: t(`conflicts.statuses.${value}`),
   }));
   useMarkSubjectRead('conflict');
 
   const introduction = (
     <Text variant="caption" color="secondary">
-      {t('gate.conflicts.intro')}
+      {t('conflicts.intro')}
     </Text>
   );
 
   return (
-    <Screen title={t('gate.conflicts.title')} isScrollable={false}>
-      <SegmentedControl label={t('gate.conflicts.filter')} options={options} value={status} onChange={setStatus} />
+    <Screen title={t('conflicts.title')} isScrollable={false}>
+      <SegmentedControl label={t('conflicts.filter')} options={options} value={status} onChange={setStatus} />
       <LoadableView loadable={loadable}>
         {([conflicts]) => (
           <List
@@ -48,8 +48,8 @@ export default function ConflictsScreen(): ReactNode {
             emptyState={
               <EmptyState
                 icon="shield-checkmark-outline"
-                title={t(`gate.conflicts.empty.${status}.title`)}
-                message={t(`gate.conflicts.empty.${status}.message`)}
+                title={t(`conflicts.empty.${status}.title`)}
+                message={t(`conflicts.empty.${status}.message`)}
               />
             }
           />

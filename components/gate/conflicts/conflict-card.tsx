@@ -21,9 +21,9 @@ export function ConflictCard({ conflict, onResolve }: { conflict: Conflict; onRe
   const users = useGateCollection('users');
   const student = findById(useGateCollection('students'), conflict.studentId);
   const master = findById(users, findById(useGateCollection('families'), student?.familyId)?.masterUserId);
-  const name = student?.name ?? t('gate.sync.unknownPerson');
+  const name = student?.name ?? t('sync.unknownPerson');
   // The directory, not `receiverRef`, names an account holder, so that a deleted account stays anonymous.
-  const getUserName = (userId: string): string => findById(users, userId)?.name || t('gate.sync.unknownPerson');
+  const getUserName = (userId: string): string => findById(users, userId)?.name || t('sync.unknownPerson');
   const receiverName = receiverRef.userId ? getUserName(receiverRef.userId) : receiverRef.name;
 
   return (
@@ -32,24 +32,24 @@ export function ConflictCard({ conflict, onResolve }: { conflict: Conflict; onRe
       name={name}
       photoUrl={student?.photoUrl ?? null}
       details={joinDetails(
-        t(`gate.conflicts.receivers.${receiverRef.type}`, { name: receiverName }),
+        t(`conflicts.receivers.${receiverRef.type}`, { name: receiverName }),
         formatDeadline(conflict.at),
       )}
       action={master && !resolution && <CallButton name={master.name} phone={master.phone} />}
     >
       <Notice
         tone={resolution ? 'muted' : 'warning'}
-        message={t(`gate.conflicts.causes.${getConflictCause(conflict.reason)}`)}
+        message={t(`conflicts.causes.${getConflictCause(conflict.reason)}`)}
       />
       {resolution && <Notice tone="success" message={resolution.note} />}
       <View style={layout.row}>
         <View style={layout.fill}>
           <Text variant="caption" color="muted">
-            {t('gate.conflicts.releasedBy', { name: getUserName(conflict.staffId) })}
+            {t('conflicts.releasedBy', { name: getUserName(conflict.staffId) })}
           </Text>
           {resolution && (
             <Text variant="caption" color="muted">
-              {t('gate.conflicts.resolvedBy', {
+              {t('conflicts.resolvedBy', {
                 name: getUserName(resolution.resolvedBy),
                 time: formatDeadline(resolution.resolvedAt),
               })}
@@ -59,8 +59,8 @@ export function ConflictCard({ conflict, onResolve }: { conflict: Conflict; onRe
         {!resolution && (
           <Button
             isCompact
-            label={t('gate.conflicts.resolve')}
-            accessibilityLabel={t('gate.conflicts.resolveLabel', { name })}
+            label={t('conflicts.resolve')}
+            accessibilityLabel={t('conflicts.resolveLabel', { name })}
             onPress={onResolve}
           />
         )}

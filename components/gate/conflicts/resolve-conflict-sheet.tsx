@@ -9,15 +9,15 @@ import { useSaveCommand } from '@/hooks/school/use-save-command';
 export function ResolveConflictSheet({ conflict, onClose }: { conflict: Conflict; onClose(): void }): ReactNode {
   const { t } = useTranslation();
   const student = findById(useGateCollection('students'), conflict.studentId);
-  const { runCommand, isPending, refusal } = useSaveCommand('resolveConflict', onClose, t('gate.conflicts.resolved'));
+  const { runCommand, isPending, refusal } = useSaveCommand('resolveConflict', onClose, t('conflicts.resolved'));
 
   return (
     <ReasonSheet
       variant="primary"
-      title={t('gate.conflicts.resolveTitle')}
-      message={t('gate.conflicts.resolveMessage', { name: student?.name ?? t('gate.sync.unknownPerson') })}
-      suggestions={[t('gate.conflicts.suggestions.family'), t('gate.conflicts.suggestions.duplicate')]}
-      confirmLabel={t('gate.conflicts.confirm')}
+      title={t('conflicts.resolveTitle')}
+      message={t('conflicts.resolveMessage', { name: student?.name ?? t('sync.unknownPerson') })}
+      suggestions={[t('conflicts.suggestions.family'), t('conflicts.suggestions.duplicate')]}
+      confirmLabel={t('conflicts.confirm')}
       isPending={isPending}
       refusal={refusal}
       onConfirm={(note) => runCommand({ conflictId: conflict.id, note })}

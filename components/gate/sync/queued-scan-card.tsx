@@ -17,16 +17,16 @@ function ScanNotice({ scan: { operation, result, hasServerError } }: { scan: Que
   const getRefusalText = useRefusalText();
 
   if (result === null) {
-    if (hasServerError) return <Notice tone="warning" message={t('gate.sync.serverError')} />;
+    if (hasServerError) return <Notice tone="warning" message={t('sync.serverError')} />;
     return (
-      !operation.isAcceptedOffline && <Notice tone="warning" icon="time-outline" message={t('gate.sync.unconfirmed')} />
+      !operation.isAcceptedOffline && <Notice tone="warning" icon="time-outline" message={t('sync.unconfirmed')} />
     );
   }
   if (!result.isAccepted) return <Notice tone="danger" message={getRefusalText(result)} />;
 
   const { conflictReason } = result.output;
-  const reason = conflictReason && t(`gate.conflicts.causes.${getConflictCause(conflictReason)}`);
-  return reason !== null && <Notice tone="warning" message={t('gate.sync.conflictRecorded', { reason })} />;
+  const reason = conflictReason && t(`conflicts.causes.${getConflictCause(conflictReason)}`);
+  return reason !== null && <Notice tone="warning" message={t('sync.conflictRecorded', { reason })} />;
 }
 
 export function QueuedScanCard({ scan }: { scan: QueuedScan }): ReactNode {
@@ -46,8 +46,8 @@ export function QueuedScanCard({ scan }: { scan: QueuedScan }): ReactNode {
           <Button
             isCompact
             variant="secondary"
-            label={t('gate.sync.dismiss')}
-            accessibilityLabel={t('gate.sync.dismissLabel', { names })}
+            label={t('sync.dismiss')}
+            accessibilityLabel={t('sync.dismissLabel', { names })}
             onPress={canResend ? () => setIsConfirming(true) : dismissScan}
             style={layout.fill}
           />
@@ -56,7 +56,7 @@ export function QueuedScanCard({ scan }: { scan: QueuedScan }): ReactNode {
               isCompact
               variant="secondary"
               label={t('common.tryAgain')}
-              accessibilityLabel={t('gate.sync.retryLabel', { names })}
+              accessibilityLabel={t('sync.retryLabel', { names })}
               onPress={() => queue.resendRefusedScan(requestId)}
               style={layout.fill}
             />
@@ -65,9 +65,9 @@ export function QueuedScanCard({ scan }: { scan: QueuedScan }): ReactNode {
       )}
       {isConfirming && (
         <ConfirmSheet
-          title={t('gate.sync.dismissTitle')}
-          message={t('gate.sync.dismissMessage', { names })}
-          confirmLabel={t('gate.sync.dismiss')}
+          title={t('sync.dismissTitle')}
+          message={t('sync.dismissMessage', { names })}
+          confirmLabel={t('sync.dismiss')}
           onConfirm={dismissScan}
           onClose={() => setIsConfirming(false)}
         />

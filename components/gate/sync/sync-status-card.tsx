@@ -25,7 +25,7 @@ export function SyncStatusCard(): ReactNode {
           tone={isOnline ? 'success' : 'warning'}
         />
         <View style={layout.fill}>
-          <Text variant="header">{t(isOnline ? 'gate.sync.online' : 'gate.sync.offline')}</Text>
+          <Text variant="header">{t(isOnline ? 'sync.online' : 'sync.offline')}</Text>
           <Text variant="caption" color="secondary">
             {ageText}
           </Text>
@@ -35,11 +35,11 @@ export function SyncStatusCard(): ReactNode {
         <View style={layout.tightStack}>
           <View style={layout.row}>
             <Text variant="caption" color="muted" style={layout.fill}>
-              {t('gate.sync.photos')}
+              {t('sync.photos')}
             </Text>
-            <Text variant="label">{t('gate.sync.photoCount', { storedCount, totalCount })}</Text>
+            <Text variant="label">{t('sync.photoCount', { storedCount, totalCount })}</Text>
           </View>
-          <ProgressBar label={t('gate.sync.photos')} fraction={storedCount / totalCount} />
+          <ProgressBar label={t('sync.photos')} fraction={storedCount / totalCount} />
         </View>
       )}
     </Card>

@@ -24,14 +24,14 @@ export function useOperationDescription({ action, confirmedAt }: GateOperation):
   const students = getActionStudentIds(action).flatMap((studentId) => records.students.get(studentId) ?? []);
   const people = students.length > 0 ? students : adults;
   const companionName = students.length > 0 && adults[0]?.name;
-  const actionName = t(`gate.sync.actions.${action.type}`);
+  const actionName = t(`sync.actions.${action.type}`);
   const names = people.map(({ name }) => name);
 
   return {
-    names: formatList(names, t) || t('gate.sync.unknownPerson'),
+    names: formatList(names, t) || t('sync.unknownPerson'),
     photoUrl: people[0]?.photoUrl ?? null,
     details: joinDetails(
-      companionName ? t('gate.sync.withPerson', { action: actionName, name: companionName }) : actionName,
+      companionName ? t('sync.withPerson', { action: actionName, name: companionName }) : actionName,
       formatDeadline(confirmedAt),
     ),
   };
