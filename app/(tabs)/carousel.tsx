@@ -3,13 +3,13 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeliveredEntryRow } from '@/components/carousel/delivered-entry-row';
 import { QueueList } from '@/components/carousel/queue-list';
+import { CountFilter } from '@/components/gate/count-filter';
 import { ArrivalList } from '@/components/pickup-requests/arrival-list';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { List } from '@/components/ui/list';
 import { LoadableView } from '@/components/ui/loadable-view';
 import { Screen } from '@/components/ui/screen';
-import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useDeliveredEntries, useQueue } from '@/hooks/carousel/use-queue';
 import { useDirectoryStatus } from '@/hooks/gate/use-gate-records';
 import { useArrivals } from '@/hooks/pickup-requests/use-arrivals';
@@ -48,13 +48,14 @@ export default function CarouselScreen(): ReactNode {
       title={t('home.tabs.carousel')}
       action={<IconButton icon="tv-outline" label={t('carousel.openViewer')} onPress={() => router.push('/viewer')} />}
     >
-      <SegmentedControl
+      <CountFilter
         label={t('home.tabs.carousel')}
         options={[
-          { value: 'queued', label: `${t('gate.states.queued')} ${queue.length}` },
-          { value: 'arriving', label: `${t('pickupRequests.arriving.title')} ${arrivals.length}` },
-          { value: 'delivered', label: `${t('carousel.delivered')} ${deliveredEntries.length}` },
+          { value: 'queued', label: t('gate.states.queued'), count: queue.length },
+          { value: 'arriving', label: t('pickupRequests.arriving.title'), count: arrivals.length },
+          { value: 'delivered', label: t('carousel.delivered'), count: deliveredEntries.length },
         ]}
+        hasCounts={directoryStatus.status === 'ready'}
         value={section}
         onChange={setSection}
       />

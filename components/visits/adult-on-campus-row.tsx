@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { StatusChip } from '@/components/ui/chip';
@@ -11,7 +11,12 @@ import { useFormatters } from '@/hooks/time/use-formatters';
 import { useNow } from '@/hooks/time/use-now';
 import { joinDetails } from '@/utils/format';
 
-export function AdultOnCampusRow({ adult, onExit }: { adult: AdultOnCampus; onExit(): void }): ReactNode {
+interface AdultOnCampusRowProps {
+  adult: AdultOnCampus;
+  onExit(adult: AdultOnCampus): void;
+}
+
+export const AdultOnCampusRow = memo(function AdultOnCampusRow({ adult, onExit }: AdultOnCampusRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const now = useNow(MINUTE_MS);
@@ -38,9 +43,9 @@ export function AdultOnCampusRow({ adult, onExit }: { adult: AdultOnCampus; onEx
           variant="secondary"
           label={t('gate.actions.exit')}
           accessibilityLabel={t('studentLog.exitOf', { name })}
-          onPress={onExit}
+          onPress={() => onExit(adult)}
         />
       }
     />
   );
-}
+});

@@ -1,6 +1,6 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StudentRow } from '@/components/student-log/student-row';
+import { StudentRow, type StudentRowTarget } from '@/components/student-log/student-row';
 import { StudentSheets, type StudentSheetTarget } from '@/components/student-log/student-sheets';
 import { List } from '@/components/ui/list';
 import { SectionLabel } from '@/components/ui/section-label';
@@ -12,17 +12,25 @@ import { AdultOnCampusRow } from './adult-on-campus-row';
 /** A category is the header of its section. */
 type ListItem = CampusCategory | PersonOnCampus;
 
+const StudentOnCampusRow = memo(function StudentOnCampusRow({
+  enteredAt,
+  ...target
+}: StudentRowTarget & { enteredAt: number | null }): ReactNode {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
+  const detail = enteredAt === null ? t('gate.noEntryToday') : t('gate.enteredAt', { time: formatTime(enteredAt) });
+  return <StudentRow {...target} detail={detail} />;
+});
+
 interface OnCampusListProps {
   people: readonly PersonOnCampus[];
   /** One section for each, in this order. */
   categories: readonly CampusCategory[];
-  header?: ReactElement;
   emptyState: ReactNode;
 }
 
-export function OnCampusList({ people, categories, header, emptyState }: OnCampusListProps): ReactNode {
+export function OnCampusList({ people, categories, emptyState }: OnCampusListProps): ReactNode {
   const { t } = useTranslation();
-  const { formatTime } = useFormatters();
   const [exitingAdult, setExitingAdult] = useState<AdultOnCampus | null>(null);
   const [sheetTarget, setSheetTarget] = useState<StudentSheetTarget | null>(null);
   const items = categories.flatMap((category): ListItem[] => {
@@ -32,16 +40,13 @@ export function OnCampusList({ people, categories, header, emptyState }: OnCampu
 
   function renderItem(item: ListItem): ReactNode {
     if (typeof item === 'string') return <SectionLabel>{t(`visits.onCampus.categories.${item}`)}</SectionLabel>;
-    if (item.category !== 'students') return <AdultOnCampusRow adult={item} onExit={() => setExitingAdult(item)} />;
-    const { student, enteredAt } = item;
-    const detail = enteredAt === null ? t('gate.noEntryToday') : t('gate.enteredAt', { time: formatTime(enteredAt) });
-    return <StudentRow student={student} detail={detail} onOpen={setSheetTarget} />;
+    if (item.category !== 'students') return <AdultOnCampusRow adult={item} onExit={setExitingAdult} />;
+    return <StudentOnCampusRow student={item.student} enteredAt={item.enteredAt} onOpen={setSheetTarget} />;
   }
 
   return (
     <>
       <List
-        header={header}
         items={items}
         getKey={(item) => (typeof item === 'string' ? item : `${item.category}:${item.id}`)}
         getItemType={(item) => (typeof item === 'string' ? 'header' : item.category)}

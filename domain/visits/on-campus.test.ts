@@ -1,10 +1,10 @@
 import { buildStudent, buildUser } from '@/dev/seed/builders';
 import { EMPTY_GATE_RECORDS, indexById } from '@/domain/gate/gate-records';
 import { createInitialStatus } from '@/domain/gate/student-status';
-import { listPeopleOnCampus } from './on-campus';
+import { listAdultsOnCampus, listStudentsOnCampus } from './on-campus';
 
 const listCategories = (records) =>
-  listPeopleOnCampus({ ...EMPTY_GATE_RECORDS, ...records }).map(({ category }) => category);
+  listAdultsOnCampus({ ...EMPTY_GATE_RECORDS, ...records }).map(({ category }) => category);
 
 function createUserRecords(role, isOnCampus = true) {
   return {
@@ -36,7 +36,7 @@ it('names the holder of a pickup code, which is not on the device', () => {
     isOnCampus: true,
   };
 
-  expect(listPeopleOnCampus({ ...EMPTY_GATE_RECORDS, campusPresences: indexById([presence]) })).toMatchObject([
+  expect(listAdultsOnCampus({ ...EMPTY_GATE_RECORDS, campusPresences: indexById([presence]) })).toMatchObject([
     { category: 'visitors', name: 'Grace' },
   ]);
 });
@@ -50,7 +50,5 @@ it.each([
   const student = buildStudent({ id: 'sofia' });
   const status = { ...createInitialStatus(student, '2027-01-11'), state };
 
-  expect(listCategories({ students: indexById([student]), dailyStudentStatuses: indexById([status]) })).toEqual(
-    expected,
-  );
+  expect(listStudentsOnCampus([student], indexById([status])).map(({ category }) => category)).toEqual(expected);
 });

@@ -34,7 +34,7 @@ export interface StudentOnCampus extends PersonFields {
 
 export type PersonOnCampus = AdultOnCampus | StudentOnCampus;
 
-type CampusRecords = Pick<GateRecords, 'users' | 'students' | 'visits' | 'campusPresences' | 'dailyStudentStatuses'>;
+type CampusRecords = Pick<GateRecords, 'users' | 'visits' | 'campusPresences'>;
 
 function describeAdult(records: CampusRecords, presence: CampusPresence): AdultOnCampus {
   const { subjectType, subjectId } = presence;
@@ -52,22 +52,25 @@ function describeAdult(records: CampusRecords, presence: CampusPresence): AdultO
   };
 }
 
-function listStudents(records: CampusRecords): StudentOnCampus[] {
-  return [...records.dailyStudentStatuses.values()].flatMap((status): StudentOnCampus[] => {
-    const student = records.students.get(status.studentId);
-    if (!student || (status.state !== 'onCampus' && status.state !== 'queued')) return [];
+/** Returns the adults who are inside according to today's presences, by name. */
+export function listAdultsOnCampus(records: CampusRecords): AdultOnCampus[] {
+  const presences = [...records.campusPresences.values()].filter((presence) => presence.isOnCampus);
+  return sortByName(presences.map((presence) => describeAdult(records, presence)));
+}
+
+/** Returns those of `students` who are inside according to today's `statuses`, in the same order. */
+export function listStudentsOnCampus(
+  students: readonly Student[],
+  statuses: GateRecords['dailyStudentStatuses'],
+): StudentOnCampus[] {
+  const statusByStudentId = new Map(Array.from(statuses.values(), (status) => [status.studentId, status]));
+  return students.flatMap((student): StudentOnCampus[] => {
+    const status = statusByStudentId.get(student.id);
+    if (status?.state !== 'onCampus' && status?.state !== 'queued') return [];
     const { id, name, photoUrl } = student;
     const enteredAt = isOnCampus(status) ? status.lastTransitionAt : null;
     return [{ category: 'students', id, name, photoUrl, enteredAt, student }];
   });
-}
-
-/** Returns everyone who is inside according to the daily records, by name. */
-export function listPeopleOnCampus(records: CampusRecords): PersonOnCampus[] {
-  const adults = [...records.campusPresences.values()]
-    .filter((presence) => presence.isOnCampus)
-    .map((presence) => describeAdult(records, presence));
-  return sortByName([...adults, ...listStudents(records)]);
 }
 
 export type AdultRef = Pick<CampusPresence, 'subjectType' | 'subjectId'>;

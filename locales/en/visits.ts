@@ -47,7 +47,6 @@ export const visits = {
     done: 'Visit ended',
   },
   onCampus: {
-    total: 'Inside now',
     categories: { visitors: 'Visitors', staff: 'Staff', students: 'Students' },
     codeHolder: 'Pickup code',
     exitTitle: 'Has {{name}} left?',

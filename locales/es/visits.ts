@@ -51,7 +51,6 @@ export const visits: typeof en.visits = {
     done: 'Visita terminada',
   },
   onCampus: {
-    total: 'Adentro',
     categories: { visitors: 'Visitantes', staff: 'Personal', students: 'Alumnos' },
     codeHolder: 'Código de entrega',
     exitTitle: '¿Ya salió {{name}}?',

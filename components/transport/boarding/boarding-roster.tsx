@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { useStudentDetails } from '@/components/gate/card/use-student-details';
+import { CountFilter } from '@/components/gate/count-filter';
 import { CancelTransitionSheet } from '@/components/student-log/student-transitions';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -11,7 +11,6 @@ import { List } from '@/components/ui/list';
 import { Photo } from '@/components/ui/photo';
 import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
-import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
 import { useServices } from '@/contexts/services-context';
 import { createScan, type Scan } from '@/domain/gate/scan-card';
@@ -34,7 +33,8 @@ export function BoardingRoster({ route, riders }: RouteRoster): ReactNode {
   const counts = countRiders(riders);
   const filterOptions = BOARDING_STATES.map((value) => ({
     value,
-    label: `${t(`transport.boarding.states.${value}`)} ${counts[value]}`,
+    label: t(`transport.boarding.states.${value}`),
+    count: counts[value],
   }));
   const emptyKey = riders.length === 0 ? 'noRiders' : filter;
 
@@ -81,12 +81,7 @@ export function BoardingRoster({ route, riders }: RouteRoster): ReactNode {
       }
       isScrollable={false}
     >
-      <SegmentedControl
-        label={t('transport.assign.students')}
-        options={filterOptions}
-        value={filter}
-        onChange={setFilter}
-      />
+      <CountFilter label={t('transport.assign.students')} options={filterOptions} value={filter} onChange={setFilter} />
       <List
         items={riders.filter(({ boardingState }) => boardingState === filter)}
         getKey={({ student }) => student.id}
