@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Photo } from '@/components/ui/photo';
 import { createRefusal } from '@/domain/commands/result';
+import { REMOVAL_DELAY_MS } from '@/hooks/carousel/use-deferred-removals';
 import { useQueue } from '@/hooks/carousel/use-queue';
 import { INPUT_DELAY_MS } from '@/hooks/gate/use-is-input-delayed';
 import { toastStore } from '@/stores/toast-store';
@@ -71,6 +72,7 @@ describe.each([
 
   it('renders only the renumbered row again after a delivery', async () => {
     await updateEntry('Ana', { status: 'delivered' });
+    await advanceTimers(REMOVAL_DELAY_MS);
     await advanceTimers(INPUT_DELAY_MS);
 
     expect(getRenderedStudents()).toEqual(['Cleo']);
@@ -82,14 +84,44 @@ describe('Deliver', () => {
 
   it('ignores a press on a row that has just moved', async () => {
     await updateEntry('Ana', { status: 'delivered' });
+    await advanceTimers(REMOVAL_DELAY_MS);
 
     await pressDeliver('Ben');
 
     expect(gateStore.submitAction).not.toHaveBeenCalled();
   });
 
+  it('ignores a press on a delivered row that is still on screen', async () => {
+    await updateEntry('Ana', { status: 'delivered' });
+
+    await act(async () => fireEvent.press(screen.getByLabelText('Deliver Ana', { includeHiddenElements: true })));
+
+    expect(gateStore.submitAction).not.toHaveBeenCalled();
+  });
+
+  it('accepts a press directly after deliveries above the row', async () => {
+    await updateEntry('Ana', { status: 'delivered' });
+    await advanceTimers(INPUT_DELAY_MS / 2);
+    await updateEntry('Ben', { status: 'delivered' });
+
+    await pressDeliver('Cleo');
+
+    expect(gateStore.submitAction).toHaveBeenCalledWith(expect.objectContaining({ studentId: 'Cleo' }));
+  });
+
+  it('is removed REMOVAL_DELAY_MS after the first of several deliveries', async () => {
+    await updateEntry('Ana', { status: 'delivered' });
+    await advanceTimers(REMOVAL_DELAY_MS / 2);
+    await updateEntry('Ben', { status: 'delivered' });
+
+    await advanceTimers(REMOVAL_DELAY_MS / 2);
+
+    expect(screen.queryAllByLabelText(/^Deliver (Ana|Ben)/, { includeHiddenElements: true })).toEqual([]);
+  });
+
   it('accepts a press on a row above the change', async () => {
     await updateEntry('Cleo', { status: 'delivered' });
+    await advanceTimers(REMOVAL_DELAY_MS);
 
     await pressDeliver('Ben');
 
@@ -98,8 +130,9 @@ describe('Deliver', () => {
 
   it('accepts a press INPUT_DELAY_MS after the move, even when rows below moved later', async () => {
     await updateEntry('Ana', { status: 'delivered' });
+    await advanceTimers(REMOVAL_DELAY_MS);
     await advanceTimers(INPUT_DELAY_MS / 2);
-    await updateEntry('Cleo', { status: 'delivered' });
+    await updateEntry('Cleo', { createdAt: NOW + entries.length });
     await advanceTimers(INPUT_DELAY_MS / 2);
 
     await pressDeliver('Ben');
@@ -112,6 +145,7 @@ describe('Deliver', () => {
 
     await pressDeliver('Ana');
     await updateEntry('Ana', { status: 'cancelled' });
+    await advanceTimers(REMOVAL_DELAY_MS);
 
     expect(toastStore.getState().toast).toMatchObject({ tone: 'danger', message: expect.stringContaining('revoked') });
   });
