@@ -88,7 +88,8 @@ export const gate = {
   restriction: {
     title: 'Never release to {{name}}',
     defaultNote: 'If you see this person, call the office.',
-    acknowledge: 'This person is not here',
+    acknowledge_one: '{{names}} is not here',
+    acknowledge_other: '{{names}} are not here',
   },
   actions: { entry: 'Entry', exit: 'Exit', enqueue: 'Add to carousel' },
   accepted: {

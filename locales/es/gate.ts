@@ -88,7 +88,8 @@ export const gate: typeof en.gate = {
   restriction: {
     title: 'Nunca entregar a {{name}}',
     defaultNote: 'Si ves a esta persona, llama a la dirección.',
-    acknowledge: 'Esta persona no está aquí',
+    acknowledge_one: '{{names}} no está aquí',
+    acknowledge_other: '{{names}} no están aquí',
   },
   actions: { entry: 'Entrada', exit: 'Salida', enqueue: 'Agregar al carrusel' },
   accepted: {
@@ -103,7 +104,7 @@ export const gate: typeof en.gate = {
     days: 'Lista actualizada hace {{count}} días',
   },
   nfc: {
-    readTag: 'Leer etiqueta',
+    readTag: 'Leer NFC',
     turnOn: 'Activar NFC',
     readTags: 'Leer etiquetas',
     prompt: 'Acerca la etiqueta a la parte superior del teléfono.',

@@ -11,6 +11,8 @@ const PHOTO_HEIGHT_FRACTION = 0.235;
 /** Below this window height the name is beside the photo, so that the students stay on screen. */
 const MIN_STACKED_HEIGHT = 740;
 const COMPACT_PHOTO_SIZE = 128;
+/** In a short window that also has an alert. */
+const MIN_PHOTO_SIZE = 96;
 const MAX_FULL_SIZE_NAME_LENGTH = 22;
 
 interface PersonIdentityProps {
@@ -24,14 +26,16 @@ interface PersonIdentityProps {
 /** The large photo that staff compare with the person in front of them. */
 export function PersonIdentity({ name, photoUrl, details, isCompact }: PersonIdentityProps): ReactNode {
   const { height, fontScale } = useWindowDimensions();
-  const isStacked = !isCompact && height >= MIN_STACKED_HEIGHT;
+  const isShort = height < MIN_STACKED_HEIGHT;
+  const isStacked = !isCompact && !isShort;
+  const inlinePhotoSize = isCompact && isShort ? MIN_PHOTO_SIZE : COMPACT_PHOTO_SIZE;
   const stackedPhotoSize = Math.min(MAX_PHOTO_SIZE, Math.round(height * PHOTO_HEIGHT_FRACTION));
   const fullSizeVariant = isStacked ? 'hero' : 'heading';
 
   return (
     <>
       <View style={isStacked ? styles.stacked : [layout.wrap, styles.compact]}>
-        <Photo name={name} url={photoUrl} size={isStacked ? stackedPhotoSize : COMPACT_PHOTO_SIZE} />
+        <Photo name={name} url={photoUrl} size={isStacked ? stackedPhotoSize : inlinePhotoSize} />
         <View style={!isStacked && [styles.compactText, { flexBasis: COMPACT_PHOTO_SIZE * fontScale }]}>
           <Text variant={name.length > MAX_FULL_SIZE_NAME_LENGTH ? 'header' : fullSizeVariant} isCentered={isStacked}>
             {name}
