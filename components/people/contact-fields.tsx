@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { LanguageField } from '@/components/school/language-field';
+import { NameField } from '@/components/school/name-field';
 import { FormField, FormTextField } from '@/components/ui/form-field';
 import { SelectField } from '@/components/ui/select-field';
 import { type Relationship, RELATIONSHIPS } from '@/domain/account/user';
@@ -27,16 +28,7 @@ export function ContactFields({ isRelative, isRegistered = false }: ContactField
   // Autofill is off because it would offer the admin's own details.
   return (
     <>
-      <FormTextField
-        control={control}
-        name="name"
-        label={t('school.fullName')}
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
-        returnKeyType="next"
-        onSubmitEditing={() => setFocus('phone')}
-      />
+      <NameField control={control} name="name" label={t('school.fullName')} onNext={() => setFocus('phone')} />
       {isRelative && (
         <FormField control={control} name="relationship">
           {(field) => (
@@ -51,6 +43,7 @@ export function ContactFields({ isRelative, isRegistered = false }: ContactField
         hint={t('people.phoneHint')}
         keyboardType="phone-pad"
         returnKeyType="next"
+        submitBehavior="submit"
         onSubmitEditing={() => setFocus('email')}
         autoComplete="off"
       />

@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormSheet } from '@/components/school/form-sheet';
+import { NameField } from '@/components/school/name-field';
 import { Button } from '@/components/ui/button';
 import { RadioRow } from '@/components/ui/choice-rows';
-import { FormTextField } from '@/components/ui/form-field';
 import { Notice, RefusalNotice } from '@/components/ui/notice';
 import { Photo } from '@/components/ui/photo';
 import { Sheet } from '@/components/ui/sheet';
@@ -37,15 +37,12 @@ export function RenameFamilySheet({ family, onClose }: FamilySheetProps): ReactN
       onSubmit={submitForm}
       onClose={onClose}
     >
-      <FormTextField
+      <NameField
         control={control}
         name="familyName"
         label={t('people.families.name')}
         hint={t('people.families.nameHint')}
         autoFocus
-        autoCapitalize="words"
-        autoCorrect={false}
-        returnKeyType="done"
         onSubmitEditing={submitForm}
       />
     </FormSheet>

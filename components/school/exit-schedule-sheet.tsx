@@ -7,7 +7,6 @@ import { exitScheduleFormSchema } from '@/domain/school/forms';
 import { useSaveCommand } from '@/hooks/school/use-save-command';
 import { useSchemaForm } from '@/hooks/ui/use-schema-form';
 import { ColorField } from './color-field';
-import { ConfirmCommandButton } from './confirm-command';
 import { type Draft, FormSheet } from './form-sheet';
 
 interface ExitScheduleSheetProps {
@@ -31,11 +30,7 @@ export function ExitScheduleSheet({
       refusal={refusal}
       onSubmit={handleSubmit((values) => runCommand({ id, ...values }))}
       onClose={onClose}
-      deleteButton={
-        id !== null && (
-          <ConfirmCommandButton command="deleteExitSchedule" input={{ id }} text={deletionText} onAccepted={onClose} />
-        )
-      }
+      deletion={{ command: 'deleteExitSchedule', id, text: deletionText }}
     >
       <FormField control={control} name="time">
         {(field) => <TimeField {...field} label={t('school.exitSchedules.time')} />}

@@ -3,13 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { InputSheet } from '@/components/ui/input-sheet';
 import { RefusalNotice } from '@/components/ui/notice';
+import { ConfirmCommandButton, type ConfirmationText } from './confirm-command';
 import type { FormContainerProps } from './form-screen';
 
 /** The initial values of a form. A null `id` creates the record. */
 export type Draft<T> = Omit<T, 'id'> & { id: string | null };
 
 interface FormSheetProps extends FormContainerProps {
-  deleteButton?: ReactNode;
+  /** Adds a Delete button, unless `id` is null. */
+  deletion?: {
+    command: 'deleteGroup' | 'deleteIsland' | 'deleteExitSchedule';
+    id: string | null;
+    text: ConfirmationText;
+  };
   onClose(): void;
 }
 
@@ -18,7 +24,7 @@ export function FormSheet({
   title,
   formState: { isDirty, isSubmitting },
   refusal,
-  deleteButton,
+  deletion,
   onSubmit,
   onClose,
   children,
@@ -29,7 +35,14 @@ export function FormSheet({
     <>
       <RefusalNotice refusal={refusal} />
       <Button label={t('common.save')} isLoading={isSubmitting} onPress={onSubmit} />
-      {deleteButton}
+      {deletion?.id ? (
+        <ConfirmCommandButton
+          command={deletion.command}
+          input={{ id: deletion.id }}
+          text={deletion.text}
+          onAccepted={onClose}
+        />
+      ) : null}
     </>
   );
   return (

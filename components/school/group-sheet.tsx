@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormTextField } from '@/components/ui/form-field';
 import { groupFormSchema } from '@/domain/school/forms';
 import type { Group } from '@/domain/school/group';
 import { useSaveCommand } from '@/hooks/school/use-save-command';
 import { useSchemaForm } from '@/hooks/ui/use-schema-form';
-import { ConfirmCommandButton } from './confirm-command';
 import { type Draft, FormSheet } from './form-sheet';
+import { NameField } from './name-field';
 
 export function GroupSheet({ group: { id, name }, onClose }: { group: Draft<Group>; onClose(): void }): ReactNode {
   const { t } = useTranslation();
@@ -22,21 +21,14 @@ export function GroupSheet({ group: { id, name }, onClose }: { group: Draft<Grou
       refusal={refusal}
       onSubmit={submitForm}
       onClose={onClose}
-      deleteButton={
-        id !== null && (
-          <ConfirmCommandButton command="deleteGroup" input={{ id }} text={deletionText} onAccepted={onClose} />
-        )
-      }
+      deletion={{ command: 'deleteGroup', id, text: deletionText }}
     >
-      <FormTextField
+      <NameField
         control={control}
         name="name"
         label={t('school.name')}
         hint={t('school.groups.nameHint')}
         autoFocus={id === null}
-        autoCapitalize="words"
-        autoCorrect={false}
-        returnKeyType="done"
         onSubmitEditing={submitForm}
       />
     </FormSheet>

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormField, FormTextField } from '@/components/ui/form-field';
+import { FormField } from '@/components/ui/form-field';
 import { islandFormSchema } from '@/domain/school/forms';
 import type { Island } from '@/domain/school/island';
 import { useSaveCommand } from '@/hooks/school/use-save-command';
 import { useSchemaForm } from '@/hooks/ui/use-schema-form';
 import { ColorField } from './color-field';
-import { ConfirmCommandButton } from './confirm-command';
 import { type Draft, FormSheet } from './form-sheet';
+import { NameField } from './name-field';
 
 export function IslandSheet({ island, onClose }: { island: Draft<Island>; onClose(): void }): ReactNode {
   const { t } = useTranslation();
@@ -24,21 +24,9 @@ export function IslandSheet({ island, onClose }: { island: Draft<Island>; onClos
       refusal={refusal}
       onSubmit={submitForm}
       onClose={onClose}
-      deleteButton={
-        id !== null && (
-          <ConfirmCommandButton command="deleteIsland" input={{ id }} text={deletionText} onAccepted={onClose} />
-        )
-      }
+      deletion={{ command: 'deleteIsland', id, text: deletionText }}
     >
-      <FormTextField
-        control={control}
-        name="name"
-        label={t('school.name')}
-        hint={t('school.islands.nameHint')}
-        autoCapitalize="words"
-        autoCorrect={false}
-        returnKeyType="done"
-      />
+      <NameField control={control} name="name" label={t('school.name')} hint={t('school.islands.nameHint')} />
       <FormField control={control} name="colorHex">
         {(field) => <ColorField {...field} />}
       </FormField>

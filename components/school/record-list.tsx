@@ -32,16 +32,20 @@ export function RecordList<T extends StoredDocument>({
   renderRecord,
   emptyState,
 }: RecordListProps<T>): ReactNode {
+  // `searchAction` can be the filter that made the list empty.
+  const hasSearch = matches.length > 0 || query !== '' || searchAction !== undefined;
   return (
     <LoadableView loadable={useDirectoryStatus()} skeletonRowCount={6}>
       {() => (
         <>
-          <View style={layout.row}>
-            <View style={layout.fill}>
-              <SearchField label={searchLabel} value={query} onChange={setQuery} />
+          {hasSearch && (
+            <View style={layout.row}>
+              <View style={layout.fill}>
+                <SearchField label={searchLabel} value={query} onChange={setQuery} />
+              </View>
+              {searchAction}
             </View>
-            {searchAction}
-          </View>
+          )}
           {toolbar}
           <List
             items={matches}

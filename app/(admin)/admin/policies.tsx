@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '@/components/school/form-screen';
 import { LanguageField } from '@/components/school/language-field';
+import { NameField } from '@/components/school/name-field';
 import { Section } from '@/components/school/profile-layout';
 import { RadioRow, SwitchRow } from '@/components/ui/choice-rows';
 import { FormField, FormTextField } from '@/components/ui/form-field';
@@ -72,12 +73,11 @@ export default function PoliciesScreen(): ReactNode {
       refusal={refusal}
       onSubmit={handleSubmit((values) => runCommand(values))}
     >
-      <FormTextField
+      <NameField
         control={control}
         name="name"
         label={t('school.policies.name')}
         hint={t('school.policies.timeZone', { timeZone: timeZone.replaceAll('_', ' ') })}
-        autoCapitalize="words"
       />
       <FormField control={control} name="language">
         {(field) => (

@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '@/components/school/form-screen';
-import { Card } from '@/components/ui/card';
 import { DateField } from '@/components/ui/date-time-fields';
 import { FormField, FormTextField } from '@/components/ui/form-field';
 import { navigateBack } from '@/components/ui/header';
-import { LoadableView } from '@/components/ui/loadable-view';
 import { SegmentedField } from '@/components/ui/segmented-field';
 import { MultiSelectField } from '@/components/ui/select-field';
 import { NOTICE_KINDS } from '@/domain/attendance/attendance-notice';
@@ -43,35 +41,28 @@ export default function NewAttendanceNoticeScreen(): ReactNode {
     <FormScreen
       title={t('attendance.form.title')}
       submitLabel={t('attendance.form.submit')}
+      prerequisite={directoryStatus}
       formState={formState}
       refusal={refusal}
       onSubmit={submitForm}
     >
-      <LoadableView loadable={directoryStatus}>
-        {() => (
-          <Card>
-            <FormField control={control} name="studentIds">
-              {(field) => (
-                <MultiSelectField {...field} label={t('attendance.form.students')} options={studentOptions} />
-              )}
-            </FormField>
-            <FormField control={control} name="kind">
-              {({ value, onChange }) => (
-                <SegmentedField
-                  label={t('attendance.form.kind')}
-                  options={NOTICE_KINDS.map((kind) => ({ value: kind, label: t(`attendance.kinds.${kind}`) }))}
-                  value={value}
-                  onChange={onChange}
-                />
-              )}
-            </FormField>
-            <FormField control={control} name="date">
-              {(field) => <DateField {...field} label={t('attendance.form.date')} maxDay={schoolDay} />}
-            </FormField>
-            <FormTextField control={control} name="note" label={t('attendance.form.note')} multiline />
-          </Card>
+      <FormField control={control} name="studentIds">
+        {(field) => <MultiSelectField {...field} label={t('attendance.form.students')} options={studentOptions} />}
+      </FormField>
+      <FormField control={control} name="kind">
+        {({ value, onChange }) => (
+          <SegmentedField
+            label={t('attendance.form.kind')}
+            options={NOTICE_KINDS.map((kind) => ({ value: kind, label: t(`attendance.kinds.${kind}`) }))}
+            value={value}
+            onChange={onChange}
+          />
         )}
-      </LoadableView>
+      </FormField>
+      <FormField control={control} name="date">
+        {(field) => <DateField {...field} label={t('attendance.form.date')} maxDay={schoolDay} />}
+      </FormField>
+      <FormTextField control={control} name="note" label={t('attendance.form.note')} multiline />
     </FormScreen>
   );
 }

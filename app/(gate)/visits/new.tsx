@@ -2,12 +2,10 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { Button } from '@/components/ui/button';
-import { DiscardGuard } from '@/components/ui/discard-guard';
+import { FormScreen } from '@/components/school/form-screen';
+import { NameField } from '@/components/school/name-field';
 import { FormField, FormTextField } from '@/components/ui/form-field';
-import { RefusalNotice } from '@/components/ui/notice';
 import { PhotoField } from '@/components/ui/photo-field';
-import { Screen } from '@/components/ui/screen';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { EndTimeField } from '@/components/visits/end-time-field';
 import { useAccount } from '@/contexts/account-context';
@@ -41,7 +39,6 @@ export default function NewVisitScreen(): ReactNode {
     endTime: suggestEndTime(openedAt, DEFAULT_DURATION_MS, school.timeZone),
     photo: null,
   });
-  const { isDirty, isSubmitting } = formState;
   const kindOptions = visitDetailsSchema.shape.kind.options.map((value) => ({
     value,
     label: t(`gate.verdicts.${value}`),
@@ -57,22 +54,14 @@ export default function NewVisitScreen(): ReactNode {
     openVisit(result.output.visitId);
   });
 
-  const footer = (
-    <>
-      <RefusalNotice refusal={upload.refusal ?? command.refusal} />
-      <Button label={t('visits.form.submit')} isLoading={isSubmitting} onPress={submitForm} />
-    </>
-  );
-  const nameFieldProps = {
-    control,
-    autoCapitalize: 'words',
-    autoComplete: 'off',
-    autoCorrect: false,
-    returnKeyType: 'next',
-  } as const;
-
   return (
-    <Screen title={t('visits.form.title')} footer={footer}>
+    <FormScreen
+      title={t('visits.form.title')}
+      submitLabel={t('visits.form.submit')}
+      formState={formState}
+      refusal={upload.refusal ?? command.refusal}
+      onSubmit={submitForm}
+    >
       <FormField control={control} name="kind">
         {({ value, onChange }) => (
           <SegmentedControl label={t('visits.form.kind')} options={kindOptions} value={value} onChange={onChange} />
@@ -81,29 +70,18 @@ export default function NewVisitScreen(): ReactNode {
       <FormField control={control} name="photo">
         {(field) => <PhotoField {...field} label={t('visits.form.photo')} personName="" />}
       </FormField>
-      <FormTextField
-        {...nameFieldProps}
-        name="name"
-        label={t('visits.form.name')}
-        onSubmitEditing={() => setFocus('organization')}
-      />
-      <FormTextField
-        {...nameFieldProps}
+      <NameField control={control} name="name" label={t('visits.form.name')} onNext={() => setFocus('organization')} />
+      <NameField
+        control={control}
         name="organization"
         label={t('visits.form.organization')}
-        onSubmitEditing={() => setFocus('host')}
+        onNext={() => setFocus('host')}
       />
-      <FormTextField
-        {...nameFieldProps}
-        name="host"
-        label={t('visits.form.host')}
-        onSubmitEditing={() => setFocus('purpose')}
-      />
+      <NameField control={control} name="host" label={t('visits.form.host')} onNext={() => setFocus('purpose')} />
       <FormTextField control={control} name="purpose" label={t('visits.form.purpose')} returnKeyType="done" />
       <FormField control={control} name="endTime">
         {(field) => <EndTimeField {...field} startsAt={openedAt} />}
       </FormField>
-      <DiscardGuard hasUnsavedInput={isDirty && !isSubmitting} />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '@/components/school/form-screen';
+import { NameField } from '@/components/school/name-field';
 import { OptionalSelectField } from '@/components/school/optional-select-field';
 import { useExitScheduleOptions, useFamilyOptions, useGroupOptions } from '@/components/school/use-record-options';
 import { SwitchRow } from '@/components/ui/choice-rows';
@@ -31,15 +32,7 @@ export function StudentForm({ mode, defaultValues, refusal, onSubmit }: StudentF
       refusal={refusal}
       onSubmit={handleSubmit((values) => onSubmit(values))}
     >
-      <FormTextField
-        control={control}
-        name="name"
-        label={t('school.fullName')}
-        autoCapitalize="words"
-        autoComplete="off"
-        returnKeyType="done"
-        autoCorrect={false}
-      />
+      <NameField control={control} name="name" label={t('school.fullName')} />
       <FormField control={control} name="groupId">
         {(field) => (
           <OptionalSelectField

@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { ConfirmCommandButton } from '@/components/school/confirm-command';
 import { FormScreen } from '@/components/school/form-screen';
+import { NameField } from '@/components/school/name-field';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { TimeField } from '@/components/ui/date-time-fields';
-import { FormField, FormTextField } from '@/components/ui/form-field';
+import { FormField } from '@/components/ui/form-field';
 import { navigateBack } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
 import { SectionLabel } from '@/components/ui/section-label';
@@ -46,7 +46,7 @@ export function RouteForm({ route }: { route: Route | null }): ReactNode {
       refusal={refusal}
       onSubmit={submitForm}
     >
-      <FormTextField control={control} name="name" label={t('transport.form.name')} returnKeyType="done" />
+      <NameField control={control} name="name" label={t('transport.form.name')} />
       <SectionLabel>{t('transport.stops')}</SectionLabel>
       <Text variant="caption" color="muted">
         {t('transport.form.stopsHint')}
@@ -55,12 +55,10 @@ export function RouteForm({ route }: { route: Route | null }): ReactNode {
         const number = index + 1;
         return (
           <Card key={id}>
-            <FormTextField
+            <NameField
               control={control}
               name={`stops.${index}.name`}
               label={t('transport.form.stopName', { number })}
-              autoCorrect={false}
-              returnKeyType="done"
             />
             <View style={[layout.row, styles.timeRow]}>
               <View style={layout.fill}>

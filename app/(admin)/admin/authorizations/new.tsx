@@ -7,7 +7,6 @@ import { FormScreen } from '@/components/school/form-screen';
 import { DateField } from '@/components/ui/date-time-fields';
 import { FormField } from '@/components/ui/form-field';
 import { navigateBack } from '@/components/ui/header';
-import { LoadableView } from '@/components/ui/loadable-view';
 import { Notice } from '@/components/ui/notice';
 import { SelectField } from '@/components/ui/select-field';
 import { standingAuthorizationSchema } from '@/domain/authorizations/commands';
@@ -56,53 +55,49 @@ export default function NewStandingAuthorizationScreen(): ReactNode {
     <FormScreen
       title={t('gate.authorizationKinds.standing')}
       submitLabel={t('authorizations.admin.submit')}
+      prerequisite={directoryStatus}
       formState={formState}
       refusal={refusal}
       onSubmit={submitForm}
     >
       <Notice tone="link" message={t('authorizations.admin.explanation')} />
-      <LoadableView loadable={directoryStatus}>
-        {() => (
-          <>
-            <FormField control={control} name="holderUserId">
-              {(field) => (
-                <SelectField
-                  {...field}
-                  label={t('authorizations.admin.holder')}
-                  hint={holderDescription}
-                  options={holderOptions}
-                />
-              )}
-            </FormField>
-            <FormField control={control} name="familyId">
-              {(field) => (
-                <SelectField
-                  {...field}
-                  label={t('authorizations.admin.family')}
-                  options={familyOptions}
-                  onChange={selectFamily}
-                />
-              )}
-            </FormField>
-            {students && (
-              <FormField control={control} name="studentIds">
-                {(field) => <StudentPicker {...field} label={t('authorizations.form.students')} students={students} />}
-              </FormField>
-            )}
-            <FormField control={control} name="lastDay">
-              {(field) => (
-                <DateField
-                  {...field}
-                  label={t('authorizations.admin.lastDay')}
-                  hint={t('authorizations.admin.lastDayHint')}
-                  minDay={today}
-                  maxDay={addDays(today, MAX_STANDING_DAY_COUNT)}
-                />
-              )}
-            </FormField>
-          </>
+
+      <FormField control={control} name="holderUserId">
+        {(field) => (
+          <SelectField
+            {...field}
+            label={t('authorizations.admin.holder')}
+            hint={holderDescription}
+            options={holderOptions}
+          />
         )}
-      </LoadableView>
+      </FormField>
+      <FormField control={control} name="familyId">
+        {(field) => (
+          <SelectField
+            {...field}
+            label={t('authorizations.admin.family')}
+            options={familyOptions}
+            onChange={selectFamily}
+          />
+        )}
+      </FormField>
+      {students && (
+        <FormField control={control} name="studentIds">
+          {(field) => <StudentPicker {...field} label={t('authorizations.form.students')} students={students} />}
+        </FormField>
+      )}
+      <FormField control={control} name="lastDay">
+        {(field) => (
+          <DateField
+            {...field}
+            label={t('authorizations.admin.lastDay')}
+            hint={t('authorizations.admin.lastDayHint')}
+            minDay={today}
+            maxDay={addDays(today, MAX_STANDING_DAY_COUNT)}
+          />
+        )}
+      </FormField>
     </FormScreen>
   );
 }

@@ -4,8 +4,8 @@ import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ContactFields, createEmptyContact } from '@/components/people/contact-fields';
 import { FormScreen } from '@/components/school/form-screen';
+import { NameField } from '@/components/school/name-field';
 import { Section } from '@/components/school/profile-layout';
-import { FormTextField } from '@/components/ui/form-field';
 import { Notice } from '@/components/ui/notice';
 import { useAccount } from '@/contexts/account-context';
 import { findById } from '@/domain/directory/directory';
@@ -35,15 +35,12 @@ export default function NewFamilyScreen(): ReactNode {
       onSubmit={form.handleSubmit((values) => runCommand(values))}
     >
       {student && <Notice tone="link" message={t('people.families.studentJoins', { name: student.name })} />}
-      <FormTextField
+      <NameField
         control={form.control}
         name="familyName"
         label={t('people.families.name')}
         hint={t('people.families.nameHint')}
-        autoCapitalize="words"
-        autoCorrect={false}
-        returnKeyType="next"
-        onSubmitEditing={() => form.setFocus('name')}
+        onNext={() => form.setFocus('name')}
       />
       <Section label={t('common.roles.master')}>
         <FormProvider {...form}>

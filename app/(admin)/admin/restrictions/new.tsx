@@ -5,12 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmRestrictionSheet } from '@/components/restrictions/confirm-restriction-sheet';
 import { RestrictedAccountFields } from '@/components/restrictions/restricted-account-fields';
 import { RestrictedStudentsField } from '@/components/restrictions/restricted-students-field';
-import { Button } from '@/components/ui/button';
-import { DiscardGuard } from '@/components/ui/discard-guard';
+import { FormScreen } from '@/components/school/form-screen';
+import { NameField } from '@/components/school/name-field';
 import { FormField, FormTextField } from '@/components/ui/form-field';
-import { LoadableView } from '@/components/ui/loadable-view';
 import { PhotoField } from '@/components/ui/photo-field';
-import { Screen } from '@/components/ui/screen';
 import { SegmentedField } from '@/components/ui/segmented-field';
 import { useDirectoryStatus } from '@/hooks/gate/use-gate-records';
 import { type RestrictionValues, useRestrictionForm } from '@/hooks/restrictions/use-restriction-form';
@@ -23,8 +21,7 @@ export default function NewRestrictionScreen(): ReactNode {
   const { t } = useTranslation();
   const directoryStatus = useDirectoryStatus();
   const { form, saveRestriction, refusal } = useRestrictionForm();
-  const { control, handleSubmit, setValue } = form;
-  const { isDirty, isSubmitting } = form.formState;
+  const { control, handleSubmit, setValue, formState } = form;
   const kind = useWatch({ control, name: 'kind' });
   const [valuesToConfirm, setValuesToConfirm] = useState<RestrictionValues | null>(null);
 
@@ -38,15 +35,7 @@ export default function NewRestrictionScreen(): ReactNode {
 
   const personFields = (
     <>
-      <FormTextField
-        control={control}
-        name="name"
-        label={t('restrictions.form.name')}
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
-        returnKeyType="done"
-      />
+      <NameField control={control} name="name" label={t('restrictions.form.name')} />
       <FormField control={control} name="photo">
         {(field) => (
           <PhotoField
@@ -61,43 +50,44 @@ export default function NewRestrictionScreen(): ReactNode {
   );
 
   return (
-    <Screen title={t('restrictions.form.title')} footer={<Button label={t('common.continue')} onPress={reviewForm} />}>
-      <LoadableView loadable={directoryStatus}>
-        {() => (
-          <>
-            <RestrictedStudentsField control={control} />
-            <SegmentedField
-              label={t('restrictions.form.kind')}
-              options={KINDS.map((value) => ({ value, label: t(`restrictions.form.kinds.${value}`) }))}
-              value={kind}
-              onChange={(value) => setValue('kind', value)}
-            />
+    <FormScreen
+      title={t('restrictions.form.title')}
+      submitLabel={t('common.continue')}
+      prerequisite={directoryStatus}
+      formState={formState}
+      refusal={null}
+      onSubmit={reviewForm}
+    >
+      <RestrictedStudentsField control={control} />
+      <SegmentedField
+        label={t('restrictions.form.kind')}
+        options={KINDS.map((value) => ({ value, label: t(`restrictions.form.kinds.${value}`) }))}
+        value={kind}
+        onChange={(value) => setValue('kind', value)}
+      />
 
-            {kind === 'account' ? (
-              <RestrictedAccountFields control={control} onAccountChange={() => setValue('successorId', null)} />
-            ) : (
-              personFields
-            )}
-            <FormTextField
-              multiline
-              control={control}
-              name="note"
-              label={t('restrictions.form.note')}
-              hint={t('restrictions.form.noteHint')}
-            />
-          </>
-        )}
-      </LoadableView>
+      {kind === 'account' ? (
+        <RestrictedAccountFields control={control} onAccountChange={() => setValue('successorId', null)} />
+      ) : (
+        personFields
+      )}
+      <FormTextField
+        multiline
+        control={control}
+        name="note"
+        label={t('restrictions.form.note')}
+        hint={t('restrictions.form.noteHint')}
+      />
+
       {valuesToConfirm && (
         <ConfirmRestrictionSheet
           values={valuesToConfirm}
-          isPending={isSubmitting}
+          isPending={formState.isSubmitting}
           refusal={refusal}
           onConfirm={submitForm}
           onClose={() => setValuesToConfirm(null)}
         />
       )}
-      <DiscardGuard hasUnsavedInput={isDirty && !isSubmitting} />
-    </Screen>
+    </FormScreen>
   );
 }
