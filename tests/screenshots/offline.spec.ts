@@ -42,6 +42,14 @@ test('assisted reading', async ({ openDevice }) => {
   await captureScreen(page, 'gate/card-student');
 });
 
+test('NFC turned off', async ({ openDevice }) => {
+  const page = await openDevice('staff');
+  await page.evaluate(() => window.bellgate.services.nfc.setAvailability('disabled'));
+  await openScanner(page);
+  await pressButton(page, 'Read tag');
+  await captureScreen(page, 'gate/nfc-disabled');
+});
+
 test('sync', async ({ openDevice }) => {
   const page = await openDevice('staff');
   await pressButton(page, /^Sync/);

@@ -51,6 +51,11 @@ test('gate', async ({ openDevice }) => {
   }
   await openTab(page, 'Carousel');
   await captureScreen(page, 'pickup/carousel');
+  for (const section of ['Arriving', 'Delivered']) {
+    await page.getByRole('radio', { name: section }).click();
+    await captureScreen(page, `pickup/carousel-${section.toLowerCase()}`);
+  }
+  await page.getByRole('radio', { name: 'In line' }).click();
   await page
     .getByRole('button', { name: /^Cancel pickup of/ })
     .first()
@@ -64,7 +69,8 @@ test('viewer', async ({ openDevice }) => {
   await pressButton(page, 'Open the viewer');
   await captureScreen(page, 'pickup/viewer');
   await page.setViewportSize(VIEWPORTS.tablet);
-  await captureScreen(page, 'tablet/viewer');
+  await page.getByTestId('viewer-entry').first().click();
+  await captureScreen(page, 'tablet/viewer-flag');
 });
 
 test('camera permission denied', async ({ openDevice }) => {
@@ -73,6 +79,16 @@ test('camera permission denied', async ({ openDevice }) => {
   await openTab(page, 'Escanear');
   await expect(page.getByText('La cámara está desactivada')).toBeVisible();
   await captureScreen(page, 'narrow/scan-camera-denied');
+});
+
+test('photo permission denied', async ({ openDevice }) => {
+  const page = await openDevice('staff');
+  await page.evaluate(() => {
+    window.bellgate.services.filePicker.pickPhoto = async () => ({ status: 'permissionDenied' });
+    window.bellgate.openRoute('/visits/new');
+  });
+  await pressButton(page, 'Take a photo');
+  await captureScreen(page, 'visits/photo-denied');
 });
 
 test('narrow phone, Spanish and long names', async ({ openDevice }) => {
@@ -113,5 +129,12 @@ test('card with a restriction', async ({ openDevice }) => {
   await page.setViewportSize(VIEWPORTS.narrow);
   await pressButton(page, 'Exit');
   await expect(page.getByRole('alert')).toBeVisible();
-  await captureScreen(page, 'narrow/card-restriction');
+  await captureScreen(page, 'narrow/card-restriction-refused');
+
+  const narrowPage = await openDevice('staff', NARROW_SPANISH_DEVICE);
+  await openTab(narrowPage, 'Escanear');
+  await expect(narrowPage.getByText('Apunta a una credencial o a un código')).toBeVisible();
+  await presentCredential(narrowPage, 'hana');
+  await expect(narrowPage.getByRole('checkbox', { name: /^Noah Kim/ })).toBeInViewport({ ratio: 1 });
+  await captureScreen(narrowPage, 'narrow/card-restriction');
 });
