@@ -15,7 +15,8 @@ import { useMorningEntry } from '@/hooks/gate/use-morning-entry';
 export default function MorningEntryScreen(): ReactNode {
   const { t } = useTranslation();
   const { latestResult, presentProof } = useMorningEntry();
-  const isDirectoryLoading = useDirectoryStatus().status === 'loading';
+  const { status: directoryStatus } = useDirectoryStatus();
+  const isDirectoryLoading = directoryStatus === 'loading';
   const { onCampus } = countStudentStates(useGateCollection('dailyStudentStatuses').values());
 
   return (
@@ -32,7 +33,7 @@ export default function MorningEntryScreen(): ReactNode {
       {latestResult ? <EntryResultCard result={latestResult} /> : <EntryReadyCard />}
       <View style={layout.row}>
         <Text variant="title" style={layout.fill}>
-          {t('gate.morningEntry.onCampusCount', { count: onCampus })}
+          {directoryStatus === 'ready' && t('gate.morningEntry.onCampusCount', { count: onCampus })}
         </Text>
         {!isDirectoryLoading && <ContinuousTagReader onTag={(tagId) => presentProof({ method: 'nfc', tagId })} />}
       </View>

@@ -63,7 +63,7 @@ export const QueuedEntryCard = memo(function QueuedEntryCard({
           onChange={() => setAcknowledgedIds(toggleItem(acknowledgedIds, flag.id))}
         />
       )}
-      <View style={[layout.wrap, styles.footer]}>
+      <View style={layout.wrap}>
         <EntryReceiver entry={entry} />
         <View style={styles.actions}>
           <IconButton
@@ -78,6 +78,7 @@ export const QueuedEntryCard = memo(function QueuedEntryCard({
             accessibilityLabel={t('carousel.deliverStudent', { name: studentName })}
             isLoading={pendingType !== null}
             onPress={deliverStudent}
+            style={styles.deliver}
           />
         </View>
       </View>
@@ -90,6 +91,6 @@ export const QueuedEntryCard = memo(function QueuedEntryCard({
 const styles = StyleSheet.create({
   card: { gap: 10, padding: SPACING.gap },
   foreignCard: { borderWidth: 2, padding: SPACING.gap - 1 },
-  footer: { justifyContent: 'flex-end' },
-  actions: { flexDirection: 'row', gap: SPACING.tight },
+  actions: { flexDirection: 'row', flexGrow: 1, alignItems: 'center', gap: SPACING.tight },
+  deliver: { flexGrow: 1 },
 });

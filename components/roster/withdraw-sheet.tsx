@@ -72,7 +72,10 @@ export function WithdrawSheet({ importId, students, onClose }: WithdrawSheetProp
         renderItem={({ id, name, photoUrl, groupId, externalId }) => (
           <CheckboxRow
             title={name}
-            subtitle={joinDetails(findById(groups, groupId)?.name, externalId)}
+            subtitle={joinDetails(
+              findById(groups, groupId)?.name,
+              externalId && t('school.recordId', { id: externalId }),
+            )}
             leading={<Photo name={name} url={photoUrl} />}
             isChecked={selectedIdSet.has(id)}
             onChange={() => setSelectedIds(toggleItem(selectedIds, id))}

@@ -17,7 +17,7 @@ export const exitValidations = {
       message: 'Tap Exit to ask the master relative whether {{name}} may leave alone.',
     },
     waiting: {
-      title: 'Waiting for the master',
+      title: 'Waiting for the family',
       chip: 'Waiting',
       message: '{{timingText}}. The exit is blocked: keep {{name}} here.',
     },

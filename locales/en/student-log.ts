@@ -16,7 +16,7 @@ export const studentLog = {
   noTransitions: 'No entry or exit has been registered today.',
   states: {
     notCollected: 'Not collected',
-    awaitingAnswer: 'Waiting for the master',
+    awaitingAnswer: 'Waiting for the family',
     onCampus: 'At school',
     queued: 'In line',
     released: 'Left',

@@ -17,7 +17,7 @@ export const exitValidations: typeof en.exitValidations = {
       message: 'Toca Salida para preguntar al titular si {{name}} puede salir sin acompañante.',
     },
     waiting: {
-      title: 'Esperando al titular',
+      title: 'Esperando a la familia',
       chip: 'En espera',
       message: '{{timingText}}. La salida está bloqueada: que {{name}} espere aquí.',
     },

@@ -18,7 +18,7 @@ export const studentLog: typeof en.studentLog = {
   noTransitions: 'Hoy no se ha registrado ninguna entrada ni salida.',
   states: {
     notCollected: 'Sin recoger',
-    awaitingAnswer: 'Esperando al titular',
+    awaitingAnswer: 'Esperando a la familia',
     onCampus: 'En la escuela',
     queued: 'En fila',
     released: 'Salió',

@@ -57,7 +57,7 @@ test('after a denial and an unanswered second request, an admin records a phone 
 
   await pressButton(admin, 'Ask again');
   await pressButton(admin, 'Send a new request');
-  await expect(panel).toContainText('Waiting for the master');
+  await expect(panel).toContainText('Waiting for the family');
   await advanceClock([admin], 16 * MINUTE_MS);
   await expect(panel).toContainText('No answer yet');
   await expect(panel.getByRole('button', { name: 'Call Hana Kim' })).toBeVisible();

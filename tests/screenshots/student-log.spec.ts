@@ -29,7 +29,7 @@ test('student log and exit validation', async ({ openDevice }) => {
   await captureScreen(page, 'student-log/list');
   await pressButton(page, 'Filters');
   await captureScreen(page, 'student-log/filters');
-  await page.getByRole('radio', { name: 'Waiting for the master' }).click();
+  await page.getByRole('radio', { name: 'Waiting for the family' }).click();
   await pressButton(page, 'Done');
   await captureScreen(page, 'student-log/no-matches');
   await pressButton(page, 'Show all students');

@@ -15,7 +15,7 @@ export async function requestLoneExit(page: Page, name: string) {
   await findStudentRow(page, name);
   await pressButton(page, `Exit of ${name}`);
   await pressButton(page, 'Exit');
-  await expect(page.getByTestId('exit-validation')).toContainText('Waiting for the master');
+  await expect(page.getByTestId('exit-validation')).toContainText('Waiting for the family');
 }
 
 export async function pickPortrait(page: Page) {

@@ -90,5 +90,5 @@ const styles = StyleSheet.create({
   column: { flex: 1, borderRadius: RADIUS.card, borderWidth: 1, overflow: 'hidden' },
   header: { paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.gap },
   entries: { gap: 10, padding: 10 },
-  empty: { paddingVertical: 24 },
+  empty: { paddingVertical: SPACING.tight },
 });

@@ -86,7 +86,7 @@ export function EntryResultCard({ result }: { result: MorningEntryResult }): Rea
             {student.name}
           </Text>
         )}
-        <Text variant="caption" color={content}>
+        <Text variant={student ? 'caption' : 'body'} color={content}>
           {getDetails()}
         </Text>
       </View>

@@ -8,11 +8,14 @@ import { Text } from '@/components/ui/text';
 import { layout } from '@/constants/layout';
 import { useIsOnline } from '@/hooks/data/use-is-online';
 import { useDirectoryAgeText } from '@/hooks/gate/use-directory-age-text';
+import { useDirectoryStatus } from '@/hooks/gate/use-gate-records';
 import { usePhotoProgress } from '@/hooks/gate/use-photo-progress';
 
 export function SyncStatusCard(): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const isReady = useDirectoryStatus().status === 'ready';
+  const onlineIcon = isReady ? 'cloud-done-outline' : 'cloud-download-outline';
   const ageText = useDirectoryAgeText();
   const { storedCount, totalCount } = usePhotoProgress();
 
@@ -21,8 +24,8 @@ export function SyncStatusCard(): ReactNode {
       <View style={layout.row}>
         <IconTile
           size={52}
-          name={isOnline ? 'cloud-done-outline' : 'cloud-offline-outline'}
-          tone={isOnline ? 'success' : 'warning'}
+          name={isOnline ? onlineIcon : 'cloud-offline-outline'}
+          tone={isOnline && isReady ? 'success' : 'warning'}
         />
         <View style={layout.fill}>
           <Text variant="header">{t(isOnline ? 'sync.online' : 'sync.offline')}</Text>
