@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/text';
 import type { User } from '@/domain/account/user';
 import type { Family } from '@/domain/family/family';
 import { familyNameSchema } from '@/domain/people/forms';
-import { useFamilyMembers } from '@/hooks/people/use-family-members';
+import { useDirectoryMembers } from '@/hooks/people/use-directory-members';
 import { usePersonSummary } from '@/hooks/people/use-person-summary';
 import { useSaveCommand } from '@/hooks/school/use-save-command';
 import { useSchemaForm } from '@/hooks/ui/use-schema-form';
@@ -52,7 +52,9 @@ export function RenameFamilySheet({ family, onClose }: FamilySheetProps): ReactN
 export function TransferMasterSheet({ family, onClose }: FamilySheetProps): ReactNode {
   const { t } = useTranslation();
   const getSummary = usePersonSummary();
-  const candidates = useFamilyMembers(family).filter(({ role, status }) => role === 'relative' && status === 'active');
+  const candidates = useDirectoryMembers(family).filter(
+    ({ role, status }) => role === 'relative' && status === 'active',
+  );
   const [successor, setSuccessor] = useState<User | null>(null);
   const { runCommand, isPending, refusal } = useSaveCommand('transferMasterRole', onClose, t('people.transfer.done'));
 

@@ -58,7 +58,7 @@ export function TagRow({ subjectType, subject }: PhotoSubjectProps): ReactNode {
         <Row
           icon="radio-outline"
           title={t('people.tag.label')}
-          subtitle={formatTagId(subject.nfcTagId)}
+          subtitle={t('people.tag.serial', { serial: formatTagId(subject.nfcTagId) })}
           actions={removeButton}
         />
       ) : (

@@ -70,6 +70,7 @@ export const people = {
   },
   tag: {
     label: 'NFC tag',
+    serial: 'Serial {{serial}}',
     none: 'No tag yet',
     needsNfc: 'No tag yet. Assign one from a phone with NFC.',
     assign: 'Assign a tag',

@@ -70,6 +70,7 @@ export const people: typeof en.people = {
   },
   tag: {
     label: 'Etiqueta NFC',
+    serial: 'Serie {{serial}}',
     none: 'Aún sin etiqueta',
     needsNfc: 'Aún sin etiqueta. Asígnala desde un teléfono con NFC.',
     assign: 'Asignar una etiqueta',

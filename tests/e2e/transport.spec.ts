@@ -41,7 +41,7 @@ test('a new route gives a family a printable pass, which boards only that bus, o
 
   const gate = await openDevice('staff');
   await pressButton(gate, 'Bus boarding');
-  await pressButton(gate, 'Lake route, 0 on board · 1 missing');
+  await pressButton(gate, 'Lake route, 0 on board · 1 to board');
   await pressButton(gate, 'Scan passes');
   await expect(gate.getByText('Point at a boarding pass')).toBeVisible();
   await setOffline(gate, true);
@@ -50,8 +50,8 @@ test('a new route gives a family a printable pass, which boards only that bus, o
   await pressButton(gate, 'Continue');
   await presentCredential(gate, 'noah', 'pass');
   await pressButton(gate, 'Board the bus');
-  await pressButton(gate, 'Lake route, 1 on board · 0 missing');
-  await expect(gate.getByText('No one is missing')).toBeVisible();
+  await pressButton(gate, 'Lake route, 1 on board · 0 to board');
+  await expect(gate.getByText('No one left to board')).toBeVisible();
 
   await setOffline(gate, false);
   await expect.poll(() => getLocalNotificationTitles(parent)).toContain('Noah is on the bus');

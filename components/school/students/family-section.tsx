@@ -14,11 +14,11 @@ import { findById } from '@/domain/directory/directory';
 import type { Family } from '@/domain/family/family';
 import type { Student } from '@/domain/school/student';
 import { useGateCollection } from '@/hooks/gate/use-gate-records';
-import { useFamilyMembers } from '@/hooks/people/use-family-members';
+import { useDirectoryMembers } from '@/hooks/people/use-directory-members';
 
 function MoveSheet({ student, family, onClose }: { student: Student; family: Family; onClose(): void }): ReactNode {
   const { t } = useTranslation();
-  const activeMembers = useFamilyMembers(family).filter(({ status }) => status === 'active');
+  const activeMembers = useDirectoryMembers(family).filter(({ status }) => status === 'active');
   return (
     <ConfirmCommandSheet
       command="setStudentFamily"

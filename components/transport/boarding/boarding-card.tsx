@@ -77,6 +77,7 @@ function StudentBoardingCard({
         name={student.name}
         photoUrl={student.photoUrl}
         details={getStudentDetails({ student, status: check.status })}
+        isCompact={check.peopleToAcknowledge.length > 0}
       />
       {refusal?.reason === 'tokenExpired' ? (
         <Notice tone="danger" message={t('transport.pass.expired')} />
@@ -95,7 +96,11 @@ function StudentBoardingCard({
       )}
       <Row
         icon="bus-outline"
-        title={check.assignedRoute?.name ?? t('transport.boarding.noPass')}
+        title={
+          check.assignedRoute
+            ? t('transport.boarding.assignedRoute', { name: check.assignedRoute.name })
+            : t('transport.boarding.noPass')
+        }
         subtitle={formatStop(check.assignedStop)}
       />
     </VerdictPanel>

@@ -18,7 +18,7 @@ import { useAccount } from '@/contexts/account-context';
 import { familiesCollection, type Family } from '@/domain/family/family';
 import { sortByName } from '@/domain/text/search';
 import { useGateCollection } from '@/hooks/gate/use-gate-records';
-import { useFamilyMembers } from '@/hooks/people/use-family-members';
+import { useDirectoryMembers } from '@/hooks/people/use-directory-members';
 import { useDirectoryRecord } from '@/hooks/school/use-school-records';
 import { joinDetails } from '@/utils/format';
 
@@ -51,7 +51,7 @@ function ManageSection({ family }: { family: Family }): ReactNode {
 function FamilyProfileScreen({ family }: { family: Family }): ReactNode {
   const { t } = useTranslation();
   const { school } = useAccount();
-  const members = useFamilyMembers(family);
+  const members = useDirectoryMembers(family);
   const students = [...useGateCollection('students').values()].filter(({ familyId }) => familyId === family.id);
   const enrolledStudents = sortByName(students.filter(({ status }) => status === 'enrolled'));
   const withdrawnStudents = sortByName(students.filter(({ status }) => status === 'withdrawn'));
