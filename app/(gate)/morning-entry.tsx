@@ -32,7 +32,7 @@ export default function MorningEntryScreen(): ReactNode {
     >
       {latestResult ? <EntryResultCard result={latestResult} /> : <EntryReadyCard />}
       <View style={layout.row}>
-        <Text variant="title" style={layout.fill}>
+        <Text variant="title" maxFontSizeMultiplier={1.3} style={layout.fill}>
           {directoryStatus === 'ready' && t('gate.morningEntry.onCampusCount', { count: onCampus })}
         </Text>
         {!isDirectoryLoading && <ContinuousTagReader onTag={(tagId) => presentProof({ method: 'nfc', tagId })} />}

@@ -9,6 +9,7 @@ import { useTheme } from '@/contexts/theme-context';
 
 /** The window width that one option needs for its count beside its label, at a `fontScale` of 1. */
 const INLINE_OPTION_WIDTH = 125;
+const MIN_STACKED_OPTION_WIDTH = 66;
 const MAX_FONT_SCALE = 1.3;
 
 interface CountFilterProps<Value> extends Pick<SegmentedControlProps<Value>, 'label' | 'value' | 'onChange'> {
@@ -32,6 +33,7 @@ export function CountFilter<const Value extends string>({
     const inlineOptions = options.map((option) => ({ value: option.value, label: formatOption(option) }));
     return <SegmentedControl {...props} options={inlineOptions} />;
   }
+  const flexBasis = MIN_STACKED_OPTION_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
   return (
     <View role="radiogroup" aria-label={props.label} style={styles.group}>
       {options.map((option) => {
@@ -46,7 +48,7 @@ export function CountFilter<const Value extends string>({
             label={formatOption(option)}
             aria-checked={isSelected}
             onPress={() => props.onChange(option.value)}
-            style={[layout.centered, styles.option, colorStyle]}
+            style={[layout.centered, styles.option, { flexBasis }, colorStyle]}
           >
             <Text variant="header" color={isSelected ? 'accent' : 'text'} maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {hasCounts ? option.count : '–'}
@@ -65,9 +67,8 @@ const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   option: {
     flexGrow: 1,
-    minWidth: SIZE.touchTarget,
     minHeight: SIZE.control,
-    padding: 4,
+    paddingVertical: 4,
     borderRadius: RADIUS.input,
     borderWidth: 1,
   },

@@ -18,7 +18,12 @@ export function Viewfinder({ hint }: { hint: string }): ReactNode {
           <Path d={CORNERS_PATH} fill="none" stroke={colors.gold} strokeWidth={6} strokeLinecap="round" />
         </Svg>
       </View>
-      <Text variant="label" isCentered style={[styles.hint, { backgroundColor: colors.backdrop }]}>
+      <Text
+        variant="label"
+        isCentered
+        maxFontSizeMultiplier={1.3}
+        style={[styles.hint, { backgroundColor: colors.backdrop }]}
+      >
         {hint}
       </Text>
     </View>

@@ -25,10 +25,14 @@ export function ProfileCard({ leading, category, name, summary, chip }: ProfileC
     <HeroSurface style={[layout.row, styles.card]}>
       {leading}
       <View style={styles.identity}>
-        <Text variant="section" color="accent">
+        <Text variant="section" color="accent" maxFontSizeMultiplier={1.4}>
           {category}
         </Text>
-        <Text role="heading" variant={name.length > MAX_FULL_SIZE_NAME_LENGTH ? 'header' : 'heading'}>
+        <Text
+          role="heading"
+          maxFontSizeMultiplier={1.4}
+          variant={name.length > MAX_FULL_SIZE_NAME_LENGTH ? 'header' : 'heading'}
+        >
           {name}
         </Text>
         <Text variant="caption" color="secondary">

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { layout } from '@/constants/layout';
 import { RADIUS, SPACING } from '@/constants/theme';
@@ -12,7 +12,9 @@ import type { Island } from '@/domain/school/island';
 import type { ViewerBoard } from '@/hooks/carousel/use-viewer-board';
 import { ViewerEntry } from './viewer-entry';
 
+/** At a `fontScale` of 1. */
 const MIN_COLUMN_WIDTH = 250;
+const MAX_HEADER_FONT_SCALE = 1.3;
 
 interface IslandColumnProps {
   island: Island;
@@ -31,10 +33,16 @@ function IslandColumn({ island, groups, queue, onEntryPress }: IslandColumnProps
       style={[styles.column, { backgroundColor: colors.card, borderColor: colors.border }]}
     >
       <View testID="island-header" style={[layout.row, styles.header, { backgroundColor: island.colorHex }]}>
-        <Text role="heading" variant="hero" color="onPrimary" style={layout.fill}>
+        <Text
+          role="heading"
+          variant="hero"
+          color="onPrimary"
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          style={layout.fill}
+        >
           {island.name}
         </Text>
-        <Text variant="hero" color="onPrimary">
+        <Text variant="hero" color="onPrimary" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
           {queue.length}
         </Text>
       </View>
@@ -63,7 +71,8 @@ interface IslandGridProps extends Pick<IslandColumnProps, 'onEntryPress'> {
 }
 
 export function IslandGrid({ board: { islands, groups, queue }, width, onEntryPress }: IslandGridProps): ReactNode {
-  const rowCount = Math.ceil(islands.length / Math.max(1, Math.floor(width / MIN_COLUMN_WIDTH)));
+  const { fontScale } = useWindowDimensions();
+  const rowCount = Math.ceil(islands.length / Math.max(1, Math.floor(width / (MIN_COLUMN_WIDTH * fontScale))));
   const rows = splitIntoBatches(islands, Math.ceil(islands.length / rowCount));
   return (
     <ScrollView contentContainerStyle={styles.grid} showsVerticalScrollIndicator={false}>

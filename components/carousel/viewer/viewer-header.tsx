@@ -42,7 +42,7 @@ export function ViewerHeader({ board, isWide }: { board: Loadable<ViewerBoard>; 
         label={t(isLive ? 'carousel.viewer.live' : 'carousel.viewer.reconnecting')}
       />
       {isWide && (
-        <Text variant="hero" style={styles.time}>
+        <Text variant="hero" maxFontSizeMultiplier={1.3} style={styles.time}>
           {time}
         </Text>
       )}

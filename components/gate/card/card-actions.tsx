@@ -13,8 +13,10 @@ import type { GateActionControl } from '@/hooks/gate/use-gate-action';
 import type { ScanCardModel } from '@/hooks/gate/use-scan-card';
 import { formatList } from '@/utils/format';
 
-/** At a `fontScale` of 1. With larger text, Entry and Exit wrap to two rows. */
-const MIN_BUTTON_WIDTH = 120;
+/** At a `fontScale` of 1. With less, Entry and Exit wrap to two rows. */
+const MIN_BUTTON_WIDTH = 80;
+/** Above this `fontScale`, Entry and Exit have no icon, so that they share a row and leave room for the students. */
+const MAX_ICON_FONT_SCALE = 1.15;
 
 interface CardActionsProps {
   card: ScanCardModel;
@@ -35,6 +37,7 @@ export function CardActions({ card, control, onAccepted }: CardActionsProps): Re
   const { scan, selectedStudents, acknowledgedIds, island } = card;
   const selection = { identification: scan.identification, selectedStudents, acknowledgedIds };
   const { fontScale } = useWindowDimensions();
+  const hasIcons = fontScale <= MAX_ICON_FONT_SCALE;
   const halfButtonStyle = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_BUTTON_WIDTH * fontScale };
 
   function getButtonProps(action: GateActionOf<'entry' | 'exit' | 'enqueue'>): ButtonProps {
@@ -68,13 +71,13 @@ export function CardActions({ card, control, onAccepted }: CardActionsProps): Re
       <View style={layout.wrap}>
         <Button
           {...getButtonProps(createEntryAction(selection))}
-          icon="enter-outline"
+          icon={hasIcons ? 'enter-outline' : undefined}
           variant="secondary"
           style={halfButtonStyle}
         />
         <Button
           {...getButtonProps(createExitAction(selection))}
-          icon="exit-outline"
+          icon={hasIcons ? 'exit-outline' : undefined}
           variant={island && !isOnline ? 'primary' : 'secondary'}
           style={halfButtonStyle}
         />

@@ -1,11 +1,12 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IslandChip } from '@/components/carousel/island-chip';
 import { TextButton } from '@/components/ui/button';
 import { OptionSheet } from '@/components/ui/select-field';
 import { Text } from '@/components/ui/text';
 import { layout } from '@/constants/layout';
+import { SPACING } from '@/constants/theme';
 import type { Island } from '@/domain/school/island';
 import { sortByName } from '@/domain/text/search';
 import { useQueue } from '@/hooks/carousel/use-queue';
@@ -26,8 +27,8 @@ export function IslandSelector({ island, onChange }: { island: Island; onChange(
   }));
 
   return (
-    <View style={layout.row}>
-      <Text variant="caption" color="muted" style={layout.fill}>
+    <View style={[layout.wrap, styles.row]}>
+      <Text variant="caption" color="muted" style={styles.caption}>
         {t(isShortest ? 'gate.card.shortestLine' : 'gate.card.pickupPoint')}
       </Text>
       <IslandChip island={island} />
@@ -48,3 +49,5 @@ export function IslandSelector({ island, onChange }: { island: Island; onChange(
     </View>
   );
 }
+
+const styles = StyleSheet.create({ row: { columnGap: SPACING.gap, rowGap: 0 }, caption: { flexGrow: 1 } });

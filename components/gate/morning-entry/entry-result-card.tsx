@@ -18,6 +18,8 @@ import { joinDetails } from '@/utils/format';
 import { playHaptic } from '@/utils/haptics';
 
 const PHOTO_SIZE = 104;
+/** The card does not scroll, so larger text would cover the camera. */
+const MAX_FONT_SCALE = 1.3;
 const PENDING_STYLE = { background: 'card', content: 'text', icon: 'time-outline' } as const;
 
 const TONE_BY_STATUS: Record<MorningEntryResult['status'], VerdictTone | null> = {
@@ -34,8 +36,10 @@ export function EntryReadyCard(): ReactNode {
     <Card style={[layout.row, styles.card]}>
       <IconTile name="sunny-outline" size={64} />
       <View style={[layout.fill, styles.text]}>
-        <Text variant="title">{t('gate.morningEntry.readyTitle')}</Text>
-        <Text variant="caption" color="secondary">
+        <Text maxFontSizeMultiplier={MAX_FONT_SCALE} variant="title">
+          {t('gate.morningEntry.readyTitle')}
+        </Text>
+        <Text maxFontSizeMultiplier={MAX_FONT_SCALE} variant="caption" color="secondary">
           {t('gate.morningEntry.readyMessage')}
         </Text>
       </View>
@@ -77,16 +81,21 @@ export function EntryResultCard({ result }: { result: MorningEntryResult }): Rea
       <View style={[layout.fill, styles.text]}>
         <View style={[layout.row, styles.status]}>
           <Icon name={icon} color={content} />
-          <Text variant={student ? 'label' : 'heading'} color={content} style={layout.fill}>
+          <Text
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            variant={student ? 'label' : 'heading'}
+            color={content}
+            style={layout.fill}
+          >
             {statusText}
           </Text>
         </View>
         {student && (
-          <Text variant="header" color={content} numberOfLines={3} maxFontSizeMultiplier={1.3}>
+          <Text maxFontSizeMultiplier={MAX_FONT_SCALE} variant="header" color={content} numberOfLines={3}>
             {student.name}
           </Text>
         )}
-        <Text variant={student ? 'caption' : 'body'} color={content}>
+        <Text maxFontSizeMultiplier={MAX_FONT_SCALE} variant={student ? 'caption' : 'body'} color={content}>
           {getDetails()}
         </Text>
       </View>
