@@ -1,9 +1,13 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { createSearchIndex } from '@/domain/text/search';
 
-/** Filters `items` by `query`, ignoring case and accents. `getText` must keep its identity between renders. */
+/**
+ * Filters `items` by `query`, ignoring case and accents. `getText` must keep its identity between renders.
+ *
+ * `query` is not deferred. FlashList stores its `data` during render, so after an interrupted concurrent render it
+ * reads the rows on screen from the shorter result and throws.
+ */
 export function useSearch<T>(items: readonly T[], getText: (item: T) => string, query: string): T[] {
   const searchItems = useMemo(() => createSearchIndex(items, getText), [items, getText]);
-  const deferredQuery = useDeferredValue(query);
-  return useMemo(() => searchItems(deferredQuery), [searchItems, deferredQuery]);
+  return useMemo(() => searchItems(query), [searchItems, query]);
 }
