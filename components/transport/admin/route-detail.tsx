@@ -37,11 +37,11 @@ function StopHeading({ stop, riderCount }: { stop: RouteStop; riderCount: number
   const { t } = useTranslation();
 
   return (
-    <View style={[layout.row, styles.stopHeading]}>
+    <View style={[layout.wrap, styles.stopHeading]}>
       <Text variant="title" color="accent">
         {stop.time}
       </Text>
-      <Text role="heading" variant="title" style={layout.fill}>
+      <Text role="heading" variant="title" style={styles.stopName}>
         {stop.name}
       </Text>
       <Text variant="caption" color="muted">
@@ -126,4 +126,8 @@ export function RouteDetail({ route, riders }: RouteRoster): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ stopHeading: { marginTop: SPACING.gap }, action: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  stopHeading: { marginTop: SPACING.gap, rowGap: 0 },
+  stopName: { flexGrow: 1, flexShrink: 1 },
+  action: { flexGrow: 1 },
+});
