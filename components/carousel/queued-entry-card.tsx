@@ -13,10 +13,9 @@ import { layout } from '@/constants/layout';
 import { SPACING } from '@/constants/theme';
 import type { CarouselEntry } from '@/domain/carousel/carousel-entry';
 import type { QueueItem } from '@/domain/carousel/queue';
-import { findById } from '@/domain/directory/directory';
 import { getPeopleToAcknowledge } from '@/domain/restrictions/pickup-restriction';
 import { useGateAction } from '@/hooks/gate/use-gate-action';
-import { useGateCollection } from '@/hooks/gate/use-gate-records';
+import { useGateRecord } from '@/hooks/gate/use-gate-record';
 import { toggleItem } from '@/utils/selection';
 import { EntryReceiver, EntryStudent } from './entry-people';
 
@@ -31,7 +30,8 @@ export const QueuedEntryCard = memo(function QueuedEntryCard({
 }: QueuedEntryCardProps): ReactNode {
   const { t } = useTranslation();
   const { id: entryId, studentId, studentName, receiverRef, flag } = entry;
-  const restriction = findById(useGateCollection('pickupRestrictions'), studentId);
+  const restriction = useGateRecord((records) => records.pickupRestrictions, studentId);
+  const user = useGateRecord((records) => records.users, receiverRef.userId);
   const { state, pendingType, submitAction } = useGateAction({ isInListRow: true });
   const [acknowledgedIds, setAcknowledgedIds] = useState<string[]>([]);
 
@@ -50,7 +50,7 @@ export const QueuedEntryCard = memo(function QueuedEntryCard({
     >
       <EntryStudent entry={entry} position={position} />
       <RestrictionAlert
-        people={getPeopleToAcknowledge(restriction, { isForeignReceiver: entry.foreign })}
+        people={getPeopleToAcknowledge(restriction, { isForeignReceiver: entry.foreign, user })}
         acknowledgedIds={acknowledgedIds}
         onChange={setAcknowledgedIds}
       />

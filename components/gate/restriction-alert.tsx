@@ -19,7 +19,7 @@ interface RestrictionAlertProps {
   onChange(acknowledgedIds: string[]): void;
 }
 
-/** Shows the restricted people who have no account, and takes the acknowledgement that a release requires. */
+/** Shows the restricted people whom staff must rule out by photo, and takes the acknowledgement that a release requires. */
 export function RestrictionAlert({ people, acknowledgedIds, onChange }: RestrictionAlertProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
