@@ -13,7 +13,6 @@ import { createDirectoryStore, type DirectoryStore } from './directory-store';
 import { getScanStatus, type QueuedScan } from './queued-scan';
 import type { ReplicaServices } from './replica';
 import { createScanQueue, type ScanQueue, type ScanQueueServices } from './scan-queue';
-import { startStallRecovery } from './stall-recovery';
 import { submitOperation, type SubmitOutcome } from './submit-operation';
 
 const RETRY_INTERVAL_MS = 5 * SECOND_MS;
@@ -28,7 +27,7 @@ export interface GateStore extends StoreApi<{ records: GateRecords }> {
 
 export interface GateStoreOptions {
   services: ReplicaServices & ScanQueueServices;
-  connection: Pick<ConnectionStore, 'getState' | 'subscribe' | 'reconnect'>;
+  connection: Pick<ConnectionStore, 'getState' | 'subscribe'>;
   school: Pick<School, 'id' | 'timeZone'>;
   staffId: string;
 }
@@ -84,7 +83,6 @@ export function createGateStore({ services, connection, school, staffId }: GateS
         queue.subscribe(updateRecords),
         connection.subscribe(flushWhenOnline),
         directory.start(),
-        startStallRecovery(directory, connection),
       ];
       const timer = setInterval(flushWhenOnline, RETRY_INTERVAL_MS);
       queue.load().then(flushWhenOnline, reportError);

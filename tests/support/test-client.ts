@@ -1,6 +1,6 @@
 import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
-import { setLogLevel, terminate } from 'firebase/firestore';
+import { terminate } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 import { createEmulatorClients } from '@/dev/emulator-clients';
 import { createFakeNetwork } from '@/dev/fakes/fake-network';
@@ -10,9 +10,7 @@ import type { User } from '@/domain/account/user';
 import type { Result } from '@/domain/commands/result';
 import { createClock } from '@/services/clock/clock';
 import { createBackendServices, type FirebaseClients } from '@/services/create-backend-services';
-
-// Tests provoke denied reads and closed streams on purpose.
-setLogLevel('silent');
+import { addStreamRecovery, stopStreamRecovery } from './stream-recovery';
 
 const openClients: FirebaseClients[] = [];
 
@@ -22,9 +20,11 @@ export function createTestClient(getDeviceTime = Date.now) {
   Object.assign(clients.functions.defaults, { adapter: 'http', proxy: false });
   openClients.push(clients);
   const deviceServices = { clock: createClock(getDeviceTime), generateUuid: randomUUID };
+  const backendServices = createBackendServices(clients, deviceServices);
   return {
-    ...createBackendServices(clients, deviceServices),
+    ...backendServices,
     ...deviceServices,
+    database: addStreamRecovery(backendServices.database),
     network: createFakeNetwork(clients.functions),
     clients,
   };
@@ -45,6 +45,7 @@ export async function signInAs(user: Pick<User, 'email'>) {
 }
 
 export async function disposeTestClients() {
+  stopStreamRecovery();
   await Promise.all(
     openClients.splice(0).map(async ({ firestore }) => {
       await terminate(firestore);
