@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -35,10 +35,9 @@ export function AttendanceCard({
   const getSubjectDetails = useSubjectDetails();
   const { runCommand, isPending, refusal } = useCommand('registerEventAttendance');
   const { id, name, photoUrl } = getSubjectProfile(scan.subject);
-  // Read once, because the listener can report this card's own registration before the command returns.
-  const [earlierAttendance] = useState(() =>
-    attendances.find((attendance) => attendance.id === getEventAttendanceId(event.id, id)),
-  );
+  const attendanceId = getEventAttendanceId(event.id, id);
+  // The listener can report this card's own registration before the command returns.
+  const earlierAttendance = isPending ? undefined : attendances.find((attendance) => attendance.id === attendanceId);
   // A late answer must not close the next person's card.
   const closeCard = useMountedCallback(onClose);
 
