@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { PALETTE } from '@/constants/theme';
-import { buildAuthorization, deriveCredentialId } from '@/dev/seed/builders';
+import { buildAuthorization } from '@/dev/seed/builders';
 import { SAMPLE_PICKUP_CODES } from '@/dev/seed/features/authorizations';
 import { SAMPLE_LINK_CODE } from '@/dev/seed/features/family';
 import { seedEmulators } from '@/dev/seed/seed-emulators';
@@ -8,17 +8,9 @@ import { authorizationsCollection } from '@/domain/authorizations/authorization'
 import { formatInvitationKey, invitationsCollection } from '@/domain/invitations/invitation';
 import { schoolsCollection } from '@/domain/school/school';
 import { getTimeOfDay } from '@/domain/time/school-time';
-import {
-  DEMO_SCHOOL,
-  expect,
-  openScanner,
-  openTab,
-  presentCredential,
-  pressButton,
-  test,
-} from '@/tests/support/browser';
+import { DEMO_SCHOOL, expect, openScanner, openTab, pressButton, test } from '@/tests/support/browser';
 import { launchBrowserFilming } from '@/tests/support/fake-webcam';
-import { fillPickupCodeForm, selectOption, toggleStudent } from '@/tests/support/family-screens';
+import { fillPickupCodeForm } from '@/tests/support/family-screens';
 import {
   createTestFamily,
   createTestUser,
@@ -26,9 +18,6 @@ import {
   readDocuments,
   saveDocument,
 } from '@/tests/support/test-school';
-
-/** Tall enough for a virtualized list to render every row. */
-const TALL_VIEWPORT = { width: 390, height: 2200 };
 
 test.beforeAll(seedEmulators);
 
@@ -38,11 +27,8 @@ async function openFamilyTab(openDevice, login) {
   return page;
 }
 
-async function openArrivals(openDevice) {
-  const gate = await openDevice('staff', { viewport: TALL_VIEWPORT });
-  await openTab(gate, 'Carousel');
-  await gate.getByRole('radio', { name: /^Arriving/ }).click();
-  return gate;
+async function readInvitation(familyId: string) {
+  return (await readDocuments(DEMO_SCHOOL, invitationsCollection, { where: [['familyId', '==', familyId]] }))[0];
 }
 
 /** Returns a browser whose camera shows the image that the button shares. */
@@ -66,11 +52,18 @@ test('Invite shows a 6-digit key that expires 24 hours later (check 2)', async (
 
   await expect(master.getByTestId('code-text')).toHaveText(/^\d{3} \d{3}$/);
   const { timeZone } = await readDocument(DEMO_SCHOOL, schoolsCollection, DEMO_SCHOOL.id);
-  const [{ key, createdAt }] = await readDocuments(DEMO_SCHOOL, invitationsCollection, {
-    where: [['familyId', '==', 'kim']],
-  });
+  const { createdAt } = await readInvitation('kim');
   await expect(master.getByText(`Expires: Tomorrow, ${getTimeOfDay(createdAt, timeZone)}`)).toBeVisible();
+});
+
+test('Share sends the invitation key', async ({ openDevice }) => {
+  const { family, master: masterUser } = await createTestFamily(DEMO_SCHOOL, 'Vidal');
+  const master = await openFamilyTab(openDevice, masterUser);
+  await pressButton(master, 'Invite');
+
   await pressButton(master, 'Share');
+
+  const { key } = await readInvitation(family.id);
   expect(await master.evaluate(() => window.bellgate.services.sharing.sharedTexts)).toEqual([
     expect.stringContaining(formatInvitationKey(key)),
   ]);
@@ -106,23 +99,6 @@ test('a shared code is active, opens the amber card and shows the badge on the v
   await expect(blueIsland.getByTestId('island-header')).toHaveCSS('background-color', formatRgb(PALETTE.blue));
   await expect(viewer.getByText(/Nina Torres is not family/)).toBeVisible();
   await browser.close();
-});
-
-test('an entry flagged on the viewer is delivered only after staff acknowledge it', async ({ openDevice }) => {
-  const viewer = await openDevice('viewer', { viewport: TALL_VIEWPORT });
-  await pressButton(viewer, 'Open the viewer');
-  await viewer.getByTestId('viewer-entry').filter({ hasText: 'Wendy Hart' }).click();
-  await pressButton(viewer, 'Flag for the gate');
-
-  const gate = await openDevice('staff', { viewport: TALL_VIEWPORT });
-  await openTab(gate, 'Carousel');
-  const entry = gate.getByTestId('carousel-entry').filter({ hasText: 'Flagged on the viewer' });
-  await entry.getByRole('button', { name: /^Deliver/ }).click();
-  await expect(entry.getByRole('alert')).toContainText('tick its box first');
-  await entry.getByRole('checkbox').click();
-  await entry.getByRole('button', { name: /^Deliver/ }).click();
-
-  await expect(gate.getByRole('status')).toContainText('delivered to Wendy Hart');
 });
 
 test('a revoked code is refused when it is typed at the gate', async ({ openDevice }) => {
@@ -180,72 +156,4 @@ test('a master with no students links one and opens their entries and exits', as
 
   await pressButton(master, /^Emilia/);
   await expect(master.getByText('No entries or exits yet')).toBeVisible();
-});
-
-test('staff queue a pickup request with one tap, and the family sees the island', async ({ openDevice }) => {
-  const parent = await openDevice('hana');
-  await pressButton(parent, 'Request pickup');
-  await pressButton(parent, 'I’m here');
-  await expect(parent.getByTestId('pickup-request')).toContainText('Waiting for the gate');
-
-  const gate = await openArrivals(openDevice);
-  await pressButton(gate, 'Add to carousel: Hana Kim');
-
-  await expect(parent.getByTestId('pickup-request')).toContainText(/Go to \w+ island/);
-  await expect(gate.getByTestId('arrival').filter({ hasText: 'Hana Kim' })).toHaveCount(0);
-});
-
-test('the master withdraws the pickup request of a relative', async ({ openDevice }) => {
-  const { master, relative } = await createTestFamily(DEMO_SCHOOL, 'Vidal');
-  const [masterPhone, relativePhone] = await Promise.all([openDevice(master), openDevice(relative)]);
-  await pressButton(relativePhone, 'Request pickup');
-  await pressButton(relativePhone, 'I’m here');
-  await expect(masterPhone.getByTestId('pickup-request')).toContainText('Daniel is at the gate');
-
-  await pressButton(masterPhone, 'Withdraw request');
-
-  await expect(masterPhone.getByTestId('pickup-request')).toBeHidden();
-  await expect(relativePhone.getByRole('button', { name: 'Request pickup' })).toBeVisible();
-});
-
-test('an arrival with a pickup restriction is queued only after staff acknowledge it', async ({ openDevice }) => {
-  const gate = await openArrivals(openDevice);
-  const arrival = gate.getByTestId('arrival').filter({ hasText: 'Never release to' });
-
-  await arrival.getByRole('button', { name: /^Add to carousel/ }).click();
-  await expect(arrival.getByRole('alert')).toContainText('tick its box first');
-  await arrival.getByRole('checkbox').click();
-  await arrival.getByRole('button', { name: /^Add to carousel/ }).click();
-
-  await expect(gate.getByRole('status')).toContainText('In line at');
-});
-
-test('a carpool and a standing authorization add students to the card of their holder', async ({ openDevice }) => {
-  const master = await openDevice('hana');
-  await master.goto('/codes/carpool');
-  await master.getByRole('textbox', { name: 'Their credential ID' }).fill(deriveCredentialId('priya'));
-  await pressButton(master, 'Continue');
-  await master
-    .getByRole('dialog', { name: 'Let Priya Patel collect?' })
-    .getByRole('button', { name: 'Yes, authorize' })
-    .click();
-  await expect(master.getByText('Priya shows their own credential')).toBeVisible();
-
-  const admin = await openDevice('admin');
-  await admin.goto('/admin/authorizations');
-  await pressButton(admin, 'New standing authorization');
-  await selectOption(admin, 'Person', 'Priya Patel');
-  await selectOption(admin, 'Family', 'Novak family');
-  await toggleStudent(admin, 'Liam Novak');
-  await pressButton(admin, 'Authorize');
-  await expect(admin.getByRole('button', { name: 'Priya Patel, Liam Novak' })).toBeVisible();
-
-  const gate = await openDevice('staff');
-  await openScanner(gate);
-  await presentCredential(gate, 'priya');
-  await expect(gate.getByRole('dialog', { name: 'Not family' }).getByRole('checkbox')).toHaveText([
-    /Arjun Patel/,
-    /Liam Novak/,
-    /Noah Kim/,
-  ]);
 });

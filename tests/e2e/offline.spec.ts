@@ -122,6 +122,24 @@ test('an offline handover to a suspended relative becomes a conflict that an adm
   await expect(admin.getByTestId('conflict')).toHaveText([/Mateo Ruiz.*Left with Daniel Ruiz/]);
 });
 
+test('a refused offline entry stays on the sync screen until staff dismiss it', async ({ openDevice }) => {
+  const gate = await openDevice(campus.staff);
+  await openScanner(gate);
+  await setOffline(gate, true);
+  await updateDocument(campus.school, usersCollection, campus.relative.id, { status: 'suspended' });
+  await scanAndConfirm(gate, campus.relative.id, 'Entry');
+  await setOffline(gate, false);
+  await pressButton(gate, '1 to review. Open sync');
+
+  await gate
+    .getByTestId('queued-scan')
+    .getByRole('button', { name: /^Dismiss/ })
+    .click();
+  await gate.getByRole('dialog').getByRole('button', { name: 'Dismiss' }).click();
+
+  await expect(gate.getByTestId('queued-scan')).toHaveCount(0);
+});
+
 test('morning entry registers cards and tags offline with no tap', async ({ openDevice }) => {
   await updateDocument(campus.school, studentsCollection, campus.sibling.id, { nfcTagId: '04A25B1C' });
   const gate = await openDevice(campus.staff);

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { writeAppConfig } from '@/dev/backend';
 import { groupsCollection } from '@/domain/school/group';
 import { expect, pressButton, setOffline, test } from '@/tests/support/browser';
+import { chooseOption } from '@/tests/support/form-controls';
 import { createTestCampus, createTestUser, saveDocument } from '@/tests/support/test-school';
 
 test.beforeAll(() => writeAppConfig());
@@ -13,11 +14,6 @@ async function openAdminScreen(openDevice, path: string): Promise<Page> {
   const page = await openDevice(await createTestUser(school, { role: 'admin' }));
   await page.goto(path);
   return page;
-}
-
-async function chooseOption(page: Page, fieldLabel: string, optionLabel: string) {
-  await pressButton(page, new RegExp(`^${fieldLabel},`));
-  await page.getByRole('radio', { name: optionLabel }).click();
 }
 
 test('an admin enrols a student in a family', async ({ openDevice }) => {
