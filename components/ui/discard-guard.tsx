@@ -1,5 +1,6 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
+import { registerOpenForm } from '@/stores/open-forms';
 import { DiscardSheet } from './discard-sheet';
 
 /** Asks before a form screen is left. Pass `isDirty && !isSubmitting`, so that a successful save can navigate. */
@@ -7,6 +8,7 @@ export function DiscardGuard({ hasUnsavedInput }: { hasUnsavedInput: boolean }):
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
+  useEffect(registerOpenForm, []);
   usePreventRemove(hasUnsavedInput, ({ data }) => setBlockedAction(data.action));
 
   return (

@@ -1,4 +1,5 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
+import { registerOpenForm } from '@/stores/open-forms';
 import { DiscardSheet } from './discard-sheet';
 import { Sheet, type SheetProps } from './sheet';
 
@@ -9,6 +10,9 @@ interface InputSheetProps extends Omit<SheetProps, 'hasUnsavedInput'> {
 /** A `Sheet` whose close button and Android back action ask before they discard its input. */
 export function InputSheet({ isDirty, onClose, ...props }: InputSheetProps): ReactNode {
   const [isDiscarding, setIsDiscarding] = useState(false);
+
+  useEffect(registerOpenForm, []);
+
   return (
     <>
       <Sheet {...props} hasUnsavedInput={isDirty} onClose={isDirty ? () => setIsDiscarding(true) : onClose} />

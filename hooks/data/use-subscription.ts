@@ -4,6 +4,7 @@ import { useAppStores } from '@/contexts/stores-context';
 import type { Observer } from '@/services/database/database';
 import type { Unsubscribe } from '@/utils/emitter';
 import type { Loadable } from '@/utils/loadable';
+import { subscribeWithRecovery } from './subscribe-with-recovery';
 import { useIsOnline } from './use-is-online';
 
 const SERVER_TIMEOUT_MS = 10_000;
@@ -32,17 +33,15 @@ export function useSubscription<T>(
   useEffect(() => {
     let isConfirmed = false;
     const timer = setTimeout(() => setTimedOutKey(key), SERVER_TIMEOUT_MS);
-    const unsubscribe = startSubscription({
+    const unsubscribe = subscribeWithRecovery(startSubscription, {
       onValue(data, isFromCache) {
         isConfirmed ||= !isFromCache;
         if (isConfirmed) clearTimeout(timer);
         setLatestUpdate({ key, type: 'value', data, isFromCache, isConfirmed });
       },
-      onError() {
-        setLatestUpdate({ key, type: 'error' });
-        // Deleting or suspending the account denies this listener, which can hold back the user document's update.
-        session.reloadAccount();
-      },
+      onError: () => setLatestUpdate({ key, type: 'error' }),
+      // Deleting or suspending the account denies this listener, which can hold back the user document's update.
+      onListenerFailure: () => session.reloadAccount(),
     });
     return () => {
       clearTimeout(timer);
