@@ -8,7 +8,7 @@ export async function openHomeTile(page: Page, label: string) {
     .getByRole('progressbar', { name: /^(Loading|Cargando)$/ })
     .first()
     .waitFor({ state: 'hidden' });
-  await pressButton(page, new RegExp(`^${label}(, \\d+ \\w+)?$`));
+  await pressButton(page, new RegExp(`^${label}(, \\d+ .+)?$`));
 }
 
 /** Encodes a JPEG of a note, of about 2 MB. The noise keeps it from compressing, like a camera sensor's. */
