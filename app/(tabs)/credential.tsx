@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { TakePhotoButton } from '@/components/account/take-photo-button';
 import { CredentialCard } from '@/components/credential/credential-card';
 import { PhoneRow } from '@/components/credential/phone-row';
 import { Row } from '@/components/ui/row';
@@ -17,6 +18,7 @@ export default function CredentialScreen(): ReactNode {
   return (
     <Screen isTab title={t('home.tabs.credential')} hasConnectionBanner={false}>
       <CredentialCard />
+      {user.photoUrl === null && <TakePhotoButton subjectType="user" subject={user} />}
       <PhoneRow user={user} />
       <Row
         icon="radio-outline"

@@ -31,7 +31,7 @@ export default function SettingsScreen(): ReactNode {
         title={user.name}
         subtitle={t(`common.roles.${user.role}`)}
       >
-        <Text variant="caption" color="muted" numberOfLines={1} ellipsizeMode="middle">
+        <Text variant="caption" color="muted">
           {user.email}
         </Text>
       </Row>

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Columns } from '@/components/ui/columns';
 import { DateField, TimeField } from '@/components/ui/date-time-fields';
 import { Field } from '@/components/ui/field';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { layout } from '@/constants/layout';
-import { SPACING } from '@/constants/theme';
 import { useAccount } from '@/contexts/account-context';
 import {
   checkValidity,
@@ -23,6 +22,8 @@ import { useSchoolDay } from '@/hooks/time/use-school-day';
 import { useRefusalText } from '@/hooks/ui/use-refusal-text';
 import { joinDetails } from '@/utils/format';
 
+const MIN_FIELD_WIDTH = 130;
+
 interface BoundFieldsProps {
   bound: keyof ValidityWindow;
   timestamp: number;
@@ -37,7 +38,7 @@ function BoundFields({ bound, timestamp, onChange }: BoundFieldsProps): ReactNod
   const time = getTimeOfDay(timestamp, timeZone);
   return (
     <View style={styles.bound}>
-      <View style={layout.fill}>
+      <Columns minColumnWidth={MIN_FIELD_WIDTH}>
         <DateField
           label={t(`authorizations.validity.${bound}.day`)}
           value={day}
@@ -45,14 +46,12 @@ function BoundFields({ bound, timestamp, onChange }: BoundFieldsProps): ReactNod
           maxDay={bound === 'validFrom' ? addDays(today, MAX_ADVANCE_DAY_COUNT) : undefined}
           onChange={(newDay) => onChange(getTimestamp(newDay, time, timeZone))}
         />
-      </View>
-      <View style={layout.fill}>
         <TimeField
           label={t(`authorizations.validity.${bound}.time`)}
           value={time}
           onChange={(newTime) => onChange(getTimestamp(day, newTime, timeZone))}
         />
-      </View>
+      </Columns>
     </View>
   );
 }
@@ -103,6 +102,4 @@ export function ValidityField({ value, onChange }: { value: Validity; onChange(v
   );
 }
 
-const styles = StyleSheet.create({
-  bound: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.tight, marginTop: 6 },
-});
+const styles = StyleSheet.create({ bound: { marginTop: 6 } });

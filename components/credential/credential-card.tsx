@@ -18,6 +18,8 @@ const MAX_QR_SIZE = 286;
 const CARD_PADDING = 20;
 /** On a narrower card, a long name at full size would push the QR below the tab bar. */
 const MIN_FULL_SIZE_WIDTH = 340;
+/** Larger text above the QR would do the same. */
+const MAX_FONT_SCALE = 1.3;
 
 export function CredentialCard(): ReactNode {
   const { t } = useTranslation();
@@ -30,17 +32,17 @@ export function CredentialCard(): ReactNode {
       <HeroSurface style={styles.card}>
         <View style={layout.row}>
           <Logo size={28} />
-          <Text variant="section" color="gold" style={layout.fill}>
+          <Text variant="section" color="gold" maxFontSizeMultiplier={MAX_FONT_SCALE} style={layout.fill}>
             {school.name}
           </Text>
         </View>
         <View style={layout.row}>
           <Photo name={user.name} url={user.photoUrl} size={isCompact ? 64 : 84} />
           <View style={styles.identity}>
-            <Text variant={isCompact ? 'title' : 'heading'} maxFontSizeMultiplier={1.4}>
+            <Text variant={isCompact ? 'title' : 'heading'} maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {user.name}
             </Text>
-            <Text color="secondary">
+            <Text color="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {joinDetails(
                 user.relationship && t(`common.relationships.${user.relationship}`),
                 t(`common.roles.${user.role}`),
@@ -48,7 +50,7 @@ export function CredentialCard(): ReactNode {
             </Text>
             <View style={styles.credentialId}>
               <Icon name="lock-closed" size={13} color="secondary" />
-              <Text selectable variant="caption" color="secondary">
+              <Text selectable variant="caption" color="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
                 {t('credential.id', { id: formatCredentialId(user.credentialId) })}
               </Text>
             </View>

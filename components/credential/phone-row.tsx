@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OwnPhoneField } from '@/components/account/account-fields';
 import { Button, TextButton } from '@/components/ui/button';
-import { FormTextField } from '@/components/ui/form-field';
 import { InputSheet } from '@/components/ui/input-sheet';
 import { RefusalNotice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
@@ -26,15 +26,11 @@ function PhoneSheet({ user, onClose }: { user: User; onClose(): void }): ReactNo
       isDirty={formState.isDirty}
       footer={<Button label={t('common.save')} isLoading={isPending} onPress={submitForm} />}
     >
-      <FormTextField
+      <OwnPhoneField
         control={control}
         name="phone"
-        label={t('credential.phone.label')}
-        hint={t('credential.phone.hint')}
         autoFocus
-        keyboardType="phone-pad"
         autoComplete={isOwnPhone ? 'tel' : 'off'}
-        returnKeyType="done"
         onSubmitEditing={submitForm}
       />
       <RefusalNotice refusal={refusal} />

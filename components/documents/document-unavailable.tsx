@@ -11,7 +11,7 @@ export function DocumentUnavailable(): ReactNode {
       icon="document-outline"
       title={t('documents.unavailable.title')}
       message={t('documents.unavailable.message')}
-      action={<Button variant="secondary" label={t('common.done')} onPress={navigateBack} />}
+      action={<Button variant="secondary" label={t('school.goBack')} onPress={navigateBack} />}
     />
   );
 }

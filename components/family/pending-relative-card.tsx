@@ -3,12 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { Columns } from '@/components/ui/columns';
 import { Photo } from '@/components/ui/photo';
 import { Text } from '@/components/ui/text';
 import { layout } from '@/constants/layout';
 import type { User } from '@/domain/account/user';
 import { ConfirmRelativeSheet } from './confirm-relative-sheet';
 import { DeleteRelativeSheet } from './delete-relative-sheet';
+
+const MIN_BUTTON_WIDTH = 110;
 
 export function PendingRelativeCard({ relative }: { relative: User }): ReactNode {
   const { t } = useTranslation();
@@ -27,13 +30,12 @@ export function PendingRelativeCard({ relative }: { relative: User }): ReactNode
           </Text>
         </View>
       </View>
-      <View style={layout.row}>
+      <Columns minColumnWidth={MIN_BUTTON_WIDTH}>
         <Button
           isCompact
           variant="secondary"
           label={t('family.pending.decline')}
           onPress={() => setOpenSheet('decline')}
-          style={layout.fill}
         />
         <Button
           isCompact
@@ -41,9 +43,8 @@ export function PendingRelativeCard({ relative }: { relative: User }): ReactNode
           label={t('family.pending.confirm')}
           isDisabled={!photoUrl}
           onPress={() => setOpenSheet('confirm')}
-          style={layout.fill}
         />
-      </View>
+      </Columns>
       {openSheet === 'confirm' && photoUrl !== null && (
         <ConfirmRelativeSheet relative={relative} photoUrl={photoUrl} onClose={closeSheet} />
       )}

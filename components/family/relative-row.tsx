@@ -12,6 +12,7 @@ import { SPACING } from '@/constants/theme';
 import { useAccount } from '@/contexts/account-context';
 import type { User } from '@/domain/account/user';
 import { useNotificationToggle } from '@/hooks/family/use-notification-toggle';
+import { useWindowClass } from '@/hooks/ui/use-window-class';
 import { joinDetails } from '@/utils/format';
 import { describeRelativeStatus } from './relative-status';
 
@@ -41,6 +42,8 @@ export function RelativeRow({ relative }: { relative: User }): ReactNode {
   const { t } = useTranslation();
   const { user } = useAccount();
   const isActiveRelative = relative.role === 'relative' && relative.status === 'active';
+  // The relative's own screen has the same switch, so with large text the row gives its width to the name.
+  const hasControls = !useWindowClass().isLargeText && user.role === 'master' && isActiveRelative;
   const statusChip = describeRelativeStatus(relative, t);
   const openRelative = (): void => router.navigate(`/relatives/${relative.id}`);
   return (
@@ -54,9 +57,7 @@ export function RelativeRow({ relative }: { relative: User }): ReactNode {
       )}
       chip={statusChip && <StatusChip {...statusChip} />}
       chipLabel={statusChip?.label}
-      actions={
-        user.role === 'master' && isActiveRelative && <RelativeControls relative={relative} onOpen={openRelative} />
-      }
+      actions={hasControls && <RelativeControls relative={relative} onOpen={openRelative} />}
       onPress={openRelative}
     />
   );

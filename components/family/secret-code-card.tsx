@@ -1,15 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { CodeText } from '@/components/ui/code-text';
+import { Columns } from '@/components/ui/columns';
 import { CopyButton } from '@/components/ui/copy-button';
 import { Text } from '@/components/ui/text';
-import { layout } from '@/constants/layout';
 import { useServices } from '@/contexts/services-context';
 import { useFormatters } from '@/hooks/time/use-formatters';
 import { showToast } from '@/stores/toast-store';
+
+const MIN_BUTTON_WIDTH = 140;
 
 interface SecretCodeCardProps {
   label: string;
@@ -39,13 +40,11 @@ export function SecretCodeCard({ label, code, expiresAt, message, children }: Se
       <Text color="secondary" isCentered>
         {t('family.codeExpiry', { date: formatDateTime(expiresAt) })}
       </Text>
-      <View style={layout.wrap}>
-        <CopyButton text={code} style={styles.button} />
-        <Button isCompact icon="share-outline" label={t('common.share')} onPress={shareMessage} style={styles.button} />
-      </View>
+      <Columns minColumnWidth={MIN_BUTTON_WIDTH}>
+        <CopyButton text={code} />
+        <Button isCompact icon="share-outline" label={t('common.share')} onPress={shareMessage} />
+      </Columns>
       {children}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -56,6 +56,7 @@ export function TutorialForm({ tutorial }: { tutorial: Tutorial | null }): React
         label={t('help.form.url')}
         hint={t('help.form.urlHint')}
         keyboardType="url"
+        textContentType="URL"
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="done"

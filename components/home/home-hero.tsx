@@ -43,7 +43,7 @@ export function HomeHero({ unreadCount }: { unreadCount: number }): ReactNode {
         <Text variant="section" color="gold">
           {school.name}
         </Text>
-        <Text role="heading" variant="hero" maxFontSizeMultiplier={1.4}>
+        <Text role="heading" variant="hero">
           {title}
         </Text>
       </View>

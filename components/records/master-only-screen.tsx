@@ -1,17 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { EmptyState } from '@/components/ui/empty-state';
+import { UnavailableState } from '@/components/family/unavailable-state';
 import { Screen } from '@/components/ui/screen';
 
 export function MasterOnlyScreen({ title }: { title: string }): ReactNode {
-  const { t } = useTranslation();
   return (
     <Screen title={title}>
-      <EmptyState
-        icon="lock-closed-outline"
-        title={t('records.masterOnly.title')}
-        message={t('records.masterOnly.message')}
-      />
+      <UnavailableState subject="records" />
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'r
 import { layout } from '@/constants/layout';
 import { type ColorName, RADIUS, SIZE, SPACING } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme-context';
+import { useWindowClass } from '@/hooks/ui/use-window-class';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -10,9 +11,9 @@ import { Touchable } from './touchable';
 const VARIANTS = {
   primary: { background: 'primary', border: 'primary', content: 'onPrimary' },
   gold: { background: 'gold', border: 'gold', content: 'navy' },
-  secondary: { background: 'card', border: 'border', content: 'text' },
+  secondary: { background: 'card', border: 'buttonBorder', content: 'text' },
   /** Opens the confirmation of a destructive action. */
-  danger: { background: 'card', border: 'border', content: 'danger' },
+  danger: { background: 'card', border: 'buttonBorder', content: 'danger' },
   /** Performs a destructive action. */
   destructive: { background: 'verdictRefused', border: 'verdictRefused', content: 'onPrimary' },
 } as const satisfies Record<string, Record<string, ColorName>>;
@@ -43,6 +44,7 @@ export function Button({
   style,
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
+  const { isLargeText } = useWindowClass();
   const { background, border, content } = VARIANTS[variant];
   return (
     <Touchable
@@ -62,7 +64,7 @@ export function Button({
       {isLoading ? (
         <ActivityIndicator aria-hidden color={colors[content]} />
       ) : (
-        icon && <Icon name={icon} color={content} />
+        icon && !isLargeText && <Icon name={icon} color={content} />
       )}
       <Text variant="title" color={content} isCentered style={styles.label}>
         {label}

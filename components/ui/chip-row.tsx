@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { layout } from '@/constants/layout';
+import { useWindowClass } from '@/hooks/ui/use-window-class';
 import { Row, type RowProps } from './row';
-
-const MIN_INLINE_CHIP_WIDTH = 370;
 
 export interface ChipRowProps extends Omit<RowProps, 'trailing' | 'children'> {
   /** At the end of the row. On a narrow screen or with large text it moves below the subtitle. */
@@ -15,9 +14,7 @@ export interface ChipRowProps extends Omit<RowProps, 'trailing' | 'children'> {
 }
 
 export function ChipRow({ chip, lowerChip, chipLabel, touchableProps, ...props }: ChipRowProps): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
-  const isInline = width / fontScale >= MIN_INLINE_CHIP_WIDTH;
-  const movedChip = isInline ? null : chip;
+  const movedChip = useWindowClass().isNarrow ? chip : null;
   const label = [props.title, props.subtitle, chipLabel].filter(Boolean).join(', ');
   return (
     <Row {...props} trailing={movedChip ? false : chip} touchableProps={{ label, ...touchableProps }}>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '@/constants/layout';
 import { SPACING } from '@/constants/theme';
+import { useWindowClass } from '@/hooks/ui/use-window-class';
 import { type IconName, IconTile } from './icon';
 import { Text } from './text';
 
@@ -14,9 +15,10 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactNode {
+  const { isLargeText } = useWindowClass();
   return (
     <View style={[layout.centered, styles.container]}>
-      <IconTile name={icon} size={88} />
+      <IconTile name={icon} size={isLargeText ? 56 : 88} />
       <Text role="heading" variant="heading" isCentered style={styles.title}>
         {title}
       </Text>
@@ -31,5 +33,5 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
 const styles = StyleSheet.create({
   container: { flexGrow: 1, gap: SPACING.tight, paddingHorizontal: SPACING.gutter, paddingVertical: 28 },
   title: { marginTop: SPACING.tight },
-  message: { maxWidth: 340, marginBottom: SPACING.tight },
+  message: { maxWidth: 300, marginBottom: SPACING.tight },
 });

@@ -60,10 +60,11 @@ export function PickerField({ valueText, placeholder, icon, onPress, ...field }:
         style={[
           layout.row,
           styles.picker,
-          { backgroundColor: colors.row, borderColor: field.error ? colors.danger : colors.inputBorder },
+          { backgroundColor: colors.row, borderColor: colors.inputBorder },
+          field.error !== undefined && { borderColor: colors.danger, borderWidth: 2 },
         ]}
       >
-        <Text color={valueText === null ? 'muted' : 'text'} numberOfLines={2} style={layout.fill}>
+        <Text color={valueText === null ? 'muted' : 'text'} numberOfLines={3} style={layout.fill}>
           {valueText ?? placeholder}
         </Text>
         <Icon name={icon} color="muted" />

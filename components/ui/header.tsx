@@ -44,6 +44,6 @@ export function Header({ title, isTab, action }: HeaderProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingVertical: SPACING.tight },
+  header: { gap: SPACING.tight, paddingVertical: SPACING.tight },
   side: { minWidth: SIZE.touchTarget, minHeight: SIZE.touchTarget },
 });

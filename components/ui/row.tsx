@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { layout } from '@/constants/layout';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme-context';
+import { useWindowClass } from '@/hooks/ui/use-window-class';
 import { Icon, type IconName, IconTile } from './icon';
 import { Text } from './text';
 import { Touchable, type TouchableProps } from './touchable';
@@ -10,6 +11,7 @@ import { Touchable, type TouchableProps } from './touchable';
 export interface RowProps {
   title: string;
   subtitle?: string;
+  /** Omitted with large text, which needs the width. */
   icon?: IconName;
   /** Replaces `icon`; usually a `Photo`. */
   leading?: ReactNode;
@@ -39,9 +41,10 @@ export function Row({
   testID,
 }: RowProps): ReactNode {
   const { colors } = useTheme();
+  const { isLargeText } = useWindowClass();
   const content = (
     <>
-      {leading ?? (icon && <IconTile name={icon} />)}
+      {leading ?? (icon && !isLargeText && <IconTile name={icon} />)}
       <View style={styles.text}>
         <Text variant="title">{title}</Text>
         {subtitle ? (

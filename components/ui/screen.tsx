@@ -6,8 +6,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '@/constants/layout';
 import { SPACING } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme-context';
+import { useScrollOverflow } from '@/hooks/ui/use-scroll-overflow';
+import { useWindowClass } from '@/hooks/ui/use-window-class';
 import { ConnectionBanner } from './connection-banner';
 import { Entrance } from './entrance';
+import { Footer } from './footer';
 import { Header, type HeaderProps } from './header';
 import { LightStatusBar } from './light-status-bar';
 
@@ -17,7 +20,7 @@ const CARET_CLEARANCE = 48;
 interface ScreenProps extends Partial<HeaderProps> {
   /** A `Hero`, in place of the header. It scrolls with the content. */
   hero?: ReactNode;
-  /** The main actions. They stay at the bottom, above the keyboard. */
+  /** The main actions. They stay above the keyboard, or scroll with large text, for which they would leave no room. */
   footer?: ReactNode;
   /** Pass false when the content is a `List` or fills the screen. */
   isScrollable?: boolean;
@@ -42,6 +45,9 @@ export function Screen({
   const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
   const [footerHeight, setFooterHeight] = useState(0);
   const [isHeroScrolled, setIsHeroScrolled] = useState(false);
+  const { isOverflowing, scrollViewProps } = useScrollOverflow();
+  const isFooterInline = useWindowClass().isLargeText && isScrollable;
+  const isFooterSticky = Boolean(footer) && !isFooterInline;
 
   const content = (
     <View
@@ -73,9 +79,10 @@ export function Screen({
       {title !== undefined && <Header title={title} isTab={isTab} action={action} />}
       {isScrollable ? (
         <KeyboardAwareScrollView
+          {...scrollViewProps}
           // A hardware keyboard must be able to scroll content that has no control.
           tabIndex={0}
-          bottomOffset={CARET_CLEARANCE + (footer ? footerHeight : 0)}
+          bottomOffset={CARET_CLEARANCE + (isFooterSticky ? footerHeight : 0)}
           // An overscroll would show the light background above the hero.
           bounces={!hero}
           onScroll={hero ? ({ nativeEvent }) => setIsHeroScrolled(nativeEvent.contentOffset.y > 0) : undefined}
@@ -84,17 +91,18 @@ export function Screen({
         >
           {hero}
           {content}
+          {footer && isFooterInline ? <Footer>{footer}</Footer> : null}
         </KeyboardAwareScrollView>
       ) : (
         content
       )}
-      {footer ? (
+      {isFooterSticky ? (
         <KeyboardStickyView
           offset={{ opened: tabBarHeight ?? bottomInset }}
           onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
           style={{ backgroundColor: colors.background }}
         >
-          <View style={[layout.column, styles.footer]}>{footer}</View>
+          <Footer hasDivider={isOverflowing || !isScrollable}>{footer}</Footer>
         </KeyboardStickyView>
       ) : null}
       {hero ? <LightStatusBar /> : null}
@@ -111,5 +119,4 @@ const styles = StyleSheet.create({
   scrollableContent: { flexGrow: 1, paddingBottom: SPACING.gutter },
   statusBarBackground: { position: 'absolute', top: 0, left: 0, right: 0 },
   belowHero: { paddingTop: SPACING.gutter },
-  footer: { gap: SPACING.gap, paddingTop: SPACING.tight, paddingBottom: SPACING.gutter },
 });

@@ -21,6 +21,8 @@ export interface SegmentedControlProps<Value> {
   onChange(value: NoInfer<Value>): void;
   /** What happens to options that do not fit on one line. */
   overflow?: 'scroll' | 'wrap';
+  /** `pills` is for a filter below a row of tabs. */
+  variant?: 'segments' | 'pills';
 }
 
 /** One choice among a few: tabs, filters, and quick choices in forms. */
@@ -30,6 +32,7 @@ export function SegmentedControl<const Value extends string | number>({
   value,
   onChange,
   overflow = 'scroll',
+  variant = 'segments',
 }: SegmentedControlProps<Value>): ReactNode {
   const { colors } = useTheme();
   const segments = (
@@ -46,7 +49,7 @@ export function SegmentedControl<const Value extends string | number>({
             label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[layout.centered, styles.segment, colorStyle]}
+            style={[layout.centered, styles.segment, variant === 'pills' && styles.pill, colorStyle]}
           >
             {option.colorHex ? <ColorDot colorHex={option.colorHex} size={10} /> : null}
             <Text variant="label" color={isSelected ? 'accent' : 'muted'} isCentered style={styles.label}>
@@ -82,9 +85,10 @@ const styles = StyleSheet.create({
     gap: 6,
     minHeight: SIZE.touchTarget,
     minWidth: 56,
-    paddingHorizontal: SPACING.gap,
+    paddingHorizontal: 10,
     paddingVertical: 4,
     borderRadius: RADIUS.input,
     borderWidth: 1,
   },
+  pill: { flexGrow: 0, paddingHorizontal: SPACING.gutter, borderRadius: SIZE.touchTarget / 2 },
 });

@@ -6,7 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '@/constants/layout';
 import { RADIUS, SIZE, SPACING } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme-context';
+import { useScrollOverflow } from '@/hooks/ui/use-scroll-overflow';
+import { useWindowClass } from '@/hooks/ui/use-window-class';
 import { Entrance } from './entrance';
+import { Footer } from './footer';
 import { IconButton } from './icon-button';
 import { Overlay } from './overlay';
 import { Text } from './text';
@@ -14,7 +17,7 @@ import { Text } from './text';
 export interface SheetProps {
   title: string;
   onClose(): void;
-  /** Buttons that stay below the scrolling content. */
+  /** Buttons that stay below the scrolling content. With large text they scroll with it. */
   footer?: ReactNode;
   /** Pass false for a `List`: the sheet then takes the full height. */
   isScrollable?: boolean;
@@ -27,6 +30,9 @@ function SheetPanel({ title, onClose, footer, isScrollable = true, hasUnsavedInp
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const { isOverflowing, scrollViewProps } = useScrollOverflow();
+  const isFooterInline = useWindowClass().isLargeText && isScrollable;
+  const contentStyle = [styles.content, Boolean(footer) && styles.aboveFooter];
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -56,18 +62,14 @@ function SheetPanel({ title, onClose, footer, isScrollable = true, hasUnsavedInp
           <IconButton icon="close" label={t('common.close')} onPress={onClose} />
         </View>
         {isScrollable ? (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            style={styles.scroll}
-            contentContainerStyle={styles.section}
-          >
-            {children}
+          <ScrollView {...scrollViewProps} tabIndex={0} keyboardShouldPersistTaps="handled" style={styles.scroll}>
+            <View style={contentStyle}>{children}</View>
+            {footer && isFooterInline ? <Footer>{footer}</Footer> : null}
           </ScrollView>
         ) : (
-          <View style={[layout.fill, styles.section]}>{children}</View>
+          <View style={[layout.fill, contentStyle]}>{children}</View>
         )}
-        {footer ? <View style={styles.section}>{footer}</View> : null}
+        {footer && !isFooterInline ? <Footer hasDivider={isOverflowing}>{footer}</Footer> : null}
       </Entrance>
     </KeyboardAvoidingView>
   );
@@ -93,5 +95,6 @@ const styles = StyleSheet.create({
   },
   header: { padding: SPACING.gutter, paddingBottom: SPACING.gap },
   scroll: { flexGrow: 0 },
-  section: { gap: SPACING.gap, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.gutter },
+  aboveFooter: { paddingBottom: 4 },
+  content: { gap: SPACING.gap, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.gutter },
 });

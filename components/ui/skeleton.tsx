@@ -14,7 +14,11 @@ export function Skeleton({ rowCount = 4 }: { rowCount?: number }): ReactNode {
       {Array.from({ length: rowCount }, (_, index) => (
         <View
           key={index}
-          style={[layout.row, styles.row, { backgroundColor: colors.row, opacity: 1 - index / (rowCount + 1) }]}
+          style={[
+            layout.row,
+            styles.row,
+            { backgroundColor: colors.row, borderColor: colors.border, opacity: 1 - index / (rowCount + 1) },
+          ]}
         >
           <View style={[styles.photo, blockColor]} />
           <View style={[layout.fill, layout.tightStack]}>
@@ -28,7 +32,7 @@ export function Skeleton({ rowCount = 4 }: { rowCount?: number }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { padding: SPACING.gap, borderRadius: RADIUS.row },
+  row: { padding: SPACING.gap - 1, borderRadius: RADIUS.row, borderWidth: 1 },
   photo: { width: 46, height: 46, borderRadius: RADIUS.input },
   title: { width: '55%', height: 14, borderRadius: 7 },
   subtitle: { width: '35%', height: 10, borderRadius: 5 },

@@ -42,6 +42,8 @@ export function TextField({
       <View>
         <TextInput
           mode="outlined"
+          dense
+          maxFontSizeMultiplier={2}
           aria-label={label}
           accessibilityHint={error ?? hint}
           keyboardAppearance={isDark ? 'dark' : 'light'}

@@ -1,4 +1,4 @@
-import { Children, type ReactNode } from 'react';
+import { Children, createContext, type ReactNode, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADIUS, SPACING } from '@/constants/theme';
@@ -13,6 +13,8 @@ const MIN_TILE_WIDTH = 112;
 const MAX_COLUMN_COUNT = 4;
 const HALF_GAP = 5;
 
+const IsSingleColumnContext = createContext(false);
+
 interface TileProps {
   icon: IconName;
   label: string;
@@ -23,17 +25,22 @@ interface TileProps {
 export function Tile({ icon, label, badgeCount = 0, onPress }: TileProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isSingleColumn = useContext(IsSingleColumnContext);
   return (
     <Touchable
       label={badgeCount > 0 ? t('common.withBadge', { label, count: badgeCount }) : label}
       onPress={onPress}
-      style={[styles.tile, { backgroundColor: colors.row, borderColor: colors.border }]}
+      style={[
+        styles.tile,
+        isSingleColumn && styles.wideTile,
+        { backgroundColor: colors.row, borderColor: colors.border },
+      ]}
     >
       <View>
         <IconTile name={icon} />
         <CountBadge count={badgeCount} />
       </View>
-      <Text variant="label" isCentered style={styles.label}>
+      <Text variant="label" style={isSingleColumn ? styles.wideLabel : styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -57,11 +64,13 @@ export function TileGrid({
   );
   return (
     <View onLayout={onLayout} style={styles.grid}>
-      {Children.map(
-        children,
-        (tile) =>
-          tile && <View style={[styles.cell, { width: `${Math.floor(10_000 / columnCount) / 100}%` }]}>{tile}</View>,
-      )}
+      <IsSingleColumnContext value={columnCount === 1}>
+        {Children.map(
+          children,
+          (tile) =>
+            tile && <View style={[styles.cell, { width: `${Math.floor(10_000 / columnCount) / 100}%` }]}>{tile}</View>,
+        )}
+      </IsSingleColumnContext>
     </View>
   );
 }
@@ -79,5 +88,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   // "Announcements" must fit one of three columns on a phone 375 points wide.
-  label: { fontSize: 12.5, letterSpacing: -0.2 },
+  label: { fontSize: 12.5, letterSpacing: -0.2, textAlign: 'center' },
+  wideTile: { flexDirection: 'row', gap: SPACING.gutter, paddingHorizontal: SPACING.gap, paddingVertical: 10 },
+  wideLabel: { flex: 1 },
 });

@@ -3,7 +3,7 @@ import { useAppStores } from '@/contexts/stores-context';
 import { createRefusal, type Refusal, type Result } from '@/domain/commands/result';
 import { SECOND_MS } from '@/domain/time/duration';
 
-export const RETRY_OFFER_DELAY_MS = 15 * SECOND_MS;
+const RETRY_OFFER_DELAY_MS = 15 * SECOND_MS;
 
 interface RequestState {
   isPending: boolean;

@@ -22,19 +22,19 @@ export const family = {
   },
   pending: {
     title: '{{name}} used your key',
-    checkPhoto: 'Check the photo before they can collect',
+    checkPhoto: 'Check the photo before they can pick up',
     noPhoto: 'You can confirm once they add their photo',
     confirm: 'Confirm',
     confirmTitle: 'Is this {{name}}?',
     confirmMessage: 'The gate will hand your students to the person in this photo. Confirm only if you know them.',
-    confirmAction: 'Yes, let them collect',
-    confirmed: '{{name}} can now collect',
+    confirmAction: 'Yes, let them pick up',
+    confirmed: '{{name}} can now pick up',
     decline: 'Decline',
   },
   delete: {
     title: 'Delete {{name}}?',
     message:
-      'They can no longer collect your students or see your family. Their credential and tag stop working, and the codes they created are revoked.',
+      'They can no longer pick up your students or see your family. Their credential and tag stop working, and the codes they created are revoked.',
     action: 'Delete',
     done: '{{name}} was deleted',
   },
@@ -48,6 +48,10 @@ export const family = {
     relative: { title: 'Relative not found', message: 'This person is no longer in your family.' },
     student: { title: 'Student not found', message: 'This student is no longer linked to your family.' },
     code: { title: 'Code not found', message: 'This code does not belong to your family.' },
+    records: {
+      title: 'Only for the master relative',
+      message: 'Ask the master relative of your family to see or change this information.',
+    },
     invitation: { title: 'Ask your master relative', message: 'Only they can invite someone to the family.' },
     authorization: {
       title: 'Ask your master relative',
@@ -57,12 +61,12 @@ export const family = {
   invite: {
     action: 'Invite',
     title: 'Invite a relative',
-    rowHint: 'A partner, a grandparent, anyone who collects often',
+    rowHint: 'A partner, a grandparent, anyone who picks up often',
     keyLabel: 'Invitation key',
     create: 'Create a key',
     createAnother: 'Create a key for someone else',
     message:
-      'Join our family on Bellgate to collect at {{school}}. Open the app, tap “I have an invitation key” and enter {{key}}. The key works once and expires {{date}}.',
+      'Join our family on Bellgate for pickups at {{school}}. Open the app, tap “I have an invitation key” and enter {{key}}. The key works once and expires {{date}}.',
     cancel: {
       open: 'Cancel this key',
       title: 'Cancel key {{key}}?',
@@ -74,7 +78,7 @@ export const family = {
     steps: {
       share: { title: 'Send the key', message: 'It works for one person, for 24 hours.' },
       join: { title: 'They join in the app', message: 'They tap “I have an invitation key” and add a photo.' },
-      confirm: { title: 'You confirm them', message: 'Until then, they see nothing and cannot collect.' },
+      confirm: { title: 'You confirm them', message: 'Until then, they see nothing and cannot pick up.' },
     },
   },
   link: {
@@ -91,7 +95,7 @@ export const family = {
     issue: 'Issue a link code',
     create: 'Create the code',
     explanation:
-      'The family that enters this code can collect {{name}}. Give it only to their master relative, who enters it under “Link a student”.',
+      'The family that enters this code can pick up {{name}}. Give it only to their master relative, who enters it under “Link a student”.',
     replaces: 'A new code replaces any earlier one.',
     shownOnce: 'This code is shown only once.',
     message:

@@ -3,13 +3,13 @@ export const guides = {
     title: 'Pick up your students',
     steps: [
       'When you reach the school, tap “Request pickup” on Home.',
-      'Choose who you are collecting and tap “I’m here”.',
+      'Choose who you are picking up and tap “I’m here”.',
       'Staff check your photo. Home then shows which island to go to.',
       'With no signal, show your credential at the gate instead.',
     ],
   },
   authorization: {
-    title: 'Let someone else collect once',
+    title: 'Let someone else pick up once',
     steps: [
       'Open Family and tap “Temporary authorization”.',
       'Choose the students, add the person’s name and photo, and set how long it is valid.',
@@ -22,7 +22,7 @@ export const guides = {
     steps: [
       'Open Family, tap “Invite” and send them the key. It works once, for 24 hours.',
       'They open Bellgate, tap “I have an invitation key” and add a photo.',
-      'Check their photo in Family and tap “Confirm”. Until then, they cannot collect.',
+      'Check their photo in Family and tap “Confirm”. Until then, they cannot pick up.',
     ],
   },
   exitValidation: {
@@ -54,7 +54,7 @@ export const guides = {
     steps: [
       'Open Transport to see your student’s route and stop. The school office assigns them.',
       'Tap “Boarding pass”, then “Print the pass”, for your student to carry.',
-      'Staff scan it at the bus. From then on, no one can collect your student at the gate.',
+      'Staff scan it at the bus. From then on, no one can pick up your student at the gate.',
     ],
   },
   schoolSetup: {

@@ -6,6 +6,7 @@ export const home = {
   },
   atAGlance: '{{weekday}} at a glance',
   onTheWay: 'On the way to {{name}}',
+  onTheWayToYou: 'On the way to you',
   goneHome: 'Gone home',
   startScanning: 'Start scanning',
   accessEnds: 'Ends: {{date}}',

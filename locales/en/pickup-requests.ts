@@ -2,7 +2,7 @@ import type { PickupRequestsReason } from '@/domain/pickup-requests/reasons';
 
 export const pickupRequests = {
   request: 'Request pickup',
-  students: 'Who are you collecting?',
+  students: 'Who are you picking up?',
   explanation: 'Send it when you reach the school. Staff check your photo and tell you where to wait.',
   offlineHint: 'With no signal, show your credential at the gate instead.',
   send: 'I’m here',

@@ -1,10 +1,6 @@
 export const records = {
   title: 'Family records',
   savedAt: 'Last updated: {{date}}',
-  masterOnly: {
-    title: 'Only for the master relative',
-    message: 'Ask the master relative of your family to see or change this information.',
-  },
   medical: {
     title: 'Medical record',
     privacy:

@@ -31,7 +31,7 @@ export const signUp = {
     keyTitle: 'Enter your key',
     keyMessage: 'The person who invited you has a 6-digit key. It works once, for 24 hours.',
     detailsTitle: 'About you',
-    detailsMessage: 'The person who invited you checks these details before you can collect anyone.',
+    detailsMessage: 'The person who invited you checks these details before you can pick anyone up.',
     name: 'Full name',
     nameHint: 'As on your ID. It appears on your credential.',
     action: 'Ask to join',

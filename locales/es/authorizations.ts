@@ -41,7 +41,7 @@ export const authorizations: typeof en.authorizations = {
     kind: 'Quién recoge',
     kinds: {
       temporary: { label: 'Alguien conocido', hint: 'Una vecina, un amigo o la niñera.' },
-      external: { label: 'Externo', hint: 'Un chofer o alguien de un servicio.' },
+      external: { label: 'Chofer o servicio', hint: 'Un taxi, un transporte privado o una estancia infantil.' },
     },
     name: 'Su nombre completo',
     photo: 'Su foto',

@@ -48,6 +48,10 @@ export const family: typeof en.family = {
     relative: { title: 'No encontramos al familiar', message: 'Esta persona ya no está en tu familia.' },
     student: { title: 'No encontramos al alumno', message: 'Este alumno ya no está vinculado a tu familia.' },
     code: { title: 'No encontramos el código', message: 'Este código no es de tu familia.' },
+    records: {
+      title: 'Solo para el familiar titular',
+      message: 'Pide al familiar titular que consulte o cambie esta información.',
+    },
     invitation: {
       title: 'Pídeselo al familiar titular',
       message: 'Solo esa persona puede invitar a alguien a la familia.',

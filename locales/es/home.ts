@@ -8,6 +8,7 @@ export const home: typeof en.home = {
   },
   atAGlance: 'Resumen del {{weekday}}',
   onTheWay: 'En camino con {{name}}',
+  onTheWayToYou: 'Va en camino hacia ti',
   goneHome: 'Ya salieron',
   startScanning: 'Empezar a escanear',
   accessEnds: 'Termina: {{date}}',

@@ -3,10 +3,6 @@ import type * as en from '@/locales/en/records';
 export const records: typeof en.records = {
   title: 'Expediente familiar',
   savedAt: 'Última actualización: {{date}}',
-  masterOnly: {
-    title: 'Solo para el familiar titular',
-    message: 'Pide al familiar titular que consulte o cambie esta información.',
-  },
   medical: {
     title: 'Ficha médica',
     privacy:

@@ -88,7 +88,7 @@ test('an invited person joins, adds a photo and enters once confirmed', async ({
   await addPendingPhoto(guest);
   await master.goto('/family');
   await pressButton(master, 'Confirm');
-  await pressButton(master, 'Yes, let them collect');
+  await pressButton(master, 'Yes, let them pick up');
 
   await expect(guest.getByRole('tablist')).toBeVisible();
 });

@@ -140,7 +140,7 @@ test('the master confirms a pending relative and turns on their notifications', 
   const notificationSwitch = master.getByRole('switch', { name: 'Notifications for Pablo Medina' });
 
   await pressButton(master, 'Confirm');
-  await pressButton(master, 'Yes, let them collect');
+  await pressButton(master, 'Yes, let them pick up');
   await notificationSwitch.click();
 
   await expect(notificationSwitch).toBeChecked();

@@ -12,6 +12,7 @@ import { Screen } from '@/components/ui/screen';
 import { useTheme } from '@/contexts/theme-context';
 import { useAuthorizationDetails } from '@/hooks/authorizations/use-authorization-details';
 import { useMarkSubjectRead } from '@/hooks/notifications/use-notifications';
+import { useWindowClass } from '@/hooks/ui/use-window-class';
 import { getLoadedData } from '@/utils/loadable';
 
 export default function CodeScreen(): ReactNode {
@@ -19,6 +20,7 @@ export default function CodeScreen(): ReactNode {
   const { colors } = useTheme();
   const { id } = useLocalSearchParams<{ id: string }>();
   const loadableDetails = useAuthorizationDetails(id);
+  const { isShort } = useWindowClass();
   const cardRef = useRef<View>(null);
   useMarkSubjectRead('authorization', id);
 
@@ -33,12 +35,19 @@ export default function CodeScreen(): ReactNode {
 
   const { authorization, students, status, isInForce } = details;
   const hasCode = authorization.code !== null;
-  const footer = isInForce && (
-    <>
-      {hasCode && status === 'active' && <ShareCodeButton personName={authorization.personName} cardRef={cardRef} />}
-      <RevokeButton authorization={authorization} />
-    </>
+  const shareButton = hasCode && status === 'active' && (
+    <ShareCodeButton personName={authorization.personName} cardRef={cardRef} />
   );
+  const revokeButton = isInForce && <RevokeButton authorization={authorization} />;
+  // In a short window, a footer with both buttons would cover the code.
+  const footer = isShort
+    ? shareButton
+    : isInForce && (
+        <>
+          {shareButton}
+          {revokeButton}
+        </>
+      );
 
   return (
     <Screen
@@ -50,6 +59,7 @@ export default function CodeScreen(): ReactNode {
       <View ref={cardRef} collapsable={false} style={{ backgroundColor: colors.background }}>
         <AuthorizationCard authorization={authorization} students={students} />
       </View>
+      {isShort && revokeButton}
     </Screen>
   );
 }

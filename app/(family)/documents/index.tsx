@@ -25,6 +25,7 @@ export default function DocumentsScreen(): ReactNode {
       />
       {groups.length > 1 && (
         <SegmentedControl
+          variant="pills"
           label={t('documents.group')}
           options={[
             { value: ALL_GROUPS, label: t('documents.allGroups') },

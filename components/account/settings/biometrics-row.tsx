@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 import { useStore } from 'zustand';
 import { SwitchRow } from '@/components/ui/choice-rows';
+import { Row } from '@/components/ui/row';
 import { useServices } from '@/contexts/services-context';
 import { useAppStores } from '@/contexts/stores-context';
 import { useBiometricPrompt } from '@/hooks/account/use-biometric-prompt';
@@ -30,14 +31,13 @@ export function BiometricsRow(): ReactNode {
     void api.runCommand('updatePreferences', { biometricEnabled });
   }
 
-  return (
-    <SwitchRow
-      icon="finger-print"
-      title={t('account.settings.biometrics.title')}
-      subtitle={t(isAvailable ? 'account.settings.biometrics.hint' : 'account.settings.biometrics.unavailable')}
-      isChecked={isEnabled}
-      isDisabled={!isAvailable && !isEnabled}
-      onChange={changeSetting}
-    />
-  );
+  const rowProps = {
+    icon: 'finger-print',
+    title: t('account.settings.biometrics.title'),
+    subtitle: t(isAvailable ? 'account.settings.biometrics.hint' : 'account.settings.biometrics.unavailable'),
+  } as const;
+
+  // A disabled switch would also dim the subtitle, which says how to enable it.
+  if (!isAvailable && !isEnabled) return <Row {...rowProps} />;
+  return <SwitchRow {...rowProps} isChecked={isEnabled} onChange={changeSetting} />;
 }

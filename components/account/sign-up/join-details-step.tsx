@@ -49,7 +49,13 @@ export function JoinDetailsStep({ invitationKey, onJoined }: JoinDetailsStepProp
         <FormField control={control} name="relationship">
           {(field) => <RelationshipField {...field} label={t('signUp.relationship')} />}
         </FormField>
-        <OwnPhoneField control={control} name="phone" />
+        <OwnPhoneField
+          control={control}
+          name="phone"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('email')}
+        />
         <EmailField
           control={control}
           name="email"

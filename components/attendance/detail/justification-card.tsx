@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilePreview } from '@/components/documents/files/file-preview';
-import { Card } from '@/components/ui/card';
 import type { Justification } from '@/domain/attendance/attendance-notice';
 import { useMediaUri } from '@/hooks/media/use-media-uri';
 import { useFormatters } from '@/hooks/time/use-formatters';
@@ -11,13 +10,11 @@ export function JustificationCard({ justification }: { justification: Justificat
   const { formatDateTime } = useFormatters();
   const localUri = useMediaUri(justification.url);
   return (
-    <Card>
-      <FilePreview
-        title={t('attendance.justification.label')}
-        subtitle={t('attendance.justification.sentAt', { date: formatDateTime(justification.sentAt) })}
-        mime={justification.mime}
-        localUri={localUri}
-      />
-    </Card>
+    <FilePreview
+      title={t('attendance.justification.label')}
+      subtitle={t('attendance.justification.sentAt', { date: formatDateTime(justification.sentAt) })}
+      mime={justification.mime}
+      localUri={localUri}
+    />
   );
 }
