@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NotificationPermissionRow } from '@/components/notifications/notification-permission-row';
 import { NotificationRow } from '@/components/notifications/notification-row';
 import { openSubject } from '@/components/notifications/subjects';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -34,6 +35,7 @@ export default function NotificationsScreen(): ReactNode {
 
   return (
     <Screen title={t('notifications.title')} action={markAllButton} isScrollable={false}>
+      <NotificationPermissionRow />
       <RefusalNotice refusal={refusal} />
       <LoadableView loadable={documents}>
         {(notifications) => (

@@ -8,6 +8,7 @@ import { PreferencesCard } from '@/components/account/settings/preferences-card'
 import { ReplaceCodeSheet } from '@/components/account/settings/replace-code-sheet';
 import { SignOutButton } from '@/components/account/sign-out-button';
 import { TakePhotoButton } from '@/components/account/take-photo-button';
+import { NotificationPermissionRow } from '@/components/notifications/notification-permission-row';
 import { Photo } from '@/components/ui/photo';
 import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
@@ -52,6 +53,7 @@ export default function SettingsScreen(): ReactNode {
       />
 
       <SectionLabel>{t('account.settings.sections.preferences')}</SectionLabel>
+      <NotificationPermissionRow />
       <PreferencesCard />
 
       <SectionLabel>{t('account.settings.sections.privacy')}</SectionLabel>

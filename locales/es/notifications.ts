@@ -6,5 +6,6 @@ export const notifications: typeof en.notifications = {
   unread: 'Nueva',
   markAllRead: 'Marcar todas como leídas',
   channelName: 'Avisos de la escuela',
+  denied: { title: 'Notificaciones desactivadas', message: 'Actívalas en los ajustes del teléfono.' },
   empty: { title: 'Sin novedades', message: 'Aquí verás las entradas, las entregas y los avisos de la escuela.' },
 };

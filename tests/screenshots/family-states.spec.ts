@@ -37,11 +37,12 @@ test('denied by role or policy', async ({ openDevice }) => {
 test('denied by the phone', async ({ openDevice }) => {
   const page = await openDevice('elena');
   await page.evaluate(() => {
-    const { biometrics, filePicker } = window.bellgate.services;
+    const { biometrics, filePicker, localNotifications } = window.bellgate.services;
     biometrics.isAvailable = async () => false;
+    localNotifications.hasPermission = async () => false;
     filePicker.pickPhoto = async () => ({ status: 'permissionDenied' });
   });
-  await captureRoutes(page, 'denied', ['/settings']);
+  await captureRoutes(page, 'denied', ['/settings', '/notifications']);
   for (const [route, cameraLabel] of Object.entries({ '/codes/new': 'Take a photo', '/attendance/[id]': 'Camera' })) {
     await openRoute(page, await loadRouteUrl(route));
     await pressButton(page, cameraLabel);
