@@ -34,13 +34,14 @@ export function DocumentRow({
 }: DocumentRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatDay } = useFormatters();
-  const { timeZone } = useAccount().school;
+  const { user, school } = useAccount();
   const { icon, tone } = STATUS_STYLES[status];
-  const statusLabel = t(`documents.chips.${status}`);
+  const isOpenForAdmin = user.role === 'admin' && status !== 'closed';
+  const statusLabel = t(isOpenForAdmin ? 'documents.admin.open' : `documents.chips.${status}`);
   return (
     <ChipRow
       title={title}
-      subtitle={joinDetails(formatGroups(groupIds, groups, t), formatDay(getSchoolDay(at, timeZone)))}
+      subtitle={joinDetails(formatGroups(groupIds, groups, t), formatDay(getSchoolDay(at, school.timeZone)))}
       leading={<IconTile name={icon} tone={tone} size={44} />}
       chip={<StatusChip label={statusLabel} tone={tone} />}
       chipLabel={statusLabel}

@@ -4,7 +4,7 @@ import { useTheme } from '@/contexts/theme-context';
 
 /** `fraction` is from 0 to 1. */
 export function ProgressBar({ label, fraction }: { label: string; fraction: number }): ReactNode {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const percent = Math.round(Math.min(1, Math.max(0, fraction)) * 100);
   return (
     <View
@@ -16,7 +16,7 @@ export function ProgressBar({ label, fraction }: { label: string; fraction: numb
       aria-valuenow={percent}
       style={[styles.bar, { backgroundColor: colors.border }]}
     >
-      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors.accent }]} />
+      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: isDark ? colors.gold : colors.primary }]} />
     </View>
   );
 }

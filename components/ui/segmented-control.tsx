@@ -35,6 +35,7 @@ export function SegmentedControl<const Value extends string | number>({
   variant = 'segments',
 }: SegmentedControlProps<Value>): ReactNode {
   const { colors } = useTheme();
+  const isTextPair = options.length === 2 && options.every(({ colorHex }) => !colorHex);
   const segments = (
     <View role="radiogroup" aria-label={label} style={overflow === 'wrap' ? layout.wrap : styles.group}>
       {options.map((option) => {
@@ -52,7 +53,12 @@ export function SegmentedControl<const Value extends string | number>({
             style={[layout.centered, styles.segment, variant === 'pills' && styles.pill, colorStyle]}
           >
             {option.colorHex ? <ColorDot colorHex={option.colorHex} size={10} /> : null}
-            <Text variant="label" color={isSelected ? 'accent' : 'muted'} isCentered style={styles.label}>
+            <Text
+              variant="label"
+              color={isSelected ? 'accent' : 'muted'}
+              isCentered
+              style={[styles.label, isTextPair && styles.pairLabel]}
+            >
               {option.label}
             </Text>
           </Touchable>
@@ -79,6 +85,8 @@ const styles = StyleSheet.create({
   scroll: { flexGrow: 0, flexShrink: 0 },
   group: { flexDirection: 'row', flexGrow: 1, gap: SPACING.tight },
   label: { flexShrink: 1 },
+  // Gives two short labels segments of equal width.
+  pairLabel: { minWidth: 96 },
   segment: {
     flexDirection: 'row',
     flexGrow: 1,

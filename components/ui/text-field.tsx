@@ -109,7 +109,7 @@ export function SearchField({
 const styles = StyleSheet.create({
   outline: { borderRadius: RADIUS.input },
   content: { minHeight: SIZE.control },
-  multiline: { minHeight: 110, paddingTop: 14, paddingBottom: 14 },
+  multiline: { minHeight: 88, paddingTop: 14, paddingBottom: 14 },
   afterIcon: { marginLeft: 30 },
   beforeAction: { marginRight: 32 },
   adornment: { position: 'absolute', top: 0, bottom: 0, width: SIZE.touchTarget },

@@ -9,7 +9,7 @@ export const account = {
   registrationCode: 'Registration code',
   signIn: 'Sign in',
   sessionRevoked:
-    'You were signed out because your password was reset or the school reissued your credential. If you did not expect this, call the school office.',
+    'You were signed out because your password was changed or the school reissued your credential. If you did not expect this, call the school office.',
   slowRequest: 'This is taking longer than usual. You can keep waiting or try again.',
   signOut: {
     action: 'Sign out',
@@ -57,8 +57,7 @@ export const account = {
     },
     password: {
       title: 'Change password',
-      message:
-        'Your other phones are signed out within an hour. If you lost one, sign out and use “Forgot your password?”, which blocks it at once.',
+      message: 'Your other phones are signed out at once, and their QR codes stop working. You stay signed in here.',
       current: 'Current password',
       changed: 'Password changed',
     },

@@ -6,7 +6,10 @@ export const brigades = {
   you: 'You',
   memberCount_one: '{{count}} person',
   memberCount_other: '{{count}} people',
-  empty: { title: 'No one is assigned', message: 'Use the arrows to see the brigades of other weeks.' },
+  empty: {
+    title: 'No one is assigned',
+    message: 'Brigades are weekly turns helping at school. Use the arrows to see other weeks.',
+  },
   nextTurn: {
     title: 'Your next turn',
     open: 'Shows that week',

@@ -52,6 +52,7 @@ export const documents = {
   admin: {
     create: 'New document',
     edit: 'Edit document',
+    open: 'Open',
     empty: { title: 'No documents yet', message: 'Upload a PDF for families to accept or sign.' },
     progress: '{{answered}} of {{total}} families answered',
     waiting: 'Waiting ({{count}})',

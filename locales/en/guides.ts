@@ -112,7 +112,7 @@ export const guides = {
     steps: [
       'Open “Bus boarding”, choose the route and tap “Scan passes”.',
       'Check each photo and tap “Board the bus”. For a student with no pass, tap their name in the list.',
-      'Before the bus leaves, check who is under Missing.',
+      'Before the bus leaves, check who is under “To board”.',
     ],
   },
   eventAttendance: {

@@ -9,7 +9,7 @@ export const account: typeof en.account = {
   registrationCode: 'Código de registro',
   signIn: 'Iniciar sesión',
   sessionRevoked:
-    'Tu sesión se cerró porque se restableció tu contraseña o la escuela reexpidió tu credencial. Si no lo esperabas, llama a la escuela.',
+    'Tu sesión se cerró porque se cambió tu contraseña o la escuela reexpidió tu credencial. Si no lo esperabas, llama a la escuela.',
   slowRequest: 'Está tardando más de lo normal. Puedes seguir esperando o reintentar.',
   signOut: {
     action: 'Cerrar sesión',
@@ -59,7 +59,7 @@ export const account: typeof en.account = {
     password: {
       title: 'Cambiar contraseña',
       message:
-        'La sesión de tus otros teléfonos se cierra en menos de una hora. Si perdiste uno, cierra sesión y usa “¿Olvidaste tu contraseña?”, que lo bloquea al instante.',
+        'La sesión de tus otros teléfonos se cierra al instante y sus códigos QR dejan de servir. Aquí sigues con la sesión abierta.',
       current: 'Contraseña actual',
       changed: 'Contraseña cambiada',
     },

@@ -74,7 +74,7 @@ export const authorizations: typeof en.authorizations = {
   },
   admin: {
     sections: { standing: 'Permanentes', family: 'De familias' },
-    search: 'Busca persona, alumno o código',
+    search: 'Nombre o código',
     empty: {
       standing: {
         title: 'No hay autorizaciones permanentes',
@@ -86,7 +86,7 @@ export const authorizations: typeof en.authorizations = {
       },
     },
     truncated: 'Solo se muestran las {{limit}} autorizaciones que terminan primero.',
-    create: 'Nueva autorización permanente',
+    create: 'Nueva permanente',
     explanation:
       'Esta persona recoge con su propia credencial, todos los días hasta el último. La puerta avisa que no es familiar y se notifica al familiar titular.',
     holder: 'Persona',

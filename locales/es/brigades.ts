@@ -6,7 +6,10 @@ export const brigades: typeof en.brigades = {
   you: 'Tú',
   memberCount_one: '{{count}} persona',
   memberCount_other: '{{count}} personas',
-  empty: { title: 'No hay nadie asignado', message: 'Usa las flechas para ver las brigadas de otras semanas.' },
+  empty: {
+    title: 'No hay nadie asignado',
+    message: 'Las brigadas son turnos semanales de apoyo en la escuela. Usa las flechas para ver otras semanas.',
+  },
   nextTurn: {
     title: 'Tu próximo turno',
     open: 'Muestra esa semana',

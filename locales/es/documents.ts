@@ -55,6 +55,7 @@ export const documents: typeof en.documents = {
   admin: {
     create: 'Nuevo documento',
     edit: 'Editar documento',
+    open: 'Abierto',
     empty: { title: 'Aún no hay documentos', message: 'Sube un PDF para que las familias lo acepten o lo firmen.' },
     progress: 'Respondieron {{answered}} de {{total}} familias',
     waiting: 'Faltan ({{count}})',

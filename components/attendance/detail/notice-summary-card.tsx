@@ -9,6 +9,7 @@ import { Photo } from '@/components/ui/photo';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { layout } from '@/constants/layout';
+import { useAccount } from '@/contexts/account-context';
 import { getNoticeStatus } from '@/domain/attendance/attendance-notice';
 import { studentsCollection } from '@/domain/school/student';
 import type { NoticeWithOutcome } from '@/hooks/attendance/use-attendance-notices';
@@ -23,6 +24,7 @@ export function NoticeSummaryCard({ notice, outcome }: NoticeWithOutcome): React
   const student = getLoadedData(useDocument(studentsCollection, notice.studentId));
   const status = getNoticeStatus(notice, outcome);
   const tone = NOTICE_STATUS_TONES[status];
+  const isAwaitingOwnReview = useAccount().user.role === 'admin' && status === 'justified';
 
   return (
     <Card>
@@ -39,7 +41,7 @@ export function NoticeSummaryCard({ notice, outcome }: NoticeWithOutcome): React
           <Text color="secondary">{notice.note}</Text>
         </Row>
       )}
-      {outcome && (
+      {outcome && !isAwaitingOwnReview && (
         <Notice tone={tone} message={t(`attendance.outcome.${outcome.status}`, { reason: outcome.rejectionReason })} />
       )}
     </Card>
