@@ -1,6 +1,6 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type TextInput as NativeTextInput, StyleSheet, View } from 'react-native';
+import { type TextInput as NativeTextInput, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { layout } from '@/constants/layout';
 import { RADIUS, SIZE } from '@/constants/theme';
@@ -8,6 +8,8 @@ import { useTheme } from '@/contexts/theme-context';
 import { Field, type FieldProps } from './field';
 import { Icon, type IconName } from './icon';
 import { Touchable } from './touchable';
+
+const MULTILINE_HEIGHT = 88;
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'label' | 'error' | 'ref' | 'style'> {
   ref?: Ref<NativeTextInput>;
@@ -29,6 +31,7 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const [isRevealed, setIsRevealed] = useState(false);
   const revealAction: TextFieldProps['action'] = {
     icon: isRevealed ? 'eye-off-outline' : 'eye-outline',
@@ -56,7 +59,7 @@ export function TextField({
           style={{ backgroundColor: colors.row }}
           contentStyle={[
             styles.content,
-            props.multiline && styles.multiline,
+            props.multiline && [styles.multiline, { minHeight: MULTILINE_HEIGHT * fontScale }],
             icon && styles.afterIcon,
             trailingAction && styles.beforeAction,
           ]}
@@ -109,7 +112,7 @@ export function SearchField({
 const styles = StyleSheet.create({
   outline: { borderRadius: RADIUS.input },
   content: { minHeight: SIZE.control },
-  multiline: { minHeight: 88, paddingTop: 14, paddingBottom: 14 },
+  multiline: { paddingTop: 14, paddingBottom: 14 },
   afterIcon: { marginLeft: 30 },
   beforeAction: { marginRight: 32 },
   adornment: { position: 'absolute', top: 0, bottom: 0, width: SIZE.touchTarget },
