@@ -6,7 +6,8 @@ import { AuthorizationFormGuard } from '@/components/authorizations/authorizatio
 import { ValidityField } from '@/components/authorizations/validity-field';
 import { getInitialStudentIds, StudentPicker } from '@/components/family/student-picker';
 import { FormScreen } from '@/components/school/form-screen';
-import { FormField, FormTextField } from '@/components/ui/form-field';
+import { NameField } from '@/components/school/name-field';
+import { FormField } from '@/components/ui/form-field';
 import { PhotoField } from '@/components/ui/photo-field';
 import { Row } from '@/components/ui/row';
 import { SegmentedField } from '@/components/ui/segmented-field';
@@ -52,15 +53,7 @@ function PickupCodeForm({ title, students }: { title: string; students: Student[
           />
         )}
       </FormField>
-      <FormTextField
-        control={control}
-        name="personName"
-        label={t('authorizations.form.name')}
-        autoComplete="off"
-        autoCapitalize="words"
-        autoCorrect={false}
-        returnKeyType="done"
-      />
+      <NameField control={control} name="personName" label={t('authorizations.form.name')} />
       <FormField control={control} name="photo">
         {(field) => (
           <PhotoField
