@@ -4,7 +4,7 @@ import { createDevServices } from './create-dev-services';
 
 const services = createDevServices();
 
-export const { redeemCode, runCommand, syncScans, handleMediaRequest, processNotificationJob } =
+export const { redeemCode, runCommand, syncScans, handleMediaRequest, processNotificationJob, processErasureJob } =
   createFunctions(services);
 
 /** The benchmark's baseline: one write, with no check and no transaction. */

@@ -6,6 +6,7 @@ import {
   onCall,
   onRequest,
 } from 'firebase-functions/https';
+import { processErasureJob } from './account/deletion/erasure-job';
 import { redeemCode } from './account/redemption/redeem-code';
 import { runCommand } from './commands/run-command';
 import { syncScans } from './gate/sync-scans';
@@ -20,10 +21,15 @@ export interface Functions {
   runCommand: HttpsFunction;
   syncScans: HttpsFunction;
   handleMediaRequest: HttpsFunction;
-  processNotificationJob: ReturnType<typeof onDocumentCreated<typeof JOB_PATH>>;
+  processNotificationJob: ReturnType<typeof onDocumentCreated<typeof NOTIFICATION_JOB_PATH>>;
+  processErasureJob: ReturnType<typeof onDocumentCreated<typeof ERASURE_JOB_PATH>>;
 }
 
-const JOB_PATH = 'schools/{schoolId}/notificationJobs/{jobId}';
+const NOTIFICATION_JOB_PATH = 'schools/{schoolId}/notificationJobs/{jobId}';
+const ERASURE_JOB_PATH = 'schools/{schoolId}/erasureJobs/{userId}';
+
+/** Jobs are idempotent, so a failed one is retried. */
+const JOB_OPTIONS = { retry: true, timeoutSeconds: 540, memory: '512MiB' } as const;
 
 /** An instance serves 80 requests at once, which the default of 256 MiB leaves little room for. */
 const CALLABLE_MEMORY = '512MiB';
@@ -44,9 +50,13 @@ export function createFunctions(services: ServerServices, callableOptions: Calla
     handleMediaRequest: onRequest({ cors: true, memory: '1GiB', concurrency: 20 }, (request, response) =>
       handleMediaRequest(services, request, response),
     ),
-    processNotificationJob: onDocumentCreated<typeof JOB_PATH>(
-      { document: JOB_PATH, retry: true, timeoutSeconds: 540, memory: '512MiB' },
+    processNotificationJob: onDocumentCreated<typeof NOTIFICATION_JOB_PATH>(
+      { document: NOTIFICATION_JOB_PATH, ...JOB_OPTIONS },
       ({ params }) => processNotificationJob(services, params.schoolId, params.jobId),
+    ),
+    processErasureJob: onDocumentCreated<typeof ERASURE_JOB_PATH>(
+      { document: ERASURE_JOB_PATH, ...JOB_OPTIONS },
+      ({ params }) => processErasureJob(services, params.schoolId, params.userId),
     ),
   };
 }

@@ -11,13 +11,14 @@ const qrSigningKey = defineSecret('QR_SIGNING_KEY');
 const app = initializeApp();
 const firestore = getFirestore(app);
 
-export const { redeemCode, runCommand, syncScans, handleMediaRequest, processNotificationJob } = createFunctions(
-  {
-    firestore,
-    auth: getAuth(app),
-    clock: systemClock,
-    pushSender: createFirestorePushSender(firestore, systemClock),
-    tokenSigner: createTokenSigner(() => qrSigningKey.value()),
-  },
-  { secrets: [qrSigningKey] },
-);
+export const { redeemCode, runCommand, syncScans, handleMediaRequest, processNotificationJob, processErasureJob } =
+  createFunctions(
+    {
+      firestore,
+      auth: getAuth(app),
+      clock: systemClock,
+      pushSender: createFirestorePushSender(firestore, systemClock),
+      tokenSigner: createTokenSigner(() => qrSigningKey.value()),
+    },
+    { secrets: [qrSigningKey] },
+  );

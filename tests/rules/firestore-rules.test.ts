@@ -68,6 +68,7 @@ const READERS_BY_SCHOOL_PATH = {
   'pickupRestrictions/record': [],
   'reservedCodes/record': [],
   'notificationJobs/record': [],
+  'erasureJobs/master': [],
 };
 
 const READERS_BY_PATH = {

@@ -22,6 +22,7 @@ import {
   readNotifications,
   updateDocument,
 } from '@/tests/support/test-school';
+import { waitForErasureJobs } from './erasure-helpers';
 import { readMediaMetadata, setPhotoAs, uploadPhoto } from './photo-helpers';
 
 let campus;
@@ -40,7 +41,10 @@ async function requestDeletion(user) {
 }
 
 async function completeDeletion(user, { caller = admin, successorId = null } = {}) {
-  return (await signInAs(caller)).api.runCommand('completeDeletionRequest', { userId: user.id, successorId });
+  const { api } = await signInAs(caller);
+  const result = await api.runCommand('completeDeletionRequest', { userId: user.id, successorId });
+  await waitForErasureJobs(campus.school);
+  return result;
 }
 
 async function declineDeletion(user, { caller = admin } = {}) {

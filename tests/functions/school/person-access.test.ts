@@ -1,5 +1,6 @@
 import { backend } from '@/dev/backend';
 import { pickupRestrictionsCollection } from '@/domain/restrictions/pickup-restriction';
+import { waitForErasureJobs } from '@/tests/functions/account/erasure-helpers';
 import { buildExit, identifyUser } from '@/tests/support/gate-actions';
 import { createTestGate } from '@/tests/support/test-gate';
 import { createTestUser, saveDocument } from '@/tests/support/test-school';
@@ -76,6 +77,7 @@ describe('suspension', () => {
 describe('removePerson', () => {
   it('deletes the Auth account', async () => {
     await office.runCommand('removePerson', { userId: office.staff.id });
+    await waitForErasureJobs(office.school);
 
     await expect(backend.auth.getUser(office.staff.id)).rejects.toMatchObject({ code: 'auth/user-not-found' });
   });

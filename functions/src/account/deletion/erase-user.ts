@@ -1,25 +1,18 @@
 import { type User, usersCollection } from '@/domain/account/user';
 import { createRefusal, type Refusal } from '@/domain/commands/result';
 import { familiesCollection } from '@/domain/family/family';
-import { createMediaUrl } from '@/domain/media/media';
-import { notificationsCollection } from '@/domain/notifications/notification';
 import { addressesCollection } from '@/domain/records/address';
 import { medicalRecordsCollection } from '@/domain/records/medical-record';
-import { deleteAuthAccount } from '@/functions/src/account/auth-accounts';
 import { isLastAdmin } from '@/functions/src/account/admins';
 import { removeUserFromBrigades } from '@/functions/src/brigades/remove-user-from-brigades';
 import type { SchoolContext } from '@/functions/src/commands/context';
-import { openReader } from '@/functions/src/database/document-reader';
 import { loadEnrolledStudents } from '@/functions/src/family/family-records';
 import { revokeUserAccess } from '@/functions/src/family/revoke-user-access';
 import { transferMaster } from '@/functions/src/family/transfer-master';
-import { mediaCollection } from '@/functions/src/media/media-metadata';
-import { deleteMedia } from '@/functions/src/media/media-storage';
-import { deleteNotifications } from '@/functions/src/notifications/delete-notifications';
 import { pushInstallationsCollection } from '@/functions/src/notifications/firestore-push-sender';
 import { deletePhotoUnlessRestricted } from '@/functions/src/restrictions/restriction-records';
 import { anonymizeCopies } from './anonymize-copies';
-import { loadMatchingDocuments } from './matching-documents';
+import { erasureJobsCollection } from './erasure-job';
 import { closePendingRequest } from './pending-request';
 
 /** Passes the master role of `user`, if any, to `successorId`. Only a family with no enrolled student may have none. */
@@ -40,34 +33,17 @@ async function releaseMasterRole(
   return null;
 }
 
-async function deleteInbox({ services: { firestore }, school }: SchoolContext, userId: string): Promise<void> {
-  const notifications = await openReader(firestore, school.id).query(notificationsCollection, {
-    where: [['userId', '==', userId]],
-  });
-  const notificationIds = notifications.map(({ id }) => id);
-  await deleteNotifications(firestore, school.id, notificationIds);
-}
-
-async function deleteOwnFiles(context: SchoolContext, user: User): Promise<void> {
-  const { store } = context;
-  const unattachedFiles = await loadMatchingDocuments(context, mediaCollection, {
-    uploadedBy: user.id,
-    'audience.type': 'uploader',
-  });
-  await deletePhotoUnlessRestricted(store, user.photoUrl);
-  await Promise.all(unattachedFiles.map(({ id }) => deleteMedia(store, createMediaUrl(id))));
-}
-
 /**
- * Deletes the sign-in and the personal data of `user`. The user document stays, with an empty name, because log rows
- * refer to its id. Refuses, and writes nothing, for the last admin and for a master who needs a successor.
+ * Deletes the personal data of `user`, and enqueues the deletion of their sign-in. The user document stays, with an
+ * empty name, because log rows refer to its id.
+ * Refuses, and writes nothing, for the last admin and for a master who needs a successor.
  */
 export async function eraseUser(
   context: SchoolContext,
   user: User,
   successorId: string | null = null,
 ): Promise<Refusal | null> {
-  const { store, services } = context;
+  const { store } = context;
   if (await isLastAdmin(store, user)) return createRefusal('lastAdminRequired');
   const refusal = await releaseMasterRole(context, user, successorId);
   if (refusal) return refusal;
@@ -76,13 +52,11 @@ export async function eraseUser(
   store.set(usersCollection, { ...revokedUser, name: '', relationship: null, email: null, phone: '', photoUrl: null });
   store.delete(pushInstallationsCollection, user.id);
   await Promise.all([
-    deleteOwnFiles(context, user),
+    deletePhotoUnlessRestricted(store, user.photoUrl),
     anonymizeCopies(context, user.id),
     removeUserFromBrigades(context, user.id),
     closePendingRequest(context, user.id, 'completed'),
   ]);
-  store.runAfterCommit(() => deleteAuthAccount(services.auth, user.id));
-  // An admin can have more notifications than one commit can delete.
-  store.runAfterCommit(() => deleteInbox(context, user.id));
+  store.set(erasureJobsCollection, { id: user.id });
   return null;
 }
