@@ -8,10 +8,14 @@ service cloud.firestore {
       return get(/databases/$(database)/documents/users/$(request.auth.uid)).data;
     }
 
+    function isSessionValid(user) {
+      return request.auth.token.get('grantedAt', request.auth.token.auth_time * 1000) >= user.sessionsValidAfter;
+    }
+
     function isActive() {
       return request.auth != null
         && getCaller().status == 'active'
-        && request.auth.token.get('grantedAt', request.auth.token.auth_time * 1000) >= getCaller().sessionsValidAfter
+        && isSessionValid(getCaller())
         && (getCaller().validUntil == null || request.time.toMillis() < getCaller().validUntil);
     }
 
@@ -48,7 +52,9 @@ service cloud.firestore {
     }
 
     match /users/{userId} {
-      allow get: if request.auth != null && request.auth.uid == userId;
+      // A suspension or deletion ends every session, but its screen needs the document to say why.
+      allow get: if request.auth != null && request.auth.uid == userId
+        && (resource == null || resource.data.status in ['suspended', 'deleted'] || isSessionValid(resource.data));
       allow read: if isGateStaff(resource.data.schoolId) || isFamilyMember(resource.data.schoolId, resource.data.familyId);
     }
 

@@ -1,5 +1,6 @@
 import { isActiveUser, type User, usersCollection } from '@/domain/account/user';
 import { type School, schoolsCollection } from '@/domain/school/school';
+import { isPermissionDenied } from '@/services/database/database';
 import type { Services } from '@/services/services';
 import type { Unsubscribe } from '@/utils/emitter';
 
@@ -11,13 +12,13 @@ export interface AccountRecords {
 
 interface AccountObserver {
   onRecords(records: AccountRecords): void;
-  /** The user document is missing, or this session predates `sessionsValidAfter`. */
+  /** The user document is missing, or the rules deny it because this session predates `sessionsValidAfter`. */
   onRevoked(): void;
   onFailure(): void;
 }
 
 export function subscribeToAccount(
-  { auth, clock, database }: Pick<Services, 'auth' | 'clock' | 'database'>,
+  { clock, database }: Pick<Services, 'clock' | 'database'>,
   userId: string,
   observer: AccountObserver,
 ): Unsubscribe {
@@ -37,11 +38,6 @@ export function subscribeToAccount(
     observer.onRecords({ user: latestUser, school });
   }
 
-  async function checkRevocation(user: User): Promise<void> {
-    const authTime = await auth.getAuthTime();
-    if (latestUser === user && authTime !== null && authTime < user.sessionsValidAfter) observer.onRevoked();
-  }
-
   function handleUser(user: User | null, isFromCache: boolean): void {
     if (!user) return isFromCache ? observer.onFailure() : observer.onRevoked();
     latestUser = user;
@@ -50,7 +46,6 @@ export function subscribeToAccount(
       return observer.onRecords({ user, school: null });
     }
 
-    void checkRevocation(user);
     if (latestSchool) observer.onRecords({ user, school: latestSchool });
     unsubscribeFromSchool ??= database.subscribeToDocument(schoolsCollection, null, user.schoolId, {
       onValue: handleSchool,
@@ -60,7 +55,7 @@ export function subscribeToAccount(
 
   const unsubscribeFromUser = database.subscribeToDocument(usersCollection, null, userId, {
     onValue: handleUser,
-    onError: observer.onFailure,
+    onError: (error) => (isPermissionDenied(error) ? observer.onRevoked() : observer.onFailure()),
   });
   return () => {
     latestUser = null;

@@ -10,8 +10,6 @@ export interface AuthService {
   getUserId(): string | null;
   /** The output is null when signed out. */
   getIdToken(): Promise<Result<string | null>>;
-  /** Returns when the current session signed in, or null when that is unknown. */
-  getAuthTime(): Promise<number | null>;
   /** Calls `listener` once the persisted session is restored, and on every change. */
   onUserChange(listener: (userId: string | null) => void): Unsubscribe;
 }

@@ -10,7 +10,6 @@ import {
 } from 'firebase/auth';
 import type { ReasonCode } from '@/domain/commands/reason-code';
 import { createRefusal, type Result } from '@/domain/commands/result';
-import { SECOND_MS } from '@/domain/time/duration';
 import type { AuthService } from './auth-service';
 
 const REASON_BY_ERROR_CODE: Record<string, ReasonCode> = {
@@ -53,10 +52,6 @@ export function createFirebaseAuthService(auth: Auth): AuthService {
         await auth.authStateReady();
         return (await auth.currentUser?.getIdToken()) ?? null;
       }),
-    async getAuthTime() {
-      const result = await runAuthCall(async () => auth.currentUser?.getIdTokenResult());
-      return result.isAccepted && result.output ? Number(result.output.claims.auth_time) * SECOND_MS : null;
-    },
     onUserChange: (listener) => onAuthStateChanged(auth, (user) => listener(user?.uid ?? null)),
   };
 }

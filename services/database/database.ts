@@ -8,6 +8,11 @@ export interface Observer<T> {
   onError(error: unknown): void;
 }
 
+/** Whether `error` means that the security rules refused the read. */
+export function isPermissionDenied(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && error.code === 'permission-denied';
+}
+
 export interface DocumentChanges<T> {
   documents: T[];
   /** The greatest `updatedAt` in `documents`, or 0. */
