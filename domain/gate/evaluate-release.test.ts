@@ -114,6 +114,11 @@ it.each([
     'acknowledgementRequired',
     { ...buildCodeFields(), restriction: buildRestriction(student, relative.id) },
   ],
+  [
+    'a relative who is newer than the restriction of an account',
+    'acknowledgementRequired',
+    { ...buildUserFields(master, { createdAt: 1 }), restriction: buildRestriction(student, relative.id) },
+  ],
   ['an unacknowledged restriction', 'acknowledgementRequired', { restriction: buildRestriction(student, null) }],
   ['a repeat within 2 minutes', 'alreadyRegistered', buildStatusFields(buildRelease(NOW - 2 * MINUTE_MS + 1))],
   ['a repeat after 2 minutes', 'alreadyReleased', buildStatusFields(buildRelease(NOW - 2 * MINUTE_MS))],

@@ -82,7 +82,10 @@ export function evaluateRelease(request: ReleaseRequest): Refusal | null {
   const receiverReason = checkReceiver(request);
   if (receiverReason) return createRefusal(receiverReason, details);
 
-  const people = getPeopleToAcknowledge(restriction, { isForeignReceiver: receiver.type === 'authorization' });
+  const people = getPeopleToAcknowledge(restriction, {
+    isForeignReceiver: receiver.type === 'authorization',
+    user: receiver.type === 'relative' ? receiver.user : null,
+  });
   const isAcknowledged = people.every(({ id }) => acknowledgedIds.includes(id));
   return isAcknowledged ? null : createRefusal('acknowledgementRequired', details);
 }

@@ -1,3 +1,4 @@
+import { buildExit, identifyUser } from '@/tests/support/gate-actions';
 import { runCommandAs } from '@/tests/support/school-life';
 import { getOutput } from '@/tests/support/test-client';
 import { createTestUser, readNotifications } from '@/tests/support/test-school';
@@ -31,6 +32,12 @@ describe('a relative who is confirmed after a restriction', () => {
     expect(await readNotifications(campus.admin)).toMatchObject([
       { title: 'Check a new relative', subject: { type: 'person', id: newRelative.id } },
     ]);
+  });
+
+  it('collects only after staff acknowledge the restricted person', async () => {
+    expect(await campus.gate.sendAction(buildExit(identifyUser(newRelative), [campus.student]))).toMatchObject({
+      reason: 'acknowledgementRequired',
+    });
   });
 
   it('causes no notification to the family besides the usual confirmation', async () => {
