@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { AppState } from 'react-native';
+import { AppState, BackHandler, DeviceEventEmitter, Platform } from 'react-native';
 import { usersCollection } from '@/domain/account/user';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time/duration';
 import { createLockStore } from '@/stores/lock-store';
@@ -79,6 +79,17 @@ it('shows no linked screen and no toast after the prompt is cancelled', async ()
   expect(screen.queryByText('Elena Ruiz')).toBeNull();
   expect(screen.queryByText('Sofía left with Daniel')).toBeNull();
 });
+
+if (Platform.OS === 'android') {
+  it('exits the app on the back button while it is locked', async () => {
+    const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation();
+    await restartWithLock();
+
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(exitApp).toHaveBeenCalledTimes(1);
+  });
+}
 
 it('keeps the credential on screen when the connection returns after an offline launch', async () => {
   screen.unmount();
