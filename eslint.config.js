@@ -105,7 +105,7 @@ const restrictImports = (directory, patterns) => ({
 });
 
 module.exports = defineConfig([
-  { ignores: ['**/dist/', '**/lib/', '**/.expo/', 'android/', 'ios/', 'test-results/'] },
+  { ignores: ['**/dist/', '**/lib/', '**/.expo/', '**/android/', '**/ios/', 'test-results/'] },
   expoConfig,
   {
     // tsc and Jest report unresolved names. These rules parse every dependency to repeat that check.
