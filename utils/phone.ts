@@ -1,6 +1,6 @@
 import { openURL } from 'expo-linking';
 
-export function createPhoneUrl(phone: string): string {
+function createPhoneUrl(phone: string): string {
   return `tel:${phone.replace(/[^\d+]/g, '')}`;
 }
 

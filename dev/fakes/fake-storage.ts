@@ -13,7 +13,6 @@ export function createFakeStorage(): KeyValueStorage & SecureStorage {
       valueByKey.set(key, value);
     },
     listKeys: async (prefix) => [...valueByKey.keys()].filter((key) => key.startsWith(prefix)),
-    removeItem: async (key) => void valueByKey.delete(key),
     removeItems: async (keys) => keys.forEach((key) => valueByKey.delete(key)),
   };
 }

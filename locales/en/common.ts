@@ -99,7 +99,6 @@ export const validation = {
   credentialIdLength: 'A credential ID has 8 digits',
   fileRequired: 'Add a file',
   photoRequired: 'Add a photo',
-  endBeforeStart: 'That ends before it starts',
 };
 
 export function isValidationKey(key: string | undefined): key is keyof typeof validation {

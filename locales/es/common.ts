@@ -97,7 +97,6 @@ export const validation: typeof en.validation = {
   credentialIdLength: 'El ID de credencial tiene 8 dígitos',
   fileRequired: 'Agrega un archivo',
   photoRequired: 'Agrega una foto',
-  endBeforeStart: 'Termina antes de empezar',
 };
 
 export const commonReasons: typeof en.commonReasons = {

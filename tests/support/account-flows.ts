@@ -65,7 +65,7 @@ export async function addPendingPhoto(page: Page) {
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
-export function isPrompting(page: Page) {
+function isPrompting(page: Page) {
   return page.evaluate(() => window.bellgate.services.biometrics.isPrompting());
 }
 

@@ -5,7 +5,7 @@ import { DEFAULT_SCHOOL_POLICY } from '@/domain/school/school';
 import { getOutput, type TestClient } from './test-client';
 import { readDocument } from './test-school';
 
-export const PORTRAIT_BYTES = drawPortrait('grace', { hasLongHair: true, age: 'adult' });
+const PORTRAIT_BYTES = drawPortrait('grace', { hasLongHair: true, age: 'adult' });
 
 export const RELATIVE_AUTHORIZATION_POLICY = { ...DEFAULT_SCHOOL_POLICY, isRelativeAuthorizationEnabled: true };
 

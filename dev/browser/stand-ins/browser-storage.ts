@@ -21,7 +21,6 @@ export const browserStorage: KeyValueStorage = {
 export const browserSecureStorage: SecureStorage = {
   getItem: async (key) => sessionStorage.getItem(`secure:${key}`),
   setItem: async (key, value) => sessionStorage.setItem(`secure:${key}`, value),
-  removeItem: async (key) => sessionStorage.removeItem(`secure:${key}`),
 };
 
 export function createObjectUrl(bytes: Uint8Array): string {

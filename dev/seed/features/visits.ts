@@ -8,7 +8,7 @@ import { getTimestamp } from '@/domain/time/school-time';
 import { visitsCollection } from '@/domain/visits/visit';
 import { reservedCodesCollection } from '@/functions/src/codes/reserved-codes';
 
-export const SAMPLE_VISIT_CODES = { visitor: 'V7SK3TRA', supplier: 'F9DE4VRY' };
+const SAMPLE_VISIT_CODES = { visitor: 'V7SK3TRA', supplier: 'F9DE4VRY' };
 
 const VISIT_PLANS = [
   {
