@@ -1,4 +1,4 @@
-import { getMediaId } from '@/domain/media/media';
+import { getMediaId, MEGABYTE } from '@/domain/media/media';
 import { HOUR_MS } from '@/domain/time/duration';
 import { mediaChunksCollection } from '@/functions/src/media/media-storage';
 import {
@@ -105,6 +105,17 @@ describe('the next upload', () => {
 
     expect(await readMediaMetadata(school, photoUrl)).toBeNull();
     expect(await readDocument(school, mediaChunksCollection, `${getMediaId(photoUrl)}_0`)).toBeNull();
+  });
+
+  it('deletes the last chunk of an expired file of the maximum size', async () => {
+    const bytes = Buffer.concat([Buffer.from('%PDF-1.7')], 10 * MEGABYTE);
+    const pdfUrl = getOutput(await client.mediaStore.put('document', bytes, 'application/pdf'));
+    const { id, chunkCount } = await readMediaMetadata(school, pdfUrl);
+    await backdateUploads(UNATTACHED_FILE_LIFETIME_MS);
+
+    await uploadPhoto(client);
+
+    expect(await readDocument(school, mediaChunksCollection, `${id}_${chunkCount - 1}`)).toBeNull();
   });
 
   it('keeps an unattached file that has not expired', async () => {

@@ -10,6 +10,8 @@ import { createDocumentReader, createReadSource, type DocumentReader, type ReadS
 export interface DocumentStore extends DocumentReader {
   set<T extends StoredDocument>(collection: Collection<T>, document: NoInfer<T>): void;
   delete(collection: Collection<StoredDocument>, id: string): void;
+  /** Deletes a document in a commit of its own, after this transaction has committed. */
+  deleteAfterCommit(collection: Collection<StoredDocument>, id: string): void;
   /** Schedules a step that cannot roll back, such as a push or a Firebase Auth call. */
   runAfterCommit(task: () => Promise<unknown>): void;
   /** Returns a store for the same transaction that is limited to `schoolId`. */
@@ -17,6 +19,7 @@ export interface DocumentStore extends DocumentReader {
 }
 
 interface TransactionState {
+  firestore: Firestore;
   source: ReadSource;
   /** By document path. Null deletes. */
   writes: Map<string, DocumentData | null>;
@@ -24,7 +27,7 @@ interface TransactionState {
 }
 
 function createDocumentStore(state: TransactionState, schoolId: string | null): DocumentStore {
-  const { source, writes, afterCommitTasks } = state;
+  const { firestore, source, writes, afterCommitTasks } = state;
 
   function bufferWrite(
     collection: Collection<StoredDocument>,
@@ -56,6 +59,9 @@ function createDocumentStore(state: TransactionState, schoolId: string | null): 
     ...createDocumentReader({ ...source, loadDocument }, schoolId),
     set: (collection, document) => bufferWrite(collection, document.id, collection.schema.parse(document)),
     delete: (collection, id) => bufferWrite(collection, id, null),
+    deleteAfterCommit(collection, id) {
+      afterCommitTasks.push(() => runTransaction(firestore, schoolId, async (store) => store.delete(collection, id)));
+    },
     runAfterCommit: (task) => void afterCommitTasks.push(task),
     scopeToSchool: (scopedSchoolId) => createDocumentStore(state, scopedSchoolId),
   };
@@ -69,6 +75,7 @@ export async function runTransaction<T>(
 ): Promise<T> {
   const { result, afterCommitTasks } = await firestore.runTransaction(async (transaction) => {
     const state: TransactionState = {
+      firestore,
       source: createReadSource(firestore, transaction),
       writes: new Map(),
       afterCommitTasks: [],

@@ -10,6 +10,9 @@ import { mediaCollection, type MediaMetadata } from './media-metadata';
 /** Below Firestore's document limit of 1 MiB. */
 const CHUNK_BYTE_COUNT = 900 * 1024;
 
+/** Firestore counts deleted bytes toward the 10 MiB limit of a commit, which the largest file exceeds. */
+const MAX_DELETED_CHUNK_COUNT = 10;
+
 const mediaChunkSchema = z.object({
   id: z.string(),
   bytes: z.custom<Uint8Array>((value) => ArrayBuffer.isView(value)),
@@ -64,6 +67,9 @@ export async function readMediaBytes(reader: DocumentReader, metadata: MediaMeta
 export async function deleteMedia(store: DocumentStore, mediaUrl: string | null): Promise<void> {
   const metadata = await store.get(mediaCollection, mediaUrl && getMediaId(mediaUrl));
   if (!metadata) return;
-  for (const chunkId of listChunkIds(metadata)) store.delete(mediaChunksCollection, chunkId);
+  for (const [index, chunkId] of listChunkIds(metadata).entries()) {
+    if (index < MAX_DELETED_CHUNK_COUNT) store.delete(mediaChunksCollection, chunkId);
+    else store.deleteAfterCommit(mediaChunksCollection, chunkId);
+  }
   store.delete(mediaCollection, metadata.id);
 }
