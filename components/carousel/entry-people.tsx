@@ -65,7 +65,7 @@ export function EntryReceiver({ entry: { receiverRef, foreign } }: { entry: Caro
 
 const styles = StyleSheet.create({
   person: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  position: { minWidth: 22 },
+  position: { minWidth: 22, fontVariant: ['tabular-nums'] },
   studentDetails: { gap: 4 },
   studentText: { flexGrow: 1, flexShrink: 1 },
   // Takes the free space of its row, so that the actions grow only when they wrap to their own.

@@ -43,6 +43,7 @@ test('student log and exit validation', async ({ openDevice }) => {
   await page.getByRole('button', { name: 'Medical record' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'student-log/student-receivers');
   await pressButton(page, `Exit of ${name}`);
+  await expect(page.getByRole('button', { name: 'Exit', exact: true })).toBeEnabled();
   await captureScreen(page, 'student-log/exit-restricted');
   await pressButton(page, 'Close');
 
@@ -59,6 +60,7 @@ test('student log and exit validation', async ({ openDevice }) => {
   await captureScreen(master, 'student-log/master-approved');
   await pressLocalNotification(page, 'Exit approved: Sofía Ruiz');
   await expect(page.getByTestId('exit-validation')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Exit', exact: true })).toBeEnabled();
   await captureScreen(page, 'student-log/exit-approved');
   await setOffline(page, true);
   await captureScreen(page, 'student-log/exit-offline');

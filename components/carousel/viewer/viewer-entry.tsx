@@ -69,6 +69,6 @@ export const ViewerEntry = memo(function ViewerEntry({
 
 const styles = StyleSheet.create({
   entry: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: 9, borderRadius: RADIUS.row, borderWidth: 2 },
-  position: { minWidth: 18 },
+  position: { minWidth: 18, fontVariant: ['tabular-nums'] },
   text: { flex: 1, gap: 1 },
 });
