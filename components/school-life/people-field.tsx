@@ -34,7 +34,7 @@ export function PeopleField({ roles, savedIds, ...field }: PeopleFieldProps): Re
   }));
 
   return (
-    <LoadableView loadable={directoryStatus} skeletonRowCount={1}>
+    <LoadableView isInline loadable={directoryStatus} skeletonRowCount={1}>
       {() => <MultiSelectField {...field} options={options} />}
     </LoadableView>
   );

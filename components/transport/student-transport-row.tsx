@@ -55,7 +55,7 @@ export function StudentTransportRow({ student, status }: StudentProps): ReactNod
   const { t } = useTranslation();
 
   return (
-    <LoadableView loadable={useRouteAssignment(student.id)} skeletonRowCount={1}>
+    <LoadableView isInline loadable={useRouteAssignment(student.id)} skeletonRowCount={1}>
       {(assignment) =>
         assignment ? (
           <AssignmentCard student={student} status={status} {...assignment} />

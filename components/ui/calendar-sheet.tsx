@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Calendar } from 'react-native-paper-dates';
+import { SPACING } from '@/constants/theme';
+import { useWindowClass } from '@/hooks/ui/use-window-class';
 import { Card } from './card';
 import { Sheet } from './sheet';
 
@@ -29,6 +31,7 @@ export function CalendarSheet({
   onClose,
 }: CalendarSheetProps): ReactNode {
   const { i18n } = useTranslation();
+  const { isNarrow } = useWindowClass();
   const selectedDate = convertToDate(selectedDay);
 
   function selectDate({ datePressed }: { datePressed: Date }): void {
@@ -38,7 +41,7 @@ export function CalendarSheet({
 
   return (
     <Sheet title={title} isScrollable={false} onClose={onClose}>
-      <Card style={styles.card}>
+      <Card style={[styles.card, isNarrow && styles.narrowCard]}>
         <Calendar
           // The single mode does not scroll vertically, so its last weeks are out of reach in landscape.
           mode="multiple"
@@ -53,4 +56,8 @@ export function CalendarSheet({
   );
 }
 
-const styles = StyleSheet.create({ card: { flex: 1, padding: 0, overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  card: { flex: 1, padding: 0, overflow: 'hidden' },
+  // The library draws each day 46 points wide.
+  narrowCard: { marginHorizontal: -SPACING.gutter },
+});

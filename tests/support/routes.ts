@@ -2,8 +2,11 @@ import { expect, type Page } from '@playwright/test';
 import { attendanceNoticesCollection } from '@/domain/attendance/attendance-notice';
 import { brigadesCollection } from '@/domain/brigades/brigade';
 import { exitValidationsCollection } from '@/domain/exit-validations/exit-validation';
+import { schoolsCollection } from '@/domain/school/school';
+import { DAY_MS, MINUTE_MS } from '@/domain/time/duration';
+import { getSchoolDay } from '@/domain/time/school-time';
 import { DEMO_SCHOOL, waitUntilLoaded } from './browser';
-import { readDocuments, saveDocument } from './test-school';
+import { readDocument, readDocuments, saveDocument } from './test-school';
 
 /** Every route that a link can open, under a login that may open it. */
 export const ROUTES_BY_LOGIN = {
@@ -61,19 +64,22 @@ const DOCUMENT_LOADERS = {
       ({ status }) => status === 'pending',
     ),
   brigades: async () => (await readDocuments(DEMO_SCHOOL, brigadesCollection)).at(-1),
-  'exit-validations': () =>
-    saveDocument(DEMO_SCHOOL, exitValidationsCollection, {
+  'exit-validations': async () => {
+    const { timeZone } = await readDocument(DEMO_SCHOOL, schoolsCollection, DEMO_SCHOOL.id);
+    const requestedAt = Date.now() - DAY_MS;
+    return saveDocument(DEMO_SCHOOL, exitValidationsCollection, {
       id: 'past',
       studentId: 'sofia',
       familyId: 'ruiz',
-      schoolDay: '1970-01-01',
+      schoolDay: getSchoolDay(requestedAt, timeZone),
       status: 'denied',
       requestedBy: 'staff',
-      requestedAt: 0,
+      requestedAt,
       answeredBy: 'elena',
-      answeredAt: 0,
+      answeredAt: requestedAt + MINUTE_MS,
       adminReason: null,
-    }),
+    });
+  },
 };
 
 /** Replaces the parameter of `route` with the id of a record in the demo school. */
