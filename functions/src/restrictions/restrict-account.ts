@@ -12,6 +12,7 @@ import { revokeUserAccess } from '@/functions/src/family/revoke-user-access';
 import { transferMaster } from '@/functions/src/family/transfer-master';
 import { loadPerson } from '@/functions/src/people/person-records';
 import { prepareRestrictions } from './prepare-restrictions';
+import { findFirstRestrictionTime } from './restriction-records';
 
 async function replaceIfMaster(
   context: SchoolContext,
@@ -45,7 +46,9 @@ export const restrictAccount: CommandHandler<'restrictAccount'> = async (
   const { name, photoUrl } = user;
   // revokeUserAccess deletes a pending relative, who then has no account.
   const accountId = user.status === 'pending' ? null : userId;
-  const person = { id: generateId(), userId: accountId, name, photoUrl, note, createdBy: caller.id, createdAt: now };
+  // The gate checks every account that is newer than createdAt, so a second restriction must not advance it.
+  const createdAt = (await findFirstRestrictionTime(store, user)) ?? now;
+  const person = { id: generateId(), userId: accountId, name, photoUrl, note, createdBy: caller.id, createdAt };
   const restrictions = await prepareRestrictions(store, studentIds, person);
   if (!restrictions.isAccepted) return restrictions;
   const transferRefusal = await replaceIfMaster(context, user, successorId);

@@ -16,6 +16,13 @@ export async function loadRestrictions(store: DocumentStore): Promise<PickupRest
   return store.getMany(pickupRestrictionsCollection, studentIds);
 }
 
+/** Returns when the account of `user` was first restricted, for any student, or null when no restriction names it. */
+export async function findFirstRestrictionTime(store: DocumentStore, user: User): Promise<number | null> {
+  const restrictedPeople = (await loadRestrictions(store)).flatMap(({ people }) => people);
+  const times = restrictedPeople.filter(({ userId }) => userId === user.id).map(({ createdAt }) => createdAt);
+  return times.length > 0 ? Math.min(...times) : null;
+}
+
 /** Applies `fields` wherever a restriction names the account of `user`. */
 export async function updateRestrictedAccount(
   store: DocumentStore,

@@ -100,6 +100,23 @@ describe('restrictAccount', () => {
     expect(await readRestrictions()).toMatchObject([{ people: [{ note: 'Second order' }] }]);
   });
 
+  it.each(['student', 'sibling'])(
+    'keeps the first createdAt of an account that is restricted again for the %s',
+    async (key) => {
+      await campus.restrictAccount(campus.relative);
+      const [
+        {
+          people: [{ createdAt }],
+        },
+      ] = await readRestrictions();
+
+      await campus.restrictAccount(campus.relative, { studentIds: [campus[key].id] });
+
+      const restriction = await readDocument(campus.school, pickupRestrictionsCollection, campus[key].id);
+      expect(restriction.people).toMatchObject([{ createdAt }]);
+    },
+  );
+
   it("refuses the admin's own account", async () => {
     expect(await campus.restrictAccount(campus.admin)).toMatchObject({ reason: 'restrictionOwnAccount' });
   });
