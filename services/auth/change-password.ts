@@ -11,7 +11,10 @@ export async function changePassword(
   if (!verification.isAccepted) return verification;
 
   const result = await api.runCommand('changePassword', { newPassword });
+  const mayHaveCommitted = result.isAccepted || result.reason === 'offline' || result.reason === 'serverError';
+  if (!mayHaveCommitted) return result;
+
   // The change revokes this device's refresh token too. If the renewal fails, the session ends with its ID token.
-  if (result.isAccepted) await auth.verifyPassword(newPassword);
-  return result;
+  const renewal = await auth.verifyPassword(newPassword);
+  return renewal.isAccepted ? renewal : result;
 }
