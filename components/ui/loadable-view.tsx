@@ -44,7 +44,7 @@ export function LoadableView<T>({ loadable, skeletonRowCount, isInline, children
 
   // A screen whose content is a list has no scroll view of its own, and large text can overflow it.
   return (
-    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.failure}>
+    <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} contentContainerStyle={styles.failure}>
       <EmptyState
         icon={icon}
         title={title}

@@ -73,7 +73,13 @@ async function replayCommand<Name extends CommandName>(
   const isRetry = row.result.output === hashInput(row.id, input) && context.now - row.at < RECOMPUTE_WINDOW_MS;
   if (replay === 'refuse' || !isRetry) return createRefusal('alreadyProcessed');
 
-  const store = { ...context.store, set: discardWrite, delete: discardWrite, runAfterCommit: discardWrite };
+  const store = {
+    ...context.store,
+    set: discardWrite,
+    delete: discardWrite,
+    deleteAfterCommit: discardWrite,
+    runAfterCommit: discardWrite,
+  };
   const outcome = await HANDLERS[name]({ ...context, store }, input);
   return outcome.isAccepted ? { isAccepted: true, output: outcome.output } : outcome;
 }
