@@ -32,7 +32,7 @@ function stubDatabaseReads(state: (typeof LOAD_STATES)[number]) {
   const { subscribeToDocument } = database;
   const error = new Error(`Simulated read failure for state (${state})`);
 
-  function subscribe(_collection, _schoolId, _target, observer) {
+  function subscribeWithoutData(_collection, _schoolId, _target, observer) {
     if (state === 'error') queueMicrotask(() => observer.onError(error));
     return () => undefined;
   }
@@ -40,9 +40,9 @@ function stubDatabaseReads(state: (typeof LOAD_STATES)[number]) {
 
   Object.assign(database, {
     subscribeToDocument: (collection, schoolId, id, observer) =>
-      (schoolId === null ? subscribeToDocument : subscribe)(collection, schoolId, id, observer),
-    subscribeToQuery: subscribe,
-    subscribeToChanges: subscribe,
+      (schoolId === null ? subscribeToDocument : subscribeWithoutData)(collection, schoolId, id, observer),
+    subscribeToQuery: subscribeWithoutData,
+    subscribeToChanges: subscribeWithoutData,
     fetchQuery: fetchOnce,
     countDocuments: fetchOnce,
   });
