@@ -133,13 +133,15 @@ export const school = {
     move: {
       action: 'Link to this family',
       title: 'Link {{name}} to the {{family}} family?',
-      message: 'These people will be able to pick {{name}} up. Codes and pickups from any other family stop working.',
+      message:
+        'These people will be able to pick {{name}} up. Codes, pickups and the boarding pass from any other family stop working.',
       done: 'Family changed',
     },
     unlink: {
       action: 'Unlink from family',
       title: 'Unlink {{name}} from the family?',
-      message: 'No one will be able to pick {{name}} up until you link a family again.',
+      message:
+        'No one will be able to pick {{name}} up until you link a family again. Any boarding pass stops working.',
       done: 'Student unlinked',
     },
     reissue: {

@@ -137,13 +137,14 @@ export const school: typeof en.school = {
       action: 'Vincular a esta familia',
       title: '¿Vincular a {{name}} con la familia {{family}}?',
       message:
-        'Estas personas podrán recoger a {{name}}. Los códigos y entregas de cualquier otra familia dejan de servir.',
+        'Estas personas podrán recoger a {{name}}. Los códigos, las entregas y el pase de abordar de cualquier otra familia dejan de servir.',
       done: 'Familia cambiada',
     },
     unlink: {
       action: 'Desvincular de la familia',
       title: '¿Desvincular a {{name}} de la familia?',
-      message: 'Nadie podrá recoger a {{name}} hasta que vuelvas a vincular una familia.',
+      message:
+        'Nadie podrá recoger a {{name}} hasta que vuelvas a vincular una familia. Su pase de abordar deja de servir.',
       done: 'Alumno desvinculado',
     },
     reissue: {

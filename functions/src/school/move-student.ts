@@ -1,5 +1,6 @@
 import { dailyStudentStatusesCollection } from '@/domain/gate/student-status';
 import { type Student, studentsCollection } from '@/domain/school/student';
+import { boardingPassesCollection } from '@/domain/transport/boarding-pass';
 import type { SchoolContext } from '@/functions/src/commands/context';
 import { loadDailyStatus } from '@/functions/src/gate/open-records';
 import { notifyMaster } from '@/functions/src/notifications/notify';
@@ -13,6 +14,9 @@ export async function saveStudentFamily(
   familyId: string | null,
 ): Promise<void> {
   await revokeStudentPickups(context, [student]);
+  // The pass names the previous family's stop.
+  if (student.familyId !== null && (await context.store.get(boardingPassesCollection, student.id)))
+    context.store.delete(boardingPassesCollection, student.id);
   context.store.set(studentsCollection, { ...student, familyId });
   // The rules let a family read only the statuses that have its familyId.
   const status = await loadDailyStatus(context, student.id);

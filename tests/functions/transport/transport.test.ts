@@ -11,7 +11,7 @@ import {
 } from '@/tests/support/school-life';
 import { getOutput } from '@/tests/support/test-client';
 import { createTestGate } from '@/tests/support/test-gate';
-import { readDocument, saveDocument, updateDocument } from '@/tests/support/test-school';
+import { createTestFamily, readDocument, saveDocument, updateDocument } from '@/tests/support/test-school';
 
 const PARK = { stopId: 'park', name: 'Oak Park', time: '15:20' };
 const MARKET = { stopId: 'market', name: 'Market', time: '15:40' };
@@ -181,3 +181,11 @@ describe.each(['saveRoute', 'deleteRoute', 'assignRouteStop', 'reissueBoardingPa
     });
   },
 );
+
+it("refuses the pass to the previous family's stop after the student changes family", async () => {
+  const { family } = await createTestFamily(campus.school, 'Kim');
+
+  getOutput(await campus.runCommand('setStudentFamily', { studentId: campus.student.id, familyId: family.id }));
+
+  expect(await boardWithPass()).toMatchObject({ isAccepted: false });
+});
