@@ -1,6 +1,6 @@
 import { type ReactNode, useMemo } from 'react';
 
-import type { FieldProps } from '@/components/ui/field';
+import { Field, type FieldProps } from '@/components/ui/field';
 import { LoadableView } from '@/components/ui/loadable-view';
 import { MultiSelectField } from '@/components/ui/select-field';
 import { hasRole, type Role, type User } from '@/domain/account/user';
@@ -33,9 +33,12 @@ export function PeopleField({ roles, savedIds, ...field }: PeopleFieldProps): Re
     description: getSubjectDetails({ type: 'user', user }),
   }));
 
+  if (directoryStatus.status === 'ready') return <MultiSelectField {...field} options={options} />;
   return (
-    <LoadableView isInline loadable={directoryStatus} skeletonRowCount={1}>
-      {() => <MultiSelectField {...field} options={options} />}
-    </LoadableView>
+    <Field label={field.label}>
+      <LoadableView isInline loadable={directoryStatus} skeletonRowCount={1}>
+        {() => null}
+      </LoadableView>
+    </Field>
   );
 }
