@@ -1,24 +1,20 @@
-// Usage: with-emulators.ts [--lan] COMMAND [ARG...]
+// Usage: with-emulators.ts [--lan | --alternate-ports] COMMAND [ARG...]
 // Builds the dev functions, starts the emulators, runs COMMAND, and stops the emulators.
-import { execFileSync, spawn } from 'node:child_process';
-import { readFileSync, writeFileSync } from 'node:fs';
+import { spawn } from 'node:child_process';
 import { createInterface } from 'node:readline';
 import { quote } from 'shell-quote';
-import { LOOPBACK_HOST, PROJECT_ID } from '@/dev/settings';
+import { ALTERNATE_PORT_OFFSET, PROJECT_ID } from '@/dev/settings';
+import { buildFunctions } from './build-functions';
+import { prepareEmulatorConfig } from './emulator-config';
 
-const CONFIG_PATH = 'firebase.dev.json';
-const LAN_CONFIG_PATH = 'firebase.lan.json';
+const mode = (['lan', 'alternate-ports'] as const).find((name) => process.argv[2] === `--${name}`) ?? 'default';
+const command = process.argv.slice(mode === 'default' ? 2 : 3);
 
-const isLan = process.argv[2] === '--lan';
-const command = process.argv.slice(isLan ? 3 : 2);
-
-// A phone reaches the emulators over the local network, so they must listen on every interface.
-if (isLan) writeFileSync(LAN_CONFIG_PATH, readFileSync(CONFIG_PATH, 'utf8').replaceAll(LOOPBACK_HOST, '0.0.0.0'));
-execFileSync('npm', ['run', '-s', 'build', '-w', 'dev/functions'], { stdio: 'inherit' });
+buildFunctions();
 
 const options = [
   '--config',
-  isLan ? LAN_CONFIG_PATH : CONFIG_PATH,
+  prepareEmulatorConfig(mode),
   '--project',
   PROJECT_ID,
   '--only',
@@ -28,9 +24,14 @@ const options = [
 ];
 const emulators = spawn('firebase', ['emulators:exec', ...options, quote(command)], {
   // Expo prints the QR code for a phone only to a terminal.
-  stdio: ['inherit', isLan ? 'inherit' : 'pipe', 'inherit'],
-  // Without this variable, firebase-admin probes the cloud metadata address.
-  env: { ...process.env, METADATA_SERVER_DETECTION: 'none', FUNCTIONS_DISCOVERY_TIMEOUT: '60' },
+  stdio: ['inherit', mode === 'lan' ? 'inherit' : 'pipe', 'inherit'],
+  env: {
+    ...process.env,
+    // Without this variable, firebase-admin probes the cloud metadata address.
+    METADATA_SERVER_DETECTION: 'none',
+    FUNCTIONS_DISCOVERY_TIMEOUT: '60',
+    EMULATOR_PORT_OFFSET: String(mode === 'alternate-ports' ? ALTERNATE_PORT_OFFSET : 0),
+  },
 });
 
 // firebase-functions logs this debug line for every request, and has no setting that disables it.
