@@ -12,8 +12,10 @@ import { waitUntil } from './wait-until';
 export async function createTestGate(staff) {
   const client = await signInAs(staff);
 
+  /** Contended transactions can outlast the request timeout. Like the scan queue, then repeats the same operations. */
   async function sendOperations(operations: GateOperation[]) {
-    return getOutput(await client.api.syncScans(staff.schoolId, operations));
+    const result = await client.api.syncScans(staff.schoolId, operations);
+    return !result.isAccepted && result.reason === 'offline' ? sendOperations(operations) : getOutput(result);
   }
 
   async function sendAction(action: GateAction, fields: Partial<GateOperation> = {}) {
