@@ -31,7 +31,10 @@ export async function checkOptions(page: Page, label: string, optionNames: strin
 export async function chooseDate(page: Page, label: string, schoolDay: string) {
   const [year, month, day] = schoolDay.split('-').map(Number);
   await getPicker(page, label).click();
-  await page.getByTestId(`react-native-paper-dates-day-${year}-${month - 1}-${day}`).click();
+  const dayButton = page.getByTestId(`react-native-paper-dates-day-${year}-${month - 1}-${day}`);
+  // Playwright scrolls while the sheet opens, and a scroll event during a click cancels the press.
+  await dayButton.hover();
+  await dayButton.click();
 }
 
 export async function chooseTime(page: Page, label: string, timeOfDay: string) {
