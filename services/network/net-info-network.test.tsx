@@ -1,19 +1,50 @@
-import NetInfo from '@react-native-community/netinfo';
+import { emitNetworkState, nativeNetInfo } from '@/tests/support/mock-net-info-module';
 import { createNetInfoNetwork } from './net-info-network';
 
-jest.mock('@react-native-community/netinfo', () =>
-  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock.js'),
-);
+// These are the states of the iOS module, which omits isInternetReachable.
+const WIFI = { type: 'wifi', isConnected: true };
+const UNKNOWN = { type: 'unknown', isConnected: false };
+const NONE = { type: 'none', isConnected: false };
+
+const fetchSpy = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new Error('Unexpected request'));
+
+async function subscribeToNetwork(initialState: object) {
+  nativeNetInfo.getCurrentState.mockResolvedValue(initialState);
+  const listener = jest.fn();
+  const unsubscribe = createNetInfoNetwork().onChange(listener);
+  await new Promise(setImmediate);
+  return { listener, unsubscribe };
+}
 
 it.each([
-  [{ isConnected: true, isInternetReachable: null }, true],
-  [{ isConnected: null, isInternetReachable: null }, true],
-  [{ isConnected: false, isInternetReachable: false }, false],
-])('reports %j as connected: %s', (state, expected) => {
-  const listener = jest.fn();
-  NetInfo.addEventListener.mockImplementation((handler) => handler(state));
+  [WIFI, true],
+  [UNKNOWN, true],
+  [NONE, false],
+])('reports the initial state %j as connected: %s', async (state, expected) => {
+  const { listener } = await subscribeToNetwork(state);
 
-  createNetInfoNetwork().onChange(listener);
+  expect(listener).toHaveBeenLastCalledWith(expected);
+});
 
-  expect(listener).toHaveBeenCalledWith(expected);
+it('reports a lost connection', async () => {
+  const { listener } = await subscribeToNetwork(WIFI);
+
+  emitNetworkState(NONE);
+
+  expect(listener).toHaveBeenLastCalledWith(false);
+});
+
+it('does not call an unsubscribed listener', async () => {
+  const { listener, unsubscribe } = await subscribeToNetwork(WIFI);
+  unsubscribe();
+
+  emitNetworkState(NONE);
+
+  expect(listener).not.toHaveBeenCalledWith(false);
+});
+
+it('sends no reachability request', async () => {
+  await subscribeToNetwork(WIFI);
+
+  expect(fetchSpy).not.toHaveBeenCalled();
 });
