@@ -1,10 +1,8 @@
 import axios from 'axios';
 import { NativeModules } from 'react-native';
+import '@/tests/support/mock-net-info-module';
+import { emitBackgroundPress, nativeNotifee } from '@/tests/support/mock-notifee-module';
 
-jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
-jest.mock('@react-native-community/netinfo', () =>
-  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock.js'),
-);
 jest.mock('expo-application/build/ExpoApplication', () => ({ nativeApplicationVersion: '1.4.0' }));
 jest.mock('react-native-blob-util', () => ({}));
 jest.mock('react-native-view-shot/src/RNViewShot', () => ({}));
@@ -14,18 +12,21 @@ NativeModules.RNCAsyncStorage = {};
 
 // The libraries read NativeModules when they load.
 const { createDeviceServices } = jest.requireActual('./create-device-services');
-const notifee = jest.requireMock('@notifee/react-native').default;
 
 const clients = { auth: {}, firestore: {}, functions: axios.create() };
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => nativeNotifee.getInitialNotification.mockResolvedValue(null));
 
 it('reports the version of the installed binary', () => {
   expect(createDeviceServices(clients).appVersion).toBe('1.4.0');
 });
 
-it('registers the background notification handler before anything renders', () => {
-  createDeviceServices(clients);
+it('keeps a notification press that arrives before anything renders', async () => {
+  const { localNotifications } = createDeviceServices(clients);
+  await emitBackgroundPress({ id: 'first', data: { type: 'student', id: 'sofia' } });
+  const listener = jest.fn();
 
-  expect(notifee.onBackgroundEvent).toHaveBeenCalledTimes(1);
+  localNotifications.onPress(listener);
+
+  expect(listener).toHaveBeenCalledWith(expect.objectContaining({ notificationId: 'first' }));
 });

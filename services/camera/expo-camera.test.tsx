@@ -1,13 +1,15 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Camera } from 'expo-camera';
+import ExpoCameraManager from 'expo-camera/build/ExpoCameraManager';
 import { expoCamera } from './expo-camera';
+
+jest.mock('expo-camera/build/ExpoCameraManager', () => ({ requestCameraPermissionsAsync: jest.fn() }));
 
 it.each([
   [{ granted: true, canAskAgain: true }, 'granted'],
   [{ granted: false, canAskAgain: true }, 'requestable'],
   [{ granted: false, canAskAgain: false }, 'blocked'],
 ])('maps the permission %j to %s', async (response, expected) => {
-  jest.spyOn(Camera, 'requestCameraPermissionsAsync').mockResolvedValue(response);
+  ExpoCameraManager.requestCameraPermissionsAsync.mockResolvedValue(response);
 
   expect(await expoCamera.requestPermission()).toBe(expected);
 });

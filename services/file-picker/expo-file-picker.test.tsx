@@ -1,15 +1,19 @@
-import { getDocumentAsync } from 'expo-document-picker';
-import { ImageManipulator } from 'expo-image-manipulator';
-import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import ExpoDocumentPicker from 'expo-document-picker/build/ExpoDocumentPicker';
+import ExpoImageManipulator from 'expo-image-manipulator/src/NativeImageManipulatorModule';
+import ExponentImagePicker from 'expo-image-picker/build/ExponentImagePicker';
 import { createFakeFileStore } from '@/dev/fakes/fake-file-store';
 import { createExpoFilePicker } from './expo-file-picker';
 
-jest.mock('expo-document-picker');
-jest.mock('expo-image-picker');
-jest.mock('expo-image-manipulator', () => ({
-  ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
+jest.mock('expo-document-picker/build/ExpoDocumentPicker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-image-manipulator/src/NativeImageManipulatorModule', () => ({ manipulate: jest.fn() }));
+jest.mock('expo-image-picker/build/ExponentImagePicker', () => ({
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+  requestCameraPermissionsAsync: jest.fn(),
 }));
+
+const { getDocumentAsync } = ExpoDocumentPicker;
+const { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } = ExponentImagePicker;
 
 const JPEG_BYTES = new Uint8Array([0xff, 0xd8, 0xff]);
 const CANCELLED = { canceled: true, assets: null };
@@ -27,7 +31,7 @@ describe('pickPhoto', () => {
     const saveAsync = async ({ format }) => ({ uri: await files.writeFile(`photo.${format}`, JPEG_BYTES) });
     const context = { resize: jest.fn(), renderAsync: async () => ({ saveAsync }) };
     launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets: [{ uri: 'file:///photo.heic', width }] });
-    ImageManipulator.manipulate.mockReturnValue(context);
+    ExpoImageManipulator.manipulate.mockReturnValue(context);
     return context;
   }
 
