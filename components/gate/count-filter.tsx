@@ -1,6 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { type Option, SegmentedControl, type SegmentedControlProps } from '@/components/ui/segmented-control';
+import {
+  getOptionColors,
+  type Option,
+  SegmentedControl,
+  type SegmentedControlProps,
+} from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { layout } from '@/constants/layout';
@@ -38,9 +43,6 @@ export function CountFilter<const Value extends string>({
     <View role="radiogroup" aria-label={props.label} style={styles.group}>
       {options.map((option) => {
         const isSelected = option.value === props.value;
-        const colorStyle = isSelected
-          ? { backgroundColor: colors.accentSurface, borderColor: colors.accent }
-          : { backgroundColor: colors.row, borderColor: colors.border };
         return (
           <Touchable
             key={option.value}
@@ -48,7 +50,7 @@ export function CountFilter<const Value extends string>({
             label={formatOption(option)}
             aria-checked={isSelected}
             onPress={() => props.onChange(option.value)}
-            style={[layout.centered, styles.option, { flexBasis }, colorStyle]}
+            style={[layout.centered, styles.option, { flexBasis }, getOptionColors(colors, isSelected)]}
           >
             <Text variant="header" color={isSelected ? 'accent' : 'text'} maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {hasCounts ? option.count : '–'}

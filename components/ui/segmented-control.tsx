@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { layout } from '@/constants/layout';
-import { RADIUS, SIZE, SPACING } from '@/constants/theme';
+import { type Colors, RADIUS, SIZE, SPACING } from '@/constants/theme';
 import { useTheme } from '@/contexts/theme-context';
 import { ColorDot } from './chip';
 import { Text } from './text';
@@ -25,6 +25,12 @@ export interface SegmentedControlProps<Value> {
   variant?: 'segments' | 'pills';
 }
 
+export function getOptionColors(colors: Colors, isSelected: boolean): ViewStyle {
+  return isSelected
+    ? { backgroundColor: colors.accentSurface, borderColor: colors.accent }
+    : { backgroundColor: colors.row, borderColor: colors.border };
+}
+
 /** One choice among a few: tabs, filters, and quick choices in forms. */
 export function SegmentedControl<const Value extends string | number>({
   label,
@@ -40,9 +46,6 @@ export function SegmentedControl<const Value extends string | number>({
     <View role="radiogroup" aria-label={label} style={overflow === 'wrap' ? layout.wrap : styles.group}>
       {options.map((option) => {
         const isSelected = option.value === value;
-        const colorStyle = isSelected
-          ? { backgroundColor: colors.accentSurface, borderColor: colors.accent }
-          : { backgroundColor: colors.row, borderColor: colors.border };
         return (
           <Touchable
             key={option.value}
@@ -50,7 +53,12 @@ export function SegmentedControl<const Value extends string | number>({
             label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[layout.centered, styles.segment, variant === 'pills' && styles.pill, colorStyle]}
+            style={[
+              layout.centered,
+              styles.segment,
+              variant === 'pills' && styles.pill,
+              getOptionColors(colors, isSelected),
+            ]}
           >
             {option.colorHex ? <ColorDot colorHex={option.colorHex} size={10} /> : null}
             <Text
