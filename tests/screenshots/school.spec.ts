@@ -46,6 +46,8 @@ test('students', async ({ openDevice }) => {
     'student-withdrawn': '/admin/students/withdrawn',
     student: '/admin/students/sofia',
   });
+  await captureAfterPress(page, 'Unlink from family', 'student-unlink');
+  await page.reload();
   await captureAfterPress(page, 'Change family', 'student-choose-family');
   await page.getByRole('radio', { name: /^Abara/ }).click();
   await captureScreen(page, 'school/student-move');
