@@ -76,7 +76,7 @@ export function useDirectoryRecord<T extends StoredDocument>(
   const directoryStatus = useDirectoryStatus();
   const record = records.get(id);
   const isAbsent = directoryStatus.status === 'ready' && !record;
-  const serverRecord = useDocument(collection, isAbsent ? id : null);
+  const serverRecord = useDocument(collection, isAbsent ? id : null, { isNullWhenDenied: true });
   const loadable = combineLoadables(directoryStatus, record ? createReadyLoadable<T | null>(record) : serverRecord);
   return mapLoadable(loadable, ([, loadedRecord]) => loadedRecord);
 }

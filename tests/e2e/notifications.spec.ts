@@ -17,3 +17,15 @@ test('a notification about a tab closes the screens above the tabs', async ({ op
   await expect(page.getByRole('heading', { name: 'Family network' })).toBeVisible();
   await expect(page.getByRole('tablist', { includeHidden: true })).toHaveCount(1);
 });
+
+test('a notification about a missing exit request says that it is not available', async ({ openDevice }) => {
+  const page = await openDevice('elena');
+
+  await page.evaluate(() =>
+    window.bellgate.services.localNotifications.pressMessage({
+      data: { notificationId: 'first', subject: { type: 'exitValidation', id: 'missing' } },
+    }),
+  );
+
+  await expect(page.getByText('This request is not available')).toBeVisible();
+});

@@ -22,9 +22,9 @@ export default function ExitValidationScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const isGateStaff = hasRole(user, GATE_ROLES);
   const isReadable = (isGateStaff || user.role === 'master') && idSchema.safeParse(id).success;
-  const loadableValidation = useDocument(exitValidationsCollection, isReadable ? id : null);
+  const loadableValidation = useDocument(exitValidationsCollection, isReadable ? id : null, { isNullWhenDenied: true });
   const validation = getLoadedData(loadableValidation);
-  const loadableStudent = useDocument(studentsCollection, validation?.studentId ?? null);
+  const loadableStudent = useDocument(studentsCollection, validation?.studentId ?? null, { isNullWhenDenied: true });
   const student = getLoadedData(loadableStudent);
   useMarkSubjectRead('exitValidation', id);
 
