@@ -12,7 +12,7 @@ import { waitUntil } from './wait-until';
 export async function createTestGate(staff) {
   const client = await signInAs(staff);
 
-  /** Contended transactions can outlast the request timeout. Like the scan queue, then repeats the same operations. */
+  /** Resends `operations` after a request timeout, as the scan queue does. Contended transactions can cause one. */
   async function sendOperations(operations: GateOperation[]) {
     const result = await client.api.syncScans(staff.schoolId, operations);
     return !result.isAccepted && result.reason === 'offline' ? sendOperations(operations) : getOutput(result);
